@@ -1,0 +1,177 @@
+import * as z from 'zod/mini';
+
+import { BUDGET_MIN, LOG_MIN, MAX_LENGTH, PLANNED_MIN } from './limits';
+
+export const DECISIONS = ['stop', 'keep', 'test', 'grow'] as const;
+export const CHECKS = ['held', 'partly', 'not_held', 'too_early'] as const;
+export const IMPACTS = [1, 2, 3, 4, 5] as const;
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export const REVIEW_STEPS = ['outcome', 'time', 'impact', 'check', 'evidence', 'decide', 'plan'] as const;
+
+const id = z.string().check(z.minLength(1));
+const day = z.iso.date();
+const instant = z.iso.datetime({ offset: true });
+const text = (max: number) => z.string().check(z.maxLength(max));
+const filledText = (max: number) => text(max).check(z.minLength(1));
+const minutes = ({ min, max }: { min: number; max: number }) => z.int().check(z.gte(min), z.lte(max));
+
+export const goalSchema = z.object({
+  id,
+  title: filledText(MAX_LENGTH.goalTitle),
+  measureName: filledText(MAX_LENGTH.measureName),
+  measureUnit: text(MAX_LENGTH.measureUnit),
+  baseline: z.optional(z.number()),
+  target: z.optional(z.number()),
+  weeklyBudgetMin: minutes(BUDGET_MIN),
+  weekStartDay: z.literal(WEEKDAYS),
+  roleTemplateId: z.optional(z.string()),
+  createdAt: instant,
+  lowerIsBetter: z.optional(z.boolean()),
+  resetsWeekly: z.optional(z.boolean()),
+  measureSince: z.optional(day),
+});
+
+export const focusAreaSchema = z.object({
+  id,
+  goalId: id,
+  name: filledText(MAX_LENGTH.areaName),
+  hypothesis: text(MAX_LENGTH.hypothesis),
+  status: z.enum(['active', 'stopped']),
+  colour: z.string(),
+  order: z.int(),
+  createdAt: instant,
+});
+
+export const weekSchema = z.object({
+  id,
+  goalId: id,
+  startDate: day,
+  endDate: day,
+  state: z.enum(['planning', 'active', 'in_review', 'closed']),
+  confirmedAt: z.optional(instant),
+  budgetMin: z.optional(minutes(BUDGET_MIN)),
+  measureName: z.optional(text(MAX_LENGTH.measureName)),
+  measureUnit: z.optional(text(MAX_LENGTH.measureUnit)),
+});
+
+const planLineSchema = z.object({ areaId: id, plannedMin: minutes(PLANNED_MIN) });
+
+export const allocationSchema = z.object({
+  id,
+  weekId: id,
+  ...planLineSchema.shape,
+  source: z.enum(['manual', 'review', 'compareA', 'compareB']),
+});
+
+export const timeLogSchema = z.object({
+  id,
+  weekId: id,
+  areaId: id,
+  date: day,
+  minutes: minutes(LOG_MIN),
+  note: z.optional(text(MAX_LENGTH.note)),
+  createdAt: instant,
+});
+
+export const changeNoteSchema = z.object({
+  id,
+  weekId: id,
+  areaId: z.optional(id),
+  date: day,
+  text: text(MAX_LENGTH.note),
+  createdAt: z.optional(instant),
+});
+
+export const outcomeEntrySchema = z.object({
+  id,
+  weekId: id,
+  date: day,
+  value: z.number(),
+  createdAt: z.optional(instant),
+  // Set when the measure was replaced in mid-week: the entry is kept, but counts for nothing new.
+  formerMeasure: z.optional(
+    z.object({ measureName: text(MAX_LENGTH.measureName), measureUnit: text(MAX_LENGTH.measureUnit) }),
+  ),
+});
+
+const verdictSchema = z.object({
+  impact: z.literal(IMPACTS),
+  hypothesisCheck: z.enum(CHECKS),
+  decision: z.enum(DECISIONS),
+  action: text(MAX_LENGTH.action),
+});
+
+const reviewAreaSchema = z.object({
+  areaId: id,
+  ...verdictSchema.shape,
+  aiSuggested: z.boolean(),
+  hypothesis: z.optional(text(MAX_LENGTH.hypothesis)),
+});
+
+const draftSchema = z.object({ areas: z.array(reviewAreaSchema), summary: z.string() });
+const planName = z.enum(['A', 'B']);
+
+const progressSchema = z.object({
+  step: z.enum(REVIEW_STEPS),
+  // Only what the user chose. A draft lies underneath, so undoing it touches none of this.
+  answers: z.array(z.object({ areaId: id, ...z.partial(verdictSchema).shape })),
+  draft: z.optional(z.object({ ...draftSchema.shape, applied: z.boolean() })),
+  // Areas added or brought back for next week. They become active only at confirm.
+  joining: z.array(focusAreaSchema),
+  planEdits: z.array(planLineSchema),
+  comparison: z.optional(
+    z.object({ A: z.array(planLineSchema), B: z.array(planLineSchema), chosen: z.optional(planName) }),
+  ),
+});
+
+export const reviewSchema = z.object({
+  id,
+  weekId: id,
+  perAreaJson: z.array(reviewAreaSchema),
+  evidenceText: z.string(),
+  aiDraftUsed: z.boolean(),
+  aiDraftStatus: z.enum(['none', 'pending', 'done', 'failed']),
+  completedAt: z.optional(instant),
+  aiSummary: z.optional(z.string()),
+  progress: z.optional(progressSchema),
+});
+
+export const planComparisonSchema = z.object({
+  id,
+  weekId: id,
+  planA: z.array(allocationSchema),
+  planB: z.array(allocationSchema),
+  chosen: z.optional(planName),
+});
+
+export const settingsSchema = z.object({
+  installId: id,
+  analyticsEnabled: z.boolean(),
+  freeAiDraftUsed: z.boolean(),
+  entitlementActive: z.boolean(),
+  entitlementCheckedAt: z.optional(instant),
+  aiConsentAt: z.optional(instant),
+  lastExportedAt: z.optional(instant),
+});
+
+export type Decision = (typeof DECISIONS)[number];
+export type Check = (typeof CHECKS)[number];
+export type Impact = (typeof IMPACTS)[number];
+export type Weekday = (typeof WEEKDAYS)[number];
+export type ReviewStep = (typeof REVIEW_STEPS)[number];
+export type PlanName = z.infer<typeof planName>;
+export type Goal = z.infer<typeof goalSchema>;
+export type FocusArea = z.infer<typeof focusAreaSchema>;
+export type Week = z.infer<typeof weekSchema>;
+export type PlanLine = z.infer<typeof planLineSchema>;
+export type Allocation = z.infer<typeof allocationSchema>;
+export type TimeLog = z.infer<typeof timeLogSchema>;
+export type ChangeNote = z.infer<typeof changeNoteSchema>;
+export type OutcomeEntry = z.infer<typeof outcomeEntrySchema>;
+export type Verdict = z.infer<typeof verdictSchema>;
+export type ReviewArea = z.infer<typeof reviewAreaSchema>;
+export type Draft = z.infer<typeof draftSchema>;
+export type Progress = z.infer<typeof progressSchema>;
+export type Review = z.infer<typeof reviewSchema>;
+export type PlanComparison = z.infer<typeof planComparisonSchema>;
+export type Settings = z.infer<typeof settingsSchema>;

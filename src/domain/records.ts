@@ -1,0 +1,69 @@
+import * as z from 'zod/mini';
+
+import type { Day } from './calendar';
+import {
+  allocationSchema,
+  changeNoteSchema,
+  outcomeEntrySchema,
+  planComparisonSchema,
+  reviewSchema,
+  timeLogSchema,
+  weekSchema,
+  type FocusArea,
+  type Goal,
+  type Settings,
+} from './entities';
+import type { Result } from './result';
+
+/** A week with everything that belongs to it. */
+export const weekRecordSchema = z.object({
+  ...weekSchema.shape,
+  allocations: z.array(allocationSchema),
+  timeLogs: z.array(timeLogSchema),
+  changeNotes: z.array(changeNoteSchema),
+  outcomeEntries: z.array(outcomeEntrySchema),
+  review: z.optional(reviewSchema),
+  comparison: z.optional(planComparisonSchema),
+});
+
+export type WeekRecord = z.infer<typeof weekRecordSchema>;
+
+/**
+ * Immutable: a command shares every part that it did not change, so storage and caches tell by identity
+ * what is new. Areas and allocations are in area order, weeks oldest first, entries by `oldestFirst`.
+ */
+export type Records = { goal: Goal; areas: FocusArea[]; closed: WeekRecord[]; open: WeekRecord };
+
+/** All that the phone keeps. There are no records until the setup form is finished. */
+export type StoredDocument = { records: Records | null; settings: Settings };
+
+/** The clock and the source of ids, passed in so that the rules stay pure. */
+export type Now = { today: Day; instant: string; newId: () => string };
+
+export type Command<Input = void> = (records: Records, input: Input, now: Now) => Result<Records>;
+
+export const freshSettings = (installId: string): Settings => ({
+  installId,
+  analyticsEnabled: false,
+  freeAiDraftUsed: false,
+  entitlementActive: false,
+});
+
+export const withOpenWeek = (records: Records, changes: Partial<WeekRecord>): Records => ({
+  ...records,
+  open: { ...records.open, ...changes },
+});
+
+export const allWeeks = ({ closed, open }: Records): WeekRecord[] => [...closed, open];
+
+export const activeAreas = ({ areas }: Pick<Records, 'areas'>): FocusArea[] =>
+  areas.filter((area) => area.status === 'active');
+
+export type Dated = { id: string; date: Day; createdAt?: string };
+
+export const createdMs = ({ createdAt }: Dated): number => (createdAt ? Date.parse(createdAt) : 0);
+
+const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
+
+export const oldestFirst = (a: Dated, b: Dated): number =>
+  compareText(a.date, b.date) || createdMs(a) - createdMs(b) || compareText(a.id, b.id);
