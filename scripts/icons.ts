@@ -20,16 +20,16 @@ type Picture = {
 };
 
 // Android may cut an adaptive icon or a splash image down to a circle 61% as wide.
-const INSIDE_ANDROID_MASK = 0.48;
+const INSIDE_ANDROID_MASK = 0.46;
 
 const pictures: Picture[] = [
-  { file: 'icon.png', pixels: 1024, markShare: 0.68, ink: CREAM, ground: CLAY },
+  { file: 'icon.png', pixels: 1024, markShare: 0.72, ink: CREAM, ground: CLAY },
   { file: 'adaptive-icon.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: CREAM },
   { file: 'monochrome-icon.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: '#000000' },
   { file: 'splash.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY },
   { file: 'splash-dark.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY_ON_DARK },
-  { file: 'badge.png', pixels: 144, markShare: 0.68, ink: CREAM, ground: CLAY, rounded: true },
-  { file: 'favicon.png', pixels: 48, markShare: 0.8, ink: CREAM, ground: CLAY, rounded: true },
+  { file: 'badge.png', pixels: 144, markShare: 0.72, ink: CREAM, ground: CLAY, rounded: true },
+  { file: 'favicon.png', pixels: 48, markShare: 0.84, ink: CREAM, ground: CLAY, rounded: true },
 ];
 
 const mark = readFileSync('assets/mark.svg', 'utf8');
