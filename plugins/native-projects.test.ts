@@ -1,0 +1,98 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
+
+const project = join(__dirname, '..');
+let copy: string;
+let androidManifest: AndroidConfig.Manifest.AndroidManifest;
+
+const read = (file: string) => readFileSync(join(copy, file), 'utf8');
+const readPlist = (file: string) => read(`ios/Weekvane/${file}`).replace(/>\s+</g, '><');
+
+const run = (tool: string, ...args: string[]) =>
+  execFileSync(join(project, 'node_modules/.bin', tool), args, {
+    cwd: copy,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+
+// Prebuild rewrites package.json, so it runs on a copy.
+beforeAll(async () => {
+  copy = mkdtempSync(join(tmpdir(), 'weekvane-prebuild-'));
+  for (const path of ['app.json', 'package.json', 'assets', 'modules', 'plugins']) {
+    cpSync(join(project, path), join(copy, path), { recursive: true });
+  }
+  symlinkSync(join(project, 'node_modules'), join(copy, 'node_modules'), 'junction');
+  run('expo', 'prebuild', '--no-install');
+  androidManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(copy, 'android/app/src/main/AndroidManifest.xml'),
+  );
+}, 180_000);
+
+afterAll(() => rmSync(copy, { recursive: true }));
+
+describe('the Android project', () => {
+  test('keeps records out of cloud backups', () => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest);
+    expect(application.$['android:allowBackup']).toBe('false');
+  });
+
+  test('lets storage grow to 128 MB', () => {
+    expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=128$/m);
+  });
+
+  test('asks only for the network and haptics', () => {
+    const asked = androidManifest.manifest['uses-permission']
+      ?.filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name']);
+    expect(asked?.sort()).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
+  });
+
+  test('checks no update service', () => {
+    const { getMainApplicationMetaDataValue } = AndroidConfig.Manifest;
+    expect(getMainApplicationMetaDataValue(androidManifest, 'expo.modules.updates.ENABLED')).toBe('false');
+  });
+});
+
+describe('the iOS project', () => {
+  const declared = (pattern: RegExp) =>
+    [...readPlist('PrivacyInfo.xcprivacy').matchAll(pattern)].map(([, name]) => name);
+
+  test('declares what can be collected, and no tracking', () => {
+    expect(
+      declared(/<key>NSPrivacyCollectedDataType<\/key><string>NSPrivacyCollectedDataType(\w+)/g),
+    ).toEqual(['ProductInteraction', 'DeviceID', 'OtherUserContent']);
+    expect(declared(/Tracking<\/key><(\w+)/g)).toEqual(['false', 'false', 'false', 'false']);
+  });
+
+  test('gives reasons for the APIs that need one', () => {
+    expect(declared(/NSPrivacyAccessedAPICategory(\w+)/g)).toEqual([
+      'UserDefaults',
+      'SystemBootTime',
+      'FileTimestamp',
+      'DiskSpace',
+    ]);
+  });
+
+  test('keeps records out of backups and iCloud, and asks for no permission', () => {
+    expect(readPlist('Info.plist')).not.toMatch(/RCTAsyncStorageExcludeFromBackup|UsageDescription/);
+    expect(readPlist('Weekvane.entitlements')).not.toContain('<key>');
+  });
+
+  test('checks no update service', () => {
+    expect(readPlist('Supporting/Expo.plist')).toContain('<key>EXUpdatesEnabled</key><false/>');
+  });
+});
+
+test.each([
+  ['apple', 'StoreBillingModule'],
+  ['android', 'app.weekvane.storebilling.StoreBillingModule'],
+])('the %s build links billing, and neither updates nor push', (platform, moduleClass) => {
+  const linked = run('expo-modules-autolinking', 'resolve', '--platform', platform, '--json');
+  expect(linked).toContain(`"${moduleClass}"`);
+  expect(linked).not.toMatch(/"packageName":"expo-(updates|notifications)"/);
+});
