@@ -45,6 +45,13 @@ describe('the Android project', () => {
     expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=128$/m);
   });
 
+  test('tints system controls clay in both themes', () => {
+    const resource = (file: string) => read(`android/app/src/main/res/${file}`);
+    expect(resource('values/styles.xml')).toContain('<item name="colorAccent">@color/colorAccent</item>');
+    expect(resource('values/colors.xml')).toContain('<color name="colorAccent">#B8441A</color>');
+    expect(resource('values-night/colors.xml')).toContain('<color name="colorAccent">#F58B5C</color>');
+  });
+
   test('asks only for the network and haptics', () => {
     const asked = androidManifest.manifest['uses-permission']
       ?.filter(({ $ }) => $['tools:node'] !== 'remove')
