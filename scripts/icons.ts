@@ -1,4 +1,4 @@
-// Draws every icon and splash image from assets/mark.svg. Run it after changing the mark.
+// Draws every icon, splash image and store graphic from assets/mark.svg. Run it after changing the mark.
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
@@ -11,8 +11,10 @@ const CREAM = '#FFF8F2';
 
 type Picture = {
   file: string;
-  pixels: number;
-  /** The mark's width as a share of the picture's. */
+  height: number;
+  /** Left out, the picture is square. */
+  width?: number;
+  /** The mark's height as a share of the picture's. */
   markShare: number;
   ink: string;
   ground?: string;
@@ -23,13 +25,15 @@ type Picture = {
 const INSIDE_ANDROID_MASK = 0.46;
 
 const pictures: Picture[] = [
-  { file: 'icon.png', pixels: 1024, markShare: 0.72, ink: CREAM, ground: CLAY },
-  { file: 'adaptive-icon.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: CREAM },
-  { file: 'monochrome-icon.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: '#000000' },
-  { file: 'splash.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY },
-  { file: 'splash-dark.png', pixels: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY_ON_DARK },
-  { file: 'badge.png', pixels: 144, markShare: 0.72, ink: CREAM, ground: CLAY, rounded: true },
-  { file: 'favicon.png', pixels: 48, markShare: 0.84, ink: CREAM, ground: CLAY, rounded: true },
+  { file: 'assets/icon.png', height: 1024, markShare: 0.72, ink: CREAM, ground: CLAY },
+  { file: 'assets/adaptive-icon.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: CREAM },
+  { file: 'assets/monochrome-icon.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: '#000000' },
+  { file: 'assets/splash.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY },
+  { file: 'assets/splash-dark.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY_ON_DARK },
+  { file: 'assets/badge.png', height: 144, markShare: 0.72, ink: CREAM, ground: CLAY, rounded: true },
+  { file: 'assets/favicon.png', height: 48, markShare: 0.84, ink: CREAM, ground: CLAY, rounded: true },
+  { file: 'store/play-icon.png', height: 512, markShare: 0.72, ink: CREAM, ground: CLAY },
+  { file: 'store/play-feature.png', height: 500, width: 1024, markShare: 0.64, ink: CREAM, ground: CLAY },
 ];
 
 const mark = readFileSync('assets/mark.svg', 'utf8');
@@ -38,7 +42,7 @@ const pageFor = ({ markShare, ink, ground = 'none', rounded }: Picture) => `
   <style>
     div { position: fixed; inset: 0; display: grid; place-items: center }
     div { background: ${ground}; border-radius: ${rounded ? '22.5%' : 0} }
-    svg { width: ${markShare * 100}%; color: ${ink} }
+    svg { height: ${markShare * 100}vh; color: ${ink} }
   </style>
   <div>${mark}</div>`;
 
@@ -46,11 +50,11 @@ async function drawPictures() {
   const browser = await chromium.launch({ executablePath: browserPath() });
   const page = await browser.newPage();
   for (const picture of pictures) {
-    await page.setViewportSize({ width: picture.pixels, height: picture.pixels });
+    await page.setViewportSize({ width: picture.width ?? picture.height, height: picture.height });
     await page.setContent(pageFor(picture));
     // The App Store refuses an icon that has an alpha channel.
     const opaque = picture.ground !== undefined && !picture.rounded;
-    await page.screenshot({ path: `assets/${picture.file}`, omitBackground: !opaque });
+    await page.screenshot({ path: picture.file, omitBackground: !opaque });
   }
   await browser.close();
 }
