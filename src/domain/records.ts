@@ -28,6 +28,9 @@ export const weekRecordSchema = z.object({
 
 export type WeekRecord = z.infer<typeof weekRecordSchema>;
 
+export const ENTRY_LISTS = ['timeLogs', 'changeNotes', 'outcomeEntries'] as const;
+export type EntryList = (typeof ENTRY_LISTS)[number];
+
 /**
  * Immutable: a command shares every part that it did not change, so storage and caches tell by identity
  * what is new. Areas and allocations are in area order, weeks oldest first, entries by `oldestFirst`.
@@ -59,11 +62,23 @@ export const allWeeks = ({ closed, open }: Records): WeekRecord[] => [...closed,
 export const activeAreas = ({ areas }: Pick<Records, 'areas'>): FocusArea[] =>
   areas.filter((area) => area.status === 'active');
 
+export const findArea = ({ areas }: Pick<Records, 'areas'>, id: string | undefined): FocusArea | undefined =>
+  areas.find((area) => area.id === id);
+
+export const inAreaOrder = <Row extends { areaId: string }>(areas: FocusArea[], rows: Row[]): Row[] => {
+  const place = (row: Row) => areas.findIndex((area) => area.id === row.areaId);
+  return [...rows].sort((a, b) => place(a) - place(b));
+};
+
+/** The row of a plan, a review or a draft that is about one area. */
+export const rowFor = <Row extends { areaId: string }>(rows: Row[] | undefined, areaId: string) =>
+  rows?.find((row) => row.areaId === areaId);
+
 export type Dated = { id: string; date: Day; createdAt?: string };
 
 export const createdMs = ({ createdAt }: Dated): number => (createdAt ? Date.parse(createdAt) : 0);
 
-const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
+export const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 export const oldestFirst = (a: Dated, b: Dated): number =>
   compareText(a.date, b.date) || createdMs(a) - createdMs(b) || compareText(a.id, b.id);

@@ -1,0 +1,42 @@
+import { fitToBudget } from './allocation';
+import { clamp } from './arithmetic';
+import type { PlanLine, PlanName, Progress } from './entities';
+import { atBudget, nextPlan } from './next-plan';
+import { rowFor, type Command, type Records } from './records';
+import { changeProgress, progressOf } from './review';
+
+export const MIN_AREAS_TO_COMPARE = 2;
+
+/** Plans A and B, each at the budget. Until one is edited, both are the plan on screen. */
+export function comparedPlans(records: Records): NonNullable<Progress['comparison']> {
+  const { comparison } = progressOf(records);
+  return {
+    A: atBudget(records, comparison?.A ?? nextPlan(records)),
+    B: atBudget(records, comparison?.B ?? nextPlan(records)),
+    chosen: comparison?.chosen,
+  };
+}
+
+/** The total is fixed, so more for one area comes from the others, in proportion. */
+export const editComparedPlan: Command<PlanLine & { name: PlanName }> = (
+  records,
+  { name, areaId, plannedMin },
+  now,
+) => {
+  const plans = comparedPlans(records);
+  const budgetMin = records.goal.weeklyBudgetMin;
+  const edited = { areaId, plannedMin: clamp(plannedMin, { min: 0, max: budgetMin }) };
+  const others = fitToBudget(
+    plans[name].filter((line) => line.areaId !== areaId),
+    budgetMin - edited.plannedMin,
+  );
+  const plan = plans[name].map((line) => rowFor(others, line.areaId) ?? edited);
+  return changeProgress(records, { comparison: { ...plans, [name]: plan } }, now);
+};
+
+export const choosePlan: Command<PlanName> = (records, chosen, now) =>
+  changeProgress(records, { comparison: { ...comparedPlans(records), chosen } }, now);
+
+/** Forgets both plans, so that they start again from the user's own. */
+export const restartComparison: Command = (records, _, now) =>
+  changeProgress(records, { comparison: undefined }, now);

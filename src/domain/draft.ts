@@ -1,0 +1,57 @@
+import type { Draft, Review, Settings, Verdict } from './entities';
+import { withOpenWeek, type Command, type Records } from './records';
+import { refuse } from './result';
+import { answerFor, changeProgress, changeReview, pastReviews, progressOf, withOwnAnswer } from './review';
+
+export const DRAFT_UNAVAILABLE = 'Draft unavailable — continue with your own review';
+
+const NO_DRAFT = refuse('There is no draft for this review.');
+
+/** The free draft belongs to the first review, and outlives it only if it failed there. */
+export function hasFreeDraft({ closed }: Pick<Records, 'closed'>, { freeAiDraftUsed }: Settings): boolean {
+  const firstReview = pastReviews(closed).at(-1);
+  return !freeAiDraftUsed && (!firstReview || firstReview.aiDraftStatus === 'failed');
+}
+
+export const setDraftStatus: Command<Review['aiDraftStatus']> = (records, aiDraftStatus, now) =>
+  changeReview(records, { aiDraftStatus }, now);
+
+/** Nobody is waiting any longer for a request found pending at launch or in a backup. */
+export function withoutPendingDraft(records: Records): Records {
+  const { review } = records.open;
+  return review?.aiDraftStatus === 'pending'
+    ? withOpenWeek(records, { review: { ...review, aiDraftStatus: 'failed' } })
+    : records;
+}
+
+export const receiveDraft: Command<Draft> = (records, { areas, summary }, now) => {
+  const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary, applied: true };
+  // An action typed and then erased is unanswered again.
+  const answers = progressOf(records).answers.map((own) =>
+    own.action?.trim() ? own : { ...own, action: undefined },
+  );
+  const drafted = changeProgress(records, { draft, answers }, now);
+  return drafted.ok ? setDraftStatus(drafted.value, 'done', now) : drafted;
+};
+
+/** Undoes the draft, or brings it back without another request. */
+export const setDraftApplied: Command<boolean> = (records, applied, now) => {
+  const { draft } = progressOf(records);
+  return draft ? changeProgress(records, { draft: { ...draft, applied } }, now) : NO_DRAFT;
+};
+
+/** Gives up the user's own answer for the suggestion beside it. */
+export const takeSuggestion: Command<{ areaId: string; field: keyof Verdict }> = (
+  records,
+  { areaId, field },
+  now,
+) => {
+  const answer = answerFor(records, areaId);
+  return answer?.suggestion
+    ? withOwnAnswer(
+        records,
+        { ...answer, own: { ...answer.own, [field]: undefined }, aiSuggested: true },
+        now,
+      )
+    : NO_DRAFT;
+};

@@ -1,0 +1,48 @@
+import type { Check, Decision } from './entities';
+import { rowFor, type Command, type Records } from './records';
+import { accept } from './result';
+import { answerArea, answersOf, pastReviews, type Answer } from './review';
+
+export type Hint = { decision: Decision; reason: string };
+
+const CHECK_REASONS: Record<Check, string> = {
+  held: 'guess held',
+  partly: 'guess partly held',
+  not_held: 'guess not held',
+  too_early: 'too early to tell',
+};
+
+function failedLastTwoReviews(records: Records, areaId: string): boolean {
+  const [last, beforeLast] = pastReviews(records.closed);
+  return [last, beforeLast].every(
+    (review) => rowFor(review?.perAreaJson, areaId)?.hypothesisCheck === 'not_held',
+  );
+}
+
+/** Rests on the user's own answers alone: never on the correlation, nor on an untouched draft. */
+export function hintFor(records: Records, answer: Answer): Hint | undefined {
+  const { impact, hypothesisCheck } = answer.aiSuggested ? answer.own : answer;
+  if (!impact || !hypothesisCheck) return undefined;
+  const reason = `impact ${impact}, ${CHECK_REASONS[hypothesisCheck]}`;
+  const notHeld = hypothesisCheck === 'not_held';
+
+  if (notHeld && impact <= 2) return { decision: 'stop', reason };
+  if (notHeld && impact === 3 && failedLastTwoReviews(records, answer.area.id)) {
+    return { decision: 'stop', reason: `${reason} in three reviews running` };
+  }
+  if (hypothesisCheck === 'held' && impact >= 4) return { decision: 'grow', reason };
+  return { decision: notHeld || impact <= 2 ? 'test' : 'keep', reason };
+}
+
+/** The hints that differ from the decisions as they stand. */
+export const untakenHints = (records: Records) =>
+  answersOf(records).flatMap((answer) => {
+    const decision = hintFor(records, answer)?.decision;
+    return decision && decision !== answer.decision ? { areaId: answer.area.id, decision } : [];
+  });
+
+export const takeHints: Command = (records, _, now) =>
+  untakenHints(records)
+    // Stops go first, to free the slots that the others may need.
+    .sort((a, b) => Number(b.decision === 'stop') - Number(a.decision === 'stop'))
+    .reduce((soFar, hint) => (soFar.ok ? answerArea(soFar.value, hint, now) : soFar), accept(records));

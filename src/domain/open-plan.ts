@@ -1,0 +1,15 @@
+import type { PlanLine } from './entities';
+import { isPlannable, UNPLANNABLE } from './next-plan';
+import { findArea, inAreaOrder, rowFor, withOpenWeek, type Command } from './records';
+import { accept, refuse } from './result';
+
+/** Sets one area's planned minutes in the open week, by hand. */
+export const planArea: Command<PlanLine> = (records, { areaId, plannedMin }, now) => {
+  if (findArea(records, areaId)?.status !== 'active') return refuse('A stopped area gets no time.');
+  if (!isPlannable(plannedMin)) return UNPLANNABLE;
+  const { id: weekId, allocations } = records.open;
+  const existing = rowFor(allocations, areaId);
+  const edited = { id: existing?.id ?? now.newId(), weekId, areaId, plannedMin, source: 'manual' as const };
+  const others = allocations.filter((allocation) => allocation !== existing);
+  return accept(withOpenWeek(records, { allocations: inAreaOrder(records.areas, [...others, edited]) }));
+};

@@ -1,0 +1,2 @@
+export { readDuration } from './duration-reader';
+export { readNumber } from './number-reader';
