@@ -1,0 +1,109 @@
+import { noonOf, type Day } from '@/domain/calendar';
+import { confirmNextWeek } from '@/domain/close-week';
+import type { Decision, Verdict } from '@/domain/entities';
+import { saveLog, saveOutcome } from '@/domain/entries';
+import { asTypedGoal, goalForm, setupForm, type AreaInput, type GoalInput } from '@/domain/forms';
+import { editGoal } from '@/domain/goal';
+import { activeAreas, type Command, type Now, type Records } from '@/domain/records';
+import type { Result } from '@/domain/result';
+import { answerArea, startReview } from '@/domain/review';
+import { confirmFirstWeek, firstRecords } from '@/domain/setup';
+import { findTemplate, startingSetup } from '@/domain/templates';
+
+import { seededRandom, type Random } from './seeded-random';
+
+const noonOn = (today: Day, random: Random): Now => ({
+  today,
+  instant: noonOf(today).toISOString(),
+  newId: random.uuid,
+});
+
+/** One user's life with the rules, on a clock that the teller sets. Areas are named by their place. */
+export class Story {
+  constructor(
+    public records: Records,
+    public today: Day,
+    private readonly random = seededRandom(`${today} ${records.open.id}`),
+  ) {}
+
+  /** The Sales template at 10 hours, planned 240, 240 and 120, with its first week confirmed. */
+  static setUp(
+    today: Day,
+    { areas, ...changes }: Partial<GoalInput> & { areas?: AreaInput[] } = {},
+    seed = 1,
+  ): Story {
+    const random = seededRandom(`ids ${seed}`);
+    const sales = setupForm.parse(startingSetup(findTemplate('sales')));
+    const input = {
+      goal: { ...sales.goal, ...changes },
+      areas: areas ?? sales.areas,
+      roleTemplateId: 'sales',
+    };
+    return new Story(firstRecords(input, noonOn(today, random)), today, random).do(
+      confirmFirstWeek,
+      undefined,
+    );
+  }
+
+  on(day: Day): this {
+    this.today = day;
+    return this;
+  }
+
+  try<Input>(command: Command<Input>, input: Input): Result<Records> {
+    const result = command(this.records, input, noonOn(this.today, this.random));
+    if (result.ok) this.records = result.value;
+    return result;
+  }
+
+  do<Input>(command: Command<Input>, input: Input): this {
+    const result = this.try(command, input);
+    if (!result.ok) throw new Error(result.reason);
+    return this;
+  }
+
+  areaId(place: number): string {
+    return this.records.areas[place]?.id ?? '';
+  }
+
+  log(place: number, minutes: number, date = this.today): this {
+    return this.do(saveLog, { areaId: this.areaId(place), minutes, date });
+  }
+
+  outcome(value: number, date = this.today): this {
+    return this.do(saveOutcome, { value, date });
+  }
+
+  changeGoal(changes: Partial<GoalInput>, isNewMeasure = false): this {
+    return this.do(editGoal, {
+      goal: { ...goalForm.parse(asTypedGoal(this.records.goal)), ...changes },
+      isNewMeasure,
+    });
+  }
+
+  answer(place: number, given: Partial<Verdict>): this {
+    return this.do(startReview, undefined).do(answerArea, { areaId: this.areaId(place), ...given });
+  }
+
+  /** Answers the review for each active area in turn. Any beyond the decisions given are kept. */
+  decide(...decisions: Decision[]): this {
+    this.do(startReview, undefined);
+    activeAreas(this.records).forEach(({ id }, index) => {
+      this.do(answerArea, {
+        areaId: id,
+        impact: 3,
+        hypothesisCheck: 'partly',
+        decision: decisions[index] ?? 'keep',
+      });
+    });
+    return this;
+  }
+
+  confirm(): this {
+    return this.do(confirmNextWeek, undefined);
+  }
+
+  review(...decisions: Decision[]): this {
+    return this.decide(...decisions).confirm();
+  }
+}

@@ -1,0 +1,22 @@
+import type { Command, Records } from '@/domain/records';
+import { refuse, type Result } from '@/domain/result';
+
+import { track, type ActionType } from './analytics';
+import { commit } from './saving';
+import { tick, useApp } from './store';
+
+/** What a command would make of the records at this moment. Nothing changes. */
+export function rehearse<Input>(command: Command<Input>, input: Input): Result<Records> {
+  const { records } = useApp.getState();
+  return records ? command(records, input, tick()) : refuse('Set up your goal first.');
+}
+
+/** Runs a command on the records as they are at this tap, then shows and saves the result. */
+export function run<Input>(command: Command<Input>, input: Input, action?: ActionType): Result<Records> {
+  const result = rehearse(command, input);
+  if (result.ok) {
+    commit({ records: result.value });
+    if (action) track(action);
+  }
+  return result;
+}

@@ -1,0 +1,35 @@
+import { withoutPendingDraft } from '@/domain/draft';
+import { refuse, type Result } from '@/domain/result';
+import { removeExportedCopies, removePickedCopies } from '@/storage/files';
+import { phoneStore } from '@/storage/phone-store';
+
+import { emptyDocument, tick, useApp } from './store';
+
+/** Removes slices that nothing points to, and cached copies of backups. */
+export async function sweepLeftovers(): Promise<Result<void>> {
+  const swept = await phoneStore.sweep();
+  try {
+    removeExportedCopies();
+    removePickedCopies();
+    return swept;
+  } catch {
+    return refuse('A cached backup could not be removed.');
+  }
+}
+
+export async function loadRecords(): Promise<void> {
+  const loaded = await phoneStore.load();
+  if (!loaded.ok) return useApp.setState({ load: { status: 'unreadable', reason: loaded.reason } });
+
+  const { document: { records, settings } = emptyDocument(), fellBack } = loaded.value;
+  tick();
+  useApp.setState({
+    load: { status: 'ready' },
+    records: records && withoutPendingDraft(records),
+    settings,
+    fellBack,
+  });
+  void sweepLeftovers();
+}
+
+export const dismissFallbackNotice = (): void => useApp.setState({ fellBack: false });

@@ -1,0 +1,45 @@
+import type { Settings } from '@/domain/entities';
+import type { StoredDocument } from '@/domain/records';
+import type { Result } from '@/domain/result';
+import { phoneStore } from '@/storage/phone-store';
+
+import { useApp } from './store';
+
+let lastJob: Promise<unknown> = Promise.resolve();
+let isSaveWaiting = false;
+
+function afterEarlierJobs<Value>(job: () => Promise<Value>): Promise<Value> {
+  const done = lastJob.then(job);
+  lastJob = done;
+  return done;
+}
+
+/** Saves the state as it is when its turn comes, so a burst of taps makes few writes. */
+export function saveSoon(): void {
+  if (isSaveWaiting) return;
+  isSaveWaiting = true;
+  void afterEarlierJobs(async () => {
+    isSaveWaiting = false;
+    const { records, settings } = useApp.getState();
+    const saved = await phoneStore.save({ records, settings });
+    useApp.setState({ saveFailure: saved.ok ? undefined : saved.reason });
+  });
+}
+
+/** Shows a change at once, and saves it. */
+export function commit(change: Partial<StoredDocument>): void {
+  useApp.setState(change);
+  saveSoon();
+}
+
+export const changeSettings = (changes: Partial<Settings>): void =>
+  commit({ settings: { ...useApp.getState().settings, ...changes } });
+
+/** Swaps the whole document. The screens change only once it is safely stored. */
+export const swapDocument = (document: StoredDocument, how: 'replace' | 'erase'): Promise<Result<void>> =>
+  afterEarlierJobs(async () => {
+    const stored = await phoneStore[how](document);
+    if (stored.ok)
+      useApp.setState({ ...document, load: { status: 'ready' }, fellBack: false, saveFailure: undefined });
+    return stored;
+  });

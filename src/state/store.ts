@@ -1,0 +1,37 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import { dayOf, type Day } from '@/domain/calendar';
+import { freshSettings, type Now, type StoredDocument } from '@/domain/records';
+
+export type AppState = StoredDocument & {
+  /** Until this is `ready`, `records` being null says nothing about what is stored. */
+  load: { status: 'loading' | 'ready' } | { status: 'unreadable'; reason: string };
+  /** The newest save could not be read, so the one before it is shown. */
+  fellBack: boolean;
+  /** Why the latest changes are on screen but not yet on the phone. */
+  saveFailure?: string;
+  today: Day;
+  instant: string;
+};
+
+export function readClock(): Now {
+  const date = new Date();
+  return { today: dayOf(date), instant: date.toISOString(), newId: randomUUID };
+}
+
+export const emptyDocument = (): StoredDocument => ({ records: null, settings: freshSettings(randomUUID()) });
+
+export const useApp = create<AppState>(() => {
+  const { today, instant } = readClock();
+  return { ...emptyDocument(), load: { status: 'loading' }, fellBack: false, today, instant };
+});
+
+export const useToday = (): Day => useApp((state) => state.today);
+
+/** Reads the clock afresh, for the screens too. */
+export function tick(): Now {
+  const now = readClock();
+  useApp.setState({ today: now.today, instant: now.instant });
+  return now;
+}

@@ -1,0 +1,55 @@
+import type { Billing } from '@/billing/billing';
+import { storeBilling } from '@/billing/store-billing';
+import { accessAt, withEntitlement, type Access, type Entitlement } from '@/domain/subscription';
+
+import { track } from './analytics';
+import { commit } from './saving';
+import { tick, useApp } from './store';
+
+let billing: Billing = storeBilling;
+let answersHeard = 0;
+
+/** Called before launch by a build that has another store behind the same interface. */
+export function provideBilling(store: Billing): void {
+  billing = store;
+}
+
+export const useAccess = (): Access => useApp(({ settings, instant }) => accessAt(settings, instant));
+
+export const isSubscribed = (): boolean =>
+  accessAt(useApp.getState().settings, tick().instant) === 'subscribed';
+
+function hear(answer: Entitlement) {
+  if (answer === 'unknown') return;
+  answersHeard += 1;
+  commit({ settings: withEntitlement(useApp.getState().settings, answer, tick().instant) });
+}
+
+export async function checkEntitlement(): Promise<void> {
+  const heardBefore = answersHeard;
+  const answer = await billing.getEntitlement();
+  // A slow check must not undo a purchase that finished meanwhile.
+  if (answersHeard === heardBefore) hear(answer);
+}
+
+export const watchEntitlement = (): (() => void) => billing.onChange(hear);
+
+export const loadOffer = () => billing.getOffer();
+export const manageSubscription = () => billing.manage();
+
+export async function subscribe() {
+  const outcome = await billing.purchase();
+  if (outcome === 'purchased') {
+    hear('active');
+    track('subscribe');
+  }
+  return outcome;
+}
+
+export async function restorePurchases() {
+  track('restore_purchases');
+  const outcome = await billing.restore();
+  if (outcome === 'restored') hear('active');
+  if (outcome === 'nothing') hear('inactive');
+  return outcome;
+}

@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+export const KEY_PREFIX = 'weekvane/';
+export const POINTER_KEY = `${KEY_PREFIX}pointer`;
+export const STORAGE_VERSION = 1;
+
+/** For each section of the document, the keys of its slices. */
+const versionSchema = z.array(z.array(z.string()));
+
+const pointerSchema = z.object({
+  format: z.int(),
+  current: z.optional(versionSchema),
+  lastGood: z.optional(versionSchema),
+  // Slices that could not be read. Only Delete all removes them.
+  setAside: z.array(z.string()),
+});
+
+export type Version = z.infer<typeof versionSchema>;
+export type Pointer = z.infer<typeof pointerSchema>;
+
+export const BLANK_POINTER: Pointer = { format: STORAGE_VERSION, setAside: [] };
+
+export const parsePointer = (text: string): Pointer => pointerSchema.parse(JSON.parse(text));
+
+export const isSliceKey = (key: string): boolean => key.startsWith(KEY_PREFIX) && key !== POINTER_KEY;
+
+export const keysNamedBy = ({ current = [], lastGood = [], setAside }: Pointer): string[] => [
+  ...current.flat(),
+  ...lastGood.flat(),
+  ...setAside,
+];
