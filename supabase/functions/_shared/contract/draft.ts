@@ -4,10 +4,12 @@ export const MAX_WEEKS_SENT = 12;
 export const MAX_NOTES_SENT = 60;
 export const MAX_ACTION_LENGTH = 280;
 export const MAX_SUMMARY_LENGTH = 2000;
+export const MAX_DRAFT_BODY_BYTES = 256 * 1024;
 
 // Five areas can be replaced in each of the twelve weeks, and late minutes can name five more.
 const MAX_AREAS_SENT = 70;
 const MAX_AREAS_IN_A_WEEK = 10;
+const MAX_ACTIVE_AREAS = 5;
 
 const text = (max: number) => z.string().check(z.maxLength(max));
 const list = <Item extends z.core.SomeType>(item: Item, max: number) => z.array(item).check(z.maxLength(max));
@@ -58,11 +60,32 @@ const recordsSchema = z.strictObject({
   ),
 });
 
-export const draftRequestSchema = z.strictObject({
-  installId: z.guid(),
-  kind: z.enum(['review', 'summary']),
-  records: recordsSchema,
-});
+const allDifferent = (ids: string[]) => new Set(ids).size === ids.length;
+
+function areaIdsResolve({ areas, weeks, changeNotes }: DraftRecords): boolean {
+  const ids = areas.map((area) => area.id);
+  const isKnown = (entry: { areaId?: string }) => entry.areaId === undefined || ids.includes(entry.areaId);
+  return (
+    allDifferent(ids) &&
+    changeNotes.every(isKnown) &&
+    weeks.every((week) => week.areas.every(isKnown) && allDifferent(week.areas.map((row) => row.areaId)))
+  );
+}
+
+const weeksRunOldestFirst = ({ weeks }: DraftRecords): boolean =>
+  weeks.every((week, index) => week.startDate > (weeks[index - 1]?.startDate ?? ''));
+
+function hasAreasToReview({ areas }: DraftRecords): boolean {
+  const active = areas.filter((area) => area.active).length;
+  return active >= 1 && active <= MAX_ACTIVE_AREAS;
+}
+
+export const draftRequestSchema = z
+  .strictObject({ installId: z.guid(), kind: z.enum(['review', 'summary']), records: recordsSchema })
+  .check(
+    z.refine(({ records }) => areaIdsResolve(records) && weeksRunOldestFirst(records)),
+    z.refine(({ kind, records }) => kind === 'summary' || hasAreasToReview(records)),
+  );
 
 const draftReplySchema = z.object({
   areas: z.array(z.object({ areaId, impact, hypothesisCheck, decision, action, aiSuggested: z.boolean() })),
@@ -75,6 +98,20 @@ export type DraftReply = z.infer<typeof draftReplySchema>;
 
 export const areasToDraft = ({ kind, records }: DraftRequest): string[] =>
   kind === 'review' ? records.areas.filter((area) => area.active).map((area) => area.id) : [];
+
+const bodyBytes = (request: DraftRequest) => new TextEncoder().encode(JSON.stringify(request)).length;
+
+/**
+ * The request, less as many of its oldest change notes as the body limit demands. Only a history with nearly
+ * every text at full length in four-byte characters, such as Adlam or emoji, loses any.
+ */
+export function fitToBodyLimit(request: DraftRequest): DraftRequest {
+  const { records } = request;
+  if (records.changeNotes.length === 0 || bodyBytes(request) <= MAX_DRAFT_BODY_BYTES) return request;
+  const oldest = records.changeNotes.reduce((a, b) => (b.date < a.date ? b : a));
+  const changeNotes = records.changeNotes.filter((note) => note !== oldest);
+  return fitToBodyLimit({ ...request, records: { ...records, changeNotes } });
+}
 
 /** The reply, if it is well formed and answers for each area asked about exactly once. */
 export function validReply(reply: unknown, request: DraftRequest): DraftReply | null {

@@ -1,0 +1,3 @@
+import { draftHandler } from './handler.ts';
+
+Deno.serve(draftHandler(Deno.env.toObject()));

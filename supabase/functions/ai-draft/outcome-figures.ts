@@ -1,0 +1,75 @@
+import type { DraftRecords } from '../_shared/contract/draft.ts';
+
+type Measure = DraftRecords['measure'];
+type Reading = { weekOf: string; value: number };
+
+export type OutcomeChange = {
+  from: number;
+  to: number;
+  amount: number;
+  direction: 'better' | 'worse' | 'unchanged';
+  weeksApart: number;
+};
+
+export type OutcomeFigures = Measure & {
+  /** `change` is against the last earlier week with a value. Null means not recorded. */
+  weeks: { weekOf: string; value: number | null; change: OutcomeChange | null }[];
+  changeOverPeriod: OutcomeChange | null;
+  /** From the latest value, and 0 once the target is reached. */
+  leftToTarget: number | null;
+};
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+function decimalPlaces(value: number): number {
+  const [digits = '', exponent = '0'] = value.toExponential().split('e');
+  return (digits.split('.')[1]?.length ?? 0) - Number(exponent);
+}
+
+// Rounded to the precision entered, or 0.3 less 0.1 would reach the model as 0.19999999999999998.
+function difference(from: number, to: number): number {
+  const places = Math.min(100, Math.max(0, decimalPlaces(from), decimalPlaces(to)));
+  return Number((to - from).toFixed(places));
+}
+
+function directionOf(amount: number, { lowerIsBetter }: Measure): OutcomeChange['direction'] {
+  if (amount === 0) return 'unchanged';
+  const fell = amount < 0;
+  return fell === lowerIsBetter ? 'better' : 'worse';
+}
+
+function changeAcross(readings: Reading[], measure: Measure): OutcomeChange | null {
+  const [first, ...later] = readings;
+  const last = later.at(-1);
+  if (!first || !last) return null;
+  const amount = difference(first.value, last.value);
+  return {
+    from: first.value,
+    to: last.value,
+    amount,
+    direction: directionOf(amount, measure),
+    weeksApart: Math.round((Date.parse(last.weekOf) - Date.parse(first.weekOf)) / WEEK_MS),
+  };
+}
+
+function leftToTarget(latest: Reading | undefined, { target, lowerIsBetter }: Measure): number | null {
+  if (!latest || target === undefined) return null;
+  return Math.max(0, lowerIsBetter ? difference(target, latest.value) : difference(latest.value, target));
+}
+
+export function outcomeFigures({ measure, weeks }: DraftRecords): OutcomeFigures {
+  const readings = weeks.flatMap(({ startDate, outcome }) =>
+    outcome === undefined ? [] : [{ weekOf: startDate, value: outcome }],
+  );
+  const lastTwoUpTo = (day: string) => readings.filter(({ weekOf }) => weekOf <= day).slice(-2);
+  return {
+    ...measure,
+    weeks: weeks.map(({ startDate, outcome }) => ({
+      weekOf: startDate,
+      value: outcome ?? null,
+      change: outcome === undefined ? null : changeAcross(lastTwoUpTo(startDate), measure),
+    })),
+    changeOverPeriod: changeAcross(readings, measure),
+    leftToTarget: leftToTarget(readings.at(-1), measure),
+  };
+}

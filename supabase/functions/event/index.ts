@@ -1,0 +1,3 @@
+import { eventHandler } from './handler.ts';
+
+Deno.serve(eventHandler(Deno.env.toObject()));
