@@ -2,7 +2,7 @@ import { noonOf, type Day } from '@/domain/calendar';
 import { confirmNextWeek } from '@/domain/close-week';
 import type { Decision, Verdict } from '@/domain/entities';
 import { saveLog, saveOutcome } from '@/domain/entries';
-import { asTypedGoal, goalForm, setupForm, type AreaInput, type GoalInput } from '@/domain/forms';
+import { asTypedGoal, goalForm, type AreaInput, type GoalInput } from '@/domain/forms';
 import { editGoal } from '@/domain/goal';
 import { activeAreas, type Command, type Now, type Records } from '@/domain/records';
 import type { Result } from '@/domain/result';
@@ -33,9 +33,9 @@ export class Story {
     seed = 1,
   ): Story {
     const random = seededRandom(`ids ${seed}`);
-    const sales = setupForm.parse(startingSetup(findTemplate('sales')));
+    const sales = startingSetup(findTemplate('sales'));
     const input = {
-      goal: { ...sales.goal, ...changes },
+      goal: { ...goalForm.parse(sales.goal), ...changes },
       areas: areas ?? sales.areas,
       roleTemplateId: 'sales',
     };

@@ -98,3 +98,7 @@ export const previewAllocation = (areas: DecidedArea[], budgetMin: number): Prev
     ...row,
     balancingMin: row.plannedMin - beforeBalancing(row),
   }));
+
+/** The next value on the grid, up or down. */
+export const stepOnGrid = (minutes: number, direction: 1 | -1): number =>
+  Math.max(0, ((direction > 0 ? Math.floor : Math.ceil)(minutes / GRID_MIN) + direction) * GRID_MIN);

@@ -12,9 +12,28 @@ import type { Command, Dated, Now, Records, WeekRecord } from './records';
 import { accept, refuse } from './result';
 import { answersOf, progressOf, reviewOf, unansweredBefore } from './review';
 import { budgetOf, isLate } from './week-time';
+import { bridgeNote, hasBegun } from './week-timing';
+import { counted, dayText, namedDayText } from './wording';
 
 export const nextWeekSpan = ({ goal, open }: Records, today: Day): Span =>
   laterWeekFor(today, open, goal.weekStartDay);
+
+/** What the user should know of the calendar before confirming. */
+export function confirmNotes(records: Records, today: Day): string[] {
+  const { open } = records;
+  const next = nextWeekSpan(records, today);
+  const late = entriesOf(open).filter(({ item }) => isLate(open, item));
+  const destination = late.every(({ item }) => item.date >= next.startDate)
+    ? 'the new week'
+    : 'the weeks they are dated in';
+  return [
+    !hasBegun(next, today) &&
+      `The new week opens now and starts on ${namedDayText(next.startDate)}. What you record before then counts toward it.`,
+    late.length > 0 &&
+      `${counted(late.length, 'record')} dated after ${dayText(open.endDate)} will move to ${destination}.`,
+    bridgeNote(next),
+  ].filter((note) => typeof note === 'string');
+}
 
 function completedReview(records: Records, now: Now): Review {
   const { id, weekId, aiDraftStatus } = reviewOf(records, now);

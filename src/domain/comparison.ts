@@ -1,6 +1,5 @@
-import { fitToBudget } from './allocation';
-import { clamp } from './arithmetic';
-import type { PlanLine, PlanName, Progress } from './entities';
+import { fitToBudget, stepOnGrid } from './allocation';
+import type { PlanName, Progress } from './entities';
 import { atBudget, nextPlan } from './next-plan';
 import { rowFor, type Command, type Records } from './records';
 import { changeProgress, progressOf } from './review';
@@ -18,14 +17,15 @@ export function comparedPlans(records: Records): NonNullable<Progress['compariso
 }
 
 /** The total is fixed, so more for one area comes from the others, in proportion. */
-export const editComparedPlan: Command<PlanLine & { name: PlanName }> = (
+export const stepComparedPlan: Command<{ name: PlanName; areaId: string; direction: 1 | -1 }> = (
   records,
-  { name, areaId, plannedMin },
+  { name, areaId, direction },
   now,
 ) => {
   const plans = comparedPlans(records);
   const budgetMin = records.goal.weeklyBudgetMin;
-  const edited = { areaId, plannedMin: clamp(plannedMin, { min: 0, max: budgetMin }) };
+  const stepped = stepOnGrid(rowFor(plans[name], areaId)?.plannedMin ?? 0, direction);
+  const edited = { areaId, plannedMin: Math.min(stepped, budgetMin) };
   const others = fitToBudget(
     plans[name].filter((line) => line.areaId !== areaId),
     budgetMin - edited.plannedMin,

@@ -83,6 +83,10 @@ function save<Input extends Saving<Dated> & { areaId?: string }>(
 export const saveLog: Command<Saving<TimeLog>> = (records, log, now) =>
   save(records, 'timeLogs', { ...log, note: log.note || undefined }, now);
 
+/** Dated by the clock at the tap, not by the day that the screen was drawn. */
+export const logToday: Command<Pick<TimeLog, 'areaId' | 'minutes'>> = (records, log, now) =>
+  saveLog(records, { ...log, date: now.today }, now);
+
 export const saveChangeNote: Command<Saving<ChangeNote>> = (records, note, now) =>
   save(records, 'changeNotes', { ...note, areaId: note.areaId || undefined }, now);
 

@@ -43,7 +43,7 @@ export function patternSentence(goal: Goal, pattern: Pattern): string {
 }
 
 /** "3h 15m of 4h planned (81%), 36% of your time". */
-export function timeSentence({ loggedMin, plannedMin, ofPlan, share = 0 }: AreaEvidence): string {
+function timeSentence({ loggedMin, plannedMin, ofPlan, share = 0 }: AreaEvidence): string {
   if (loggedMin === 0)
     return `no time logged, ${plannedMin > 0 ? `${timeText(plannedMin)} planned` : 'unplanned'}`;
   const againstPlan =
@@ -60,16 +60,18 @@ function outcomeSentence(records: Records): string {
   return `${measureName}: ${value}${change}. ${comparisonText(reading)}.`;
 }
 
+export function evidenceSentence(goal: Goal, evidence: AreaEvidence): string {
+  const { pattern } = evidence;
+  const time = `${timeSentence(evidence)}.`;
+  return pattern ? `${time} ${PATTERN_WORDS[pattern.label]}: ${patternSentence(goal, pattern)}` : time;
+}
+
 /** The summary that a review keeps as written, one line for each finding. */
 export const evidenceText = (records: Records): string =>
   [
     outcomeSentence(records),
-    ...evidenceFor(records).map((evidence) => {
-      const { area, pattern } = evidence;
-      const time = `${area.name}: ${timeSentence(evidence)}.`;
-      return pattern
-        ? `${time} ${PATTERN_WORDS[pattern.label]}. ${patternSentence(records.goal, pattern)}`
-        : time;
-    }),
+    ...evidenceFor(records).map(
+      (evidence) => `${evidence.area.name}: ${evidenceSentence(records.goal, evidence)}`,
+    ),
     DISCLAIMER,
   ].join('\n');

@@ -26,7 +26,7 @@ const calendarFacts = remember((week: WeekRecord) => ({
   dayAfter: shiftDay(week.endDate, 1),
 }));
 
-export const comparableWeeks = ({ goal, closed }: Records): WeekRecord[] =>
+export const comparableWeeks = ({ goal, closed }: Pick<Records, 'goal' | 'closed'>): WeekRecord[] =>
   closed.filter((week) => hasCurrentMeasure(goal, week));
 
 function startingValue(goal: Goal, week: WeekRecord, previous: WeekRecord | undefined): number | undefined {
@@ -61,23 +61,33 @@ function patternOf(pairs: Pair[]): Pattern {
   return { label: r > 0 ? 'together' : 'opposite', r, pairs };
 }
 
+// A pattern rests on closed weeks alone, so it is worked out once however the open week changes.
+const patternsIn = remember((closed: WeekRecord[]) =>
+  remember((goal: Goal) => {
+    const weeks = comparableWeeks({ goal, closed });
+    const changes = weeklyChanges(goal, weeks);
+    return remember((area: FocusArea) => {
+      if (weeks.length < MIN_CLOSED_WEEKS) return undefined;
+      const firstWeek = firstWeekOf(area, closed);
+      const pairs = changes
+        .filter(({ week }) => firstWeek && week.startDate >= firstWeek.startDate)
+        .map(({ week, change }) => ({ week, change, minutes: areaTime(week, area).loggedMin }));
+      return patternOf(pairs);
+    });
+  }),
+);
+
 /** What the records show for each active area in the open week. */
 export function evidenceFor(records: Records): AreaEvidence[] {
-  const weeks = comparableWeeks(records);
-  const changes = weeklyChanges(records.goal, weeks);
+  const patternFor = patternsIn(records.closed)(records.goal);
   const weekMin = totalLogged(records.open);
-
   return activeAreas(records).map((area) => {
     const time = areaTime(records.open, area);
-    const firstWeek = firstWeekOf(area, records.closed);
-    const pairs = changes
-      .filter(({ week }) => firstWeek && week.startDate >= firstWeek.startDate)
-      .map(({ week, change }) => ({ week, change, minutes: areaTime(week, area).loggedMin }));
     return {
       ...time,
       ofPlan: time.plannedMin > 0 ? time.loggedMin / time.plannedMin : undefined,
       share: weekMin > 0 ? time.loggedMin / weekMin : undefined,
-      pattern: weeks.length >= MIN_CLOSED_WEEKS ? patternOf(pairs) : undefined,
+      pattern: patternFor(area),
     };
   });
 }

@@ -37,6 +37,8 @@ const typed = (read: (text: string) => Result<number>) =>
 export const readOptionalNumber = (text: string, unit: string): Result<number | undefined> =>
   text.trim() === '' ? { ok: true, value: undefined } : readNumber(text, NUMBER_LOCALE, unit);
 
+const day = z.iso.date('Choose a day.');
+
 const goalFields = z.object({
   title: line(MAX_LENGTH.goalTitle).check(z.minLength(1, 'Write your goal.')),
   measureName: line(MAX_LENGTH.measureName).check(z.minLength(1, 'Name the number you want to move.')),
@@ -66,8 +68,7 @@ export const areaForm = z.object({
   hypothesis: prose(MAX_LENGTH.hypothesis),
 });
 
-export const setupForm = z.object({
-  goal: goalForm,
+export const areaListForm = z.object({
   areas: z.array(areaForm).check(
     z.minLength(1),
     z.maxLength(MAX_ACTIVE_AREAS, AREA_LIMIT_MESSAGE),
@@ -84,24 +85,25 @@ export const setupForm = z.object({
 export const logForm = z.object({
   areaId: z.string().check(z.minLength(1, 'Choose a focus area.')),
   minutes: typed((text) => readDuration(text, LOG_FIELD)),
-  date: z.iso.date(),
+  date: day,
   note: prose(MAX_LENGTH.note),
 });
 
 export const changeNoteForm = z.object({
   areaId: z.string(),
   text: prose(MAX_LENGTH.note).check(z.minLength(1, 'Write what changed.')),
-  date: z.iso.date(),
+  date: day,
 });
 
 export const outcomeForm = (unit: string) =>
-  z.object({ value: typed((text) => readNumber(text, NUMBER_LOCALE, unit)), date: z.iso.date() });
+  z.object({ value: typed((text) => readNumber(text, NUMBER_LOCALE, unit)), date: day });
 
 export type TypedGoal = z.input<typeof goalForm>;
 export type GoalInput = z.output<typeof goalForm>;
 export type AreaInput = z.output<typeof areaForm>;
-export type TypedSetup = z.input<typeof setupForm>;
-export type SetupInput = z.output<typeof setupForm>;
+export type AreaList = z.output<typeof areaListForm>;
+export type TypedSetup = AreaList & { goal: TypedGoal };
+export type SetupInput = AreaList & { goal: GoalInput; roleTemplateId?: string };
 
 export const asTypedGoal = (goal: Goal): TypedGoal => ({
   title: goal.title,

@@ -1,6 +1,5 @@
 import type { Check, Decision } from './entities';
-import { rowFor, type Command, type Records } from './records';
-import { accept } from './result';
+import { rowFor, runEach, type Command, type Records } from './records';
 import { answerArea, answersOf, pastReviews, type Answer } from './review';
 
 export type Hint = { decision: Decision; reason: string };
@@ -41,8 +40,10 @@ export const untakenHints = (records: Records) =>
     return decision && decision !== answer.decision ? { areaId: answer.area.id, decision } : [];
   });
 
-export const takeHints: Command = (records, _, now) =>
-  untakenHints(records)
-    // Stops go first, to free the slots that the others may need.
-    .sort((a, b) => Number(b.decision === 'stop') - Number(a.decision === 'stop'))
-    .reduce((soFar, hint) => (soFar.ok ? answerArea(soFar.value, hint, now) : soFar), accept(records));
+export const takeHints: Command = (records, _, now) => {
+  // Stops go first, to free the slots that the others may need.
+  const hints = untakenHints(records).sort(
+    (a, b) => Number(b.decision === 'stop') - Number(a.decision === 'stop'),
+  );
+  return runEach(answerArea, hints, records, now);
+};

@@ -100,3 +100,9 @@ export const withCutSpread = (records: Records): PlanRow[] =>
   );
 
 export const spreadCut: Command = (records, _, now) => editByHand(records, withCutSpread(records), now);
+
+/** Gives an area only what its decision called for, without what was added to meet the budget. */
+export const leaveRestUnplanned: Command<string> = (records, areaId, now) => {
+  const row = rowFor(previewRows(records), areaId);
+  return row ? editNextPlan(records, { areaId, plannedMin: beforeBalancing(row.preview) }, now) : UNPLANNABLE;
+};

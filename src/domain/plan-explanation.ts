@@ -52,8 +52,10 @@ export function explainRow(records: Records, row: PlanRow): string {
   return `${sentences.join('. ')}.`;
 }
 
+export type Remedy = 'leaveUnplanned' | 'spreadCut';
+
 /** The way out to offer where meeting the budget has bent a row away from its decision. */
-export function remedyFor(records: Records, row: PlanRow): 'leaveUnplanned' | 'spreadCut' | undefined {
+export function remedyFor(records: Records, row: PlanRow): Remedy | undefined {
   if (row.source !== 'review') return undefined;
   if (isOverTestCap(row.preview)) return 'leaveUnplanned';
   const rows = nextPlan(records);

@@ -13,7 +13,7 @@ import {
   type Goal,
   type Settings,
 } from './entities';
-import type { Result } from './result';
+import { accept, type Result } from './result';
 
 /** A week with everything that belongs to it. */
 export const weekRecordSchema = z.object({
@@ -45,6 +45,15 @@ export type Now = { today: Day; instant: string; newId: () => string };
 
 export type Command<Input = void> = (records: Records, input: Input, now: Now) => Result<Records>;
 
+/** Runs a command once for each input. One refusal refuses them all. */
+export const runEach = <Input>(
+  command: Command<Input>,
+  inputs: Input[],
+  records: Records,
+  now: Now,
+): Result<Records> =>
+  inputs.reduce((soFar, input) => (soFar.ok ? command(soFar.value, input, now) : soFar), accept(records));
+
 export const freshSettings = (installId: string): Settings => ({
   installId,
   analyticsEnabled: false,
@@ -61,6 +70,10 @@ export const allWeeks = ({ closed, open }: Records): WeekRecord[] => [...closed,
 
 export const activeAreas = ({ areas }: Pick<Records, 'areas'>): FocusArea[] =>
   areas.filter((area) => area.status === 'active');
+
+/** The areas that an entry can name: the active ones, and its own even if that has stopped. */
+export const choosableAreas = ({ areas }: Pick<Records, 'areas'>, ownId: string | undefined): FocusArea[] =>
+  areas.filter((area) => area.status === 'active' || area.id === ownId);
 
 export const findArea = ({ areas }: Pick<Records, 'areas'>, id: string | undefined): FocusArea | undefined =>
   areas.find((area) => area.id === id);

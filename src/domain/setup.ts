@@ -9,7 +9,7 @@ import { accept } from './result';
 import { findTemplate, startingWeight } from './templates';
 
 /** The first records: the goal, its areas, and a first week whose plan awaits confirmation. */
-export function firstRecords(input: SetupInput & { roleTemplateId?: string }, now: Now): Records {
+export function firstRecords(input: SetupInput, now: Now): Records {
   const { roleTemplateId } = input;
   const goal = { id: now.newId(), ...input.goal, roleTemplateId, createdAt: now.instant };
   const areas: FocusArea[] = [];

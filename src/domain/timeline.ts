@@ -2,7 +2,7 @@ import { DAYS_IN_WEEK, shiftDay, weeksApart, type Span } from './calendar';
 import type { Goal } from './entities';
 import { hasCurrentMeasure, outcomeOf } from './outcome';
 import type { WeekRecord } from './records';
-import { isLate } from './week-time';
+import { notesIn } from './week-time';
 
 /** How many weeks a multi-week review can span. */
 export const RANGE_WEEKS = { min: 2, max: 12 } as const;
@@ -34,5 +34,5 @@ export const outcomePoints = (goal: Goal, slots: Slot[]): OutcomePoint[] =>
   slots.map(({ week, ...span }) => ({
     ...span,
     value: week && hasCurrentMeasure(goal, week) ? outcomeOf(week)?.value : undefined,
-    noteCount: week?.changeNotes.filter((note) => !isLate(week, note)).length ?? 0,
+    noteCount: week ? notesIn(week).length : 0,
   }));

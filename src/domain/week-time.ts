@@ -2,10 +2,13 @@ import { sum, sumOf } from './arithmetic';
 import type { FocusArea } from './entities';
 import { rowFor, type Dated, type Records, type WeekRecord } from './records';
 import { remember } from './remember';
+import { timeText } from './wording';
 
 /** Made after the open week ended. It stays out of that week's review, and moves on at confirm. */
 export const isLate = (week: WeekRecord, entry: Dated): boolean =>
   week.state !== 'closed' && entry.date > week.endDate;
+
+export const notesIn = (week: WeekRecord) => week.changeNotes.filter((note) => !isLate(week, note));
 
 const minutesByArea = remember((week: WeekRecord) => {
   const [logged, late] = [new Map<string, number>(), new Map<string, number>()];
@@ -51,3 +54,11 @@ export const timeAcross = (weeks: WeekRecord[], area: FocusArea): number =>
 
 export const budgetOf = ({ goal }: Pick<Records, 'goal'>, week: WeekRecord): number =>
   week.budgetMin ?? goal.weeklyBudgetMin;
+
+/** "45m left" while the week runs, "45m under" when looking back. */
+export function againstPlanText({ plannedMin, loggedMin }: AreaTime, short: 'left' | 'under'): string {
+  if (plannedMin === 0) return 'Unplanned';
+  if (loggedMin === 0 && short === 'under') return 'No time logged';
+  if (loggedMin === plannedMin) return 'As planned';
+  return `${timeText(Math.abs(plannedMin - loggedMin))} ${loggedMin > plannedMin ? 'over' : short}`;
+}

@@ -49,3 +49,14 @@ export function shortWeekNote({ closed, open }: Records): string | undefined {
   const days = lengthInDays({ startDate: opened, endDate: open.endDate });
   return `You started on ${namedDayText(opened)}: ${days} of ${lengthInDays(open)} days. You can fill in earlier days.`;
 }
+
+/** What is unusual about the open week today, if anything. */
+export function calendarNote(records: Records, today: Day): string | undefined {
+  const { startDate, endDate } = records.open;
+  if (today > endDate)
+    return `This week ended on ${namedDayText(endDate)}. What you record now moves on when you finish its review.`;
+  const early =
+    today < startDate &&
+    `This week starts on ${namedDayText(startDate)}. What you record before then counts toward it.`;
+  return [early, shortWeekNote(records)].filter(Boolean).join(' ') || undefined;
+}

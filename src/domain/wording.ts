@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import pluralize from 'pluralize';
 
 import { noonOf, shiftDay, type Day, type Span } from './calendar';
-import type { Check, Decision, Impact } from './entities';
+import type { Check, Decision, Impact, Verdict } from './entities';
 
 export const DECISION_WORDS: Record<Decision, string> = {
   stop: 'Stop',
@@ -25,6 +25,12 @@ export const IMPACT_WORDS: Record<Impact, string> = {
   4: 'Quite a bit',
   5: 'A lot',
 };
+
+export const verdictText = ({
+  impact,
+  hypothesisCheck,
+}: Pick<Verdict, 'impact' | 'hypothesisCheck'>): string =>
+  `Impact ${impact} · ${CHECK_WORDS[hypothesisCheck]}`;
 
 export const WEEKDAY_NAMES = [
   'Sunday',

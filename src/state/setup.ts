@@ -4,7 +4,7 @@ import { canRedoSetup, firstRecords } from '@/domain/setup';
 import { commit } from './saving';
 import { tick, useApp } from './store';
 
-export function submitSetup(input: SetupInput, roleTemplateId: string | undefined): void {
-  if (canRedoSetup(useApp.getState().records))
-    commit({ records: firstRecords({ ...input, roleTemplateId }, tick()) });
+/** Keeps the setup form's answers, or with null forgets them. It never replaces real records. */
+export function setSetup(input: SetupInput | null): void {
+  if (canRedoSetup(useApp.getState().records)) commit({ records: input && firstRecords(input, tick()) });
 }

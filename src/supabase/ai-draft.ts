@@ -1,4 +1,4 @@
-import { validReply, type DraftRequest } from '@contract/draft';
+import { fitToBodyLimit, validReply, type DraftRequest } from '@contract/draft';
 
 import type { Draft } from '@/domain/entities';
 import { rowFor, type Records, type WeekRecord } from '@/domain/records';
@@ -15,7 +15,7 @@ export async function fetchDraft(
   { installId, kind, records, weeks }: Asking,
   request: AbortController,
 ): Promise<Draft | undefined> {
-  const body = { installId, kind, records: recordsToSend(records, weeks) };
+  const body = fitToBodyLimit({ installId, kind, records: recordsToSend(records, weeks) });
   const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
   const reply = validReply(await callFunction('ai-draft', body, request.signal), body);
   clearTimeout(timer);

@@ -5,7 +5,7 @@ import { hasCurrentMeasure, outcomeOf } from '@/domain/outcome';
 import { verdictIn } from '@/domain/playbook';
 import type { Records, WeekRecord } from '@/domain/records';
 import { answerFor } from '@/domain/review';
-import { isLate, tookPart, weekTime } from '@/domain/week-time';
+import { notesIn, tookPart, weekTime } from '@/domain/week-time';
 
 export type { DraftRecords };
 
@@ -17,9 +17,7 @@ export const sentId = ({ areas }: Records, areaId: string): string =>
 export function recordsToSend(records: Records, range: WeekRecord[]): DraftRecords {
   const { goal } = records;
   const weeks = range.slice(-MAX_WEEKS_SENT);
-  const notes = weeks
-    .flatMap((week) => week.changeNotes.filter((note) => !isLate(week, note)))
-    .slice(-MAX_NOTES_SENT);
+  const notes = weeks.flatMap(notesIn).slice(-MAX_NOTES_SENT);
   const areas = records.areas.filter((area) => weeks.some((week) => tookPart(week, area)));
 
   return {

@@ -1,0 +1,1 @@
+export { ThisWeekScreen as default } from '@/features/week/this-week-screen';

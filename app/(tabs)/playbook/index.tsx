@@ -1,0 +1,1 @@
+export { PlaybookScreen as default } from '@/features/playbook/playbook-screen';

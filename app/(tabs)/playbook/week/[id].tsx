@@ -1,0 +1,1 @@
+export { PastWeekScreen as default } from '@/features/playbook/past-week-screen';

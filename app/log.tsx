@@ -1,0 +1,1 @@
+export { LogSheet as default } from '@/features/week/log-sheet';

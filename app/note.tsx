@@ -1,0 +1,1 @@
+export { ChangeNoteSheet as default } from '@/features/week/change-note-sheet';

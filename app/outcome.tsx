@@ -1,0 +1,1 @@
+export { OutcomeSheet as default } from '@/features/week/outcome-sheet';

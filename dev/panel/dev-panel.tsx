@@ -1,0 +1,90 @@
+import { usePathname } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, IconButton } from '@/components/button';
+import { RowCard } from '@/components/card';
+import { Choices } from '@/components/choices';
+import { Labelled } from '@/components/fields/text-field';
+import { Dialog } from '@/components/frames/dialog';
+import { Grid } from '@/components/grid';
+import { SwitchRow } from '@/components/list-row';
+import { succeeded } from '@/features/common/attempt';
+import { swapDocument } from '@/state/saving';
+import { useApp } from '@/state/store';
+
+import { useFakeStore } from '../billing/fake-billing';
+import { sampleHistory } from '../sample-history';
+
+const PURCHASES = (['purchased', 'cancelled', 'failed', 'pending'] as const).map((value) => ({
+  value,
+  label: value,
+}));
+const HISTORIES = { '6 weeks': 6, '1 year': 52, '10 years': 520 };
+
+export function DevPanel() {
+  const [isOpen, setOpen] = useState(false);
+  const { subscribed, online, nextPurchase } = useFakeStore();
+  const { top } = useSafeAreaInsets();
+  const close = () => setOpen(false);
+  if (!['/welcome', '/settings'].includes(usePathname())) return null;
+
+  async function loadHistory(closedWeeks: number) {
+    close();
+    const { today, settings } = useApp.getState();
+    succeeded(await swapDocument({ records: sampleHistory({ today, closedWeeks }), settings }, 'replace'));
+  }
+
+  return (
+    <View role="complementary" className="absolute right-4" style={{ top: top + 24 }}>
+      <IconButton icon="tool" label="Developer tools" onPress={() => setOpen(true)} />
+      <Dialog
+        isOpen={isOpen}
+        eyebrow="Not in a release"
+        title="Developer tools"
+        onDismiss={close}
+        footer={<Button label="Done" onPress={close} />}
+      >
+        <RowCard>
+          <SwitchRow
+            icon="zap"
+            label="Subscribed"
+            detail="What the fake store answers"
+            isOn={subscribed}
+            onChange={(isOn) => useFakeStore.setState({ subscribed: isOn })}
+          />
+          <SwitchRow
+            icon="wifi"
+            label="Store online"
+            isOn={online}
+            onChange={(isOn) => useFakeStore.setState({ online: isOn })}
+          />
+        </RowCard>
+        <Labelled label="A purchase ends as">
+          <Choices
+            label="A purchase ends as"
+            options={PURCHASES}
+            cellWidth={100}
+            value={nextPurchase}
+            onChange={(value) => useFakeStore.setState({ nextPurchase: value })}
+          />
+        </Labelled>
+        <Labelled label="Replace all records with a sample history">
+          <Grid cellWidth={80}>
+            {Object.entries(HISTORIES).map(([label, weeks]) => (
+              <Button
+                key={label}
+                grow
+                look="chip"
+                size="snug"
+                label={label}
+                onPress={() => loadHistory(weeks)}
+              />
+            ))}
+          </Grid>
+        </Labelled>
+      </Dialog>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// The one way in for dev/: at build time, the root layout is swapped for one that adds the fake store.
+if (process.env.WEEKVANE_DEV_TOOLS === '1') {
+  const rootRoute = path.join(__dirname, 'app', '_layout.tsx');
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const isSeam = context.originModulePath === rootRoute && name === '@/features/shell/root-layout';
+    return context.resolveRequest(context, isSeam ? '../dev/panel/root-layout' : name, platform);
+  };
+}
+
+// Settings are written into the code as it is compiled, so builds with other settings must not share a cache.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+module.exports = withNativeWind(config, {
+  input: './src/components/theme/styles.css',
+  configPath: './tailwind.config.ts',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,3 @@
+import type { TextProps } from 'react-native';
+
+export const useAnnounced = (message: string | undefined): TextProps => (message ? { role: 'alert' } : {});

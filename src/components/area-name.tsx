@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { FocusArea } from '@/domain/entities';
+
+import { Words } from './words';
+
+export const Dot = ({ colour }: { colour: string }) => (
+  <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: colour }} />
+);
+
+/** An area's dot and name. What stands at the right drops to its own line when the name needs the room. */
+export const AreaName = ({ area, children }: { area: FocusArea; children?: ReactNode }) => (
+  <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+    <View className="max-w-full flex-row items-center gap-2">
+      <Dot colour={area.colour} />
+      <Words kind="heading" className="shrink">
+        {area.name}
+      </Words>
+    </View>
+    <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-2">{children}</View>
+  </View>
+);
+
+export const Legend = ({ areas }: { areas: FocusArea[] }) => (
+  <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    {areas.map(({ id, colour, name }) => (
+      <View key={id} className="max-w-full flex-row items-center gap-1.5">
+        <Dot colour={colour} />
+        <Words kind="detail" className="shrink">
+          {name}
+        </Words>
+      </View>
+    ))}
+  </View>
+);

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import type { AreaTime } from '@/domain/week-time';
+import { spokenTime } from '@/domain/wording';
+
+import { Eased } from '../motion';
+
+export type Share = { id: string; colour: string; minutes: number };
+
+export const loggedShares = (times: AreaTime[]): Share[] =>
+  times.map(({ area, loggedMin }) => ({ id: area.id, colour: area.colour, minutes: loggedMin }));
+
+const widthOf = (minutes: number, wholeMin: number) => ({
+  width: `${(100 * minutes) / Math.max(1, wholeMin)}%` as const,
+  overflow: 'hidden' as const,
+});
+
+/** Logged time against the plan. Time over it follows in a lighter tint. */
+export function PlanProgress({
+  label,
+  loggedMin,
+  plannedMin,
+  colour,
+}: {
+  label: string;
+  loggedMin: number;
+  plannedMin: number;
+  colour: string;
+}) {
+  const wholeMin = Math.max(loggedMin, plannedMin);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${spokenTime(loggedMin)} logged of ${spokenTime(plannedMin)} planned`}
+      className="h-2 flex-row overflow-hidden rounded-full bg-sunken"
+    >
+      <Eased property="width" style={widthOf(Math.min(loggedMin, plannedMin), wholeMin)}>
+        <View className="flex-1 rounded-full" style={{ backgroundColor: colour }} />
+      </Eased>
+      <Eased property="width" style={widthOf(wholeMin - plannedMin, wholeMin)}>
+        <View className="ml-0.5 flex-1 rounded-full opacity-40" style={{ backgroundColor: colour }} />
+      </Eased>
+    </View>
+  );
+}
+
+const Segment = ({ colour, minutes, wholeMin }: Share & { wholeMin: number }) => (
+  <Eased property="width" style={widthOf(minutes, wholeMin)}>
+    <View className="mx-px flex-1 rounded-mark" style={{ backgroundColor: colour }} />
+  </Eased>
+);
+
+/** How a whole is split between areas. */
+export const SplitBar = ({ shares, wholeMin }: { shares: Share[]; wholeMin: number }) => (
+  <View aria-hidden className="h-4 flex-row overflow-hidden rounded-mark bg-sunken">
+    {shares.map((share) => (
+      <Segment key={share.id} {...share} wholeMin={wholeMin} />
+    ))}
+  </View>
+);

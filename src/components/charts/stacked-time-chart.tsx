@@ -1,0 +1,86 @@
+import { Line } from 'react-native-svg';
+
+import { sumOf } from '@/domain/arithmetic';
+import type { Span } from '@/domain/calendar';
+import type { AreaTime } from '@/domain/week-time';
+import { numberText, spanText, spokenTime } from '@/domain/wording';
+
+import { useCardWidth } from '../theme/room';
+import { usePalette } from '../theme/use-palette';
+import { Canvas, columnsOf, IN_CANVAS, Label, WeekLabels } from './canvas';
+import { CHART_HEIGHTS } from './heights';
+import { VictoryBar } from './victory';
+
+const height = CHART_HEIGHTS.stackedTime;
+const padding = { top: 20, bottom: 24, left: 0, right: 0 };
+const floor = height - padding.bottom;
+
+/** A week with no `times` was missed. */
+type Column = Span & { times?: AreaTime[] };
+export type StackedTimeProps = { weeks: Column[] };
+
+const totalOf = (times: AreaTime[] = []) => sumOf(times, (time) => time.loggedMin);
+
+function describe({ times, ...span }: Column): string {
+  const areas = times?.map(({ area, loggedMin }) => `${area.name} ${spokenTime(loggedMin)}`).join(', ');
+  return `${spanText(span)}: ${areas ?? 'no records'}`;
+}
+
+export function StackedTimeChart({ weeks }: StackedTimeProps) {
+  const { card, line } = usePalette();
+  const width = useCardWidth();
+  const columns = columnsOf(width, weeks.length);
+  const tallestMin = Math.max(1, ...weeks.map(({ times }) => totalOf(times)));
+  const lengthOf = (minutes: number) => (minutes / tallestMin) * (floor - padding.top);
+
+  const blocks = weeks.flatMap(({ times = [] }, x) =>
+    times.flatMap(({ area, loggedMin }, index) => {
+      const y0 = totalOf(times.slice(0, index));
+      return loggedMin > 0
+        ? { x, y0, y: y0 + loggedMin, fill: area.colour, radius: Math.min(4, lengthOf(loggedMin) / 2) }
+        : [];
+    }),
+  );
+  const radius = ({ datum }: { datum?: { radius: number } }) => datum?.radius ?? 0;
+  // Narrow columns have room for whole hours only.
+  const labels = weeks.map(
+    ({ times }) =>
+      times && `${numberText(Number((totalOf(times) / 60).toFixed(columns.step < 44 ? 0 : 1)))}h`,
+  );
+  const longestLabel = Math.max(...labels.map((label) => label?.length ?? 0)) - 0.5;
+
+  return (
+    <Canvas
+      width={width}
+      height={height}
+      description={['Time by area and week', ...weeks.map(describe)].join('. ')}
+    >
+      <Line x1={0} x2={width} y1={floor + 1} y2={floor + 1} stroke={line} />
+      <VictoryBar
+        {...IN_CANVAS}
+        width={width}
+        height={height}
+        padding={padding}
+        domain={{ x: columns.domain, y: [0, tallestMin] }}
+        data={blocks}
+        barWidth={Math.min(40, columns.step * 0.72)}
+        cornerRadius={{ top: radius, bottom: radius }}
+        style={{ data: { fill: ({ datum }) => datum.fill, stroke: card, strokeWidth: 1.5 } }}
+      />
+      {labels.map(
+        (label, index) =>
+          label !== undefined &&
+          columns.hasRoom(index, longestLabel) && (
+            <Label
+              key={index}
+              x={columns.labelAt(index, label)}
+              y={floor - lengthOf(totalOf(weeks[index]?.times)) - 6}
+            >
+              {label}
+            </Label>
+          ),
+      )}
+      <WeekLabels weeks={weeks} width={width} height={height} />
+    </Canvas>
+  );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
+
+import { sumOf } from '@/domain/arithmetic';
+import { spokenTime, timeText } from '@/domain/wording';
+
+import { EasedArc } from '../motion';
+import { useTextScale } from '../theme/text-scale';
+import { usePalette } from '../theme/use-palette';
+import { Words } from '../words';
+import type { Share } from './bars';
+
+const SIZE = 100;
+const STROKE = 10;
+const GAP = 2.5;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE, fill: 'none' };
+const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+
+const totalOf = (shares: Share[]) => sumOf(shares, (share) => share.minutes);
+
+export function TimeRing({ shares, plannedMin }: { shares: Share[]; plannedMin: number }) {
+  const size = SIZE * useTextScale();
+  const loggedMin = totalOf(shares);
+  const perMinute = CIRCUMFERENCE / Math.max(1, loggedMin, plannedMin);
+  const logged = timeText(loggedMin);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${spokenTime(loggedMin)} logged of ${spokenTime(plannedMin)} planned`}
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+    >
+      <View className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
+          <Circle {...RING} stroke={usePalette().sunken} />
+          {shares.map(({ id, colour, minutes }, index) => (
+            <EasedArc
+              key={id}
+              {...RING}
+              stroke={colour}
+              circumference={CIRCUMFERENCE}
+              start={totalOf(shares.slice(0, index)) * perMinute}
+              length={Math.max(0, minutes * perMinute - GAP)}
+            />
+          ))}
+        </Svg>
+      </View>
+      <Words kind={logged.length > 4 ? 'heading' : 'figure'}>{logged}</Words>
+      <Words kind="caption" tone="quiet">{`of ${timeText(plannedMin)}`}</Words>
+    </View>
+  );
+}

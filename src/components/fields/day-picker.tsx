@@ -1,0 +1,51 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+import { dayOf, noonOf, type Day } from '@/domain/calendar';
+import type { DayRange } from '@/domain/week-timing';
+import { namedDayText } from '@/domain/wording';
+
+import { Icon } from '../icon';
+import { usePalette } from '../theme/use-palette';
+import { Touch } from '../touch';
+import { Words } from '../words';
+
+export type DayPickerProps = { value: Day; range: DayRange; onChange: (day: Day) => void };
+
+export function DayPicker({ value, range, onChange }: DayPickerProps) {
+  const [isOpen, setOpen] = useState(false);
+  const { clay } = usePalette();
+  const toggle = () => {
+    Keyboard.dismiss();
+    setOpen(!isOpen);
+  };
+  return (
+    <>
+      <Touch
+        aria-label={`Date, ${namedDayText(value)}`}
+        aria-expanded={isOpen}
+        onPress={toggle}
+        className="flex-row items-center gap-2 rounded-control border border-line px-3 py-2.5"
+      >
+        <Words className="flex-1">{namedDayText(value)}</Words>
+        <Icon name="calendar" tone="quiet" />
+      </Touch>
+      {isOpen && (
+        <DateTimePicker
+          mode="date"
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          accentColor={clay}
+          value={noonOf(value)}
+          minimumDate={noonOf(range.min)}
+          maximumDate={noonOf(range.max)}
+          onValueChange={(_, date) => {
+            setOpen(false);
+            onChange(dayOf(date));
+          }}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

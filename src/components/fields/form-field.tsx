@@ -1,0 +1,38 @@
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './text-field';
+
+type Props<Typed extends FieldValues, Read> = TextFieldProps & {
+  control: Control<Typed, unknown, Read>;
+  name: FieldPathByValue<Typed, string>;
+  /** What the field understood of the text so far. */
+  echo?: (text: string) => string | undefined;
+};
+
+export function FormField<Typed extends FieldValues, Read>({
+  control,
+  name,
+  echo,
+  hint,
+  onChangeText,
+  ...text
+}: Props<Typed, Read>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={(typed) => {
+        onChange(typed);
+        onChangeText?.(typed);
+      }}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      hint={echo?.(value) ?? hint}
+      {...text}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { clsx } from 'clsx';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useAnnounced } from '../announced';
+import { useReportFocus } from '../frames/scroller';
+import { usePalette } from '../theme/use-palette';
+import { Words } from '../words';
+
+/** iOS's decimal pad has no minus and no colon, and Android's number pad has no letters for "1h 30m". */
+export const KEYPADS = {
+  number: {
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
+    autoCorrect: false,
+  },
+  time: {
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation' }),
+    autoCorrect: false,
+    autoCapitalize: 'none',
+  },
+} satisfies Record<string, TextInputProps>;
+
+/** Under a field: its error, or else what it understood. */
+export function FieldNote({ error, hint }: { error?: string; hint?: string }) {
+  const alert = useAnnounced(error);
+  const note = error ?? hint;
+  if (!note) return null;
+  return (
+    <Words key={error ? 'error' : 'hint'} kind="detail" tone={error ? 'stop' : 'quiet'} {...alert}>
+      {note}
+    </Words>
+  );
+}
+
+export const Labelled = ({ label, children }: { label: string; children: ReactNode }) => (
+  <View className="gap-1.5">
+    <Words kind="detail">{label}</Words>
+    {children}
+  </View>
+);
+
+export type InputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  label: string;
+  isInvalid?: boolean;
+  isFigure?: boolean;
+};
+
+const PROSE = 'border px-3 py-2.5 font-regular text-body';
+
+/** The box alone. With `multiline` it grows with its text. */
+export function Input({ label, isInvalid, isFigure, onFocus, onBlur, ...input }: InputProps) {
+  const box = useRef<View>(null);
+  const [isFocused, setFocused] = useState(false);
+  const reportFocus = useReportFocus();
+  const { quiet, clay } = usePalette();
+  const restingBorder = isFocused ? 'border-clay' : 'border-line';
+  return (
+    <View ref={box} collapsable={false}>
+      {input.multiline && (
+        // Unseen text of the same shape gives the box its height on every platform.
+        <Words aria-hidden className="min-h-11 border px-3 py-2.5 opacity-0 web:invisible">
+          {`${input.value || input.placeholder || ''}\u200b`}
+        </Words>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        placeholderTextColor={quiet}
+        cursorColor={clay}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={clsx(
+          'min-h-11 w-full rounded-control bg-page text-ink',
+          isFigure ? 'border px-1 py-2 text-center font-heavy text-heading' : PROSE,
+          input.multiline && 'absolute h-full overflow-hidden',
+          isInvalid ? 'border-stop' : restingBorder,
+        )}
+        onFocus={(event) => {
+          setFocused(true);
+          reportFocus(box.current);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          reportFocus(null);
+          onBlur?.(event);
+        }}
+        {...input}
+      />
+    </View>
+  );
+}
+
+export type TextFieldProps = InputProps & { error?: string; hint?: string };
+
+export const TextField = ({ error, hint, ...input }: TextFieldProps) => (
+  <View className="w-full">
+    <Labelled label={input.label}>
+      <Input isInvalid={error !== undefined} {...input} />
+      <FieldNote error={error} hint={hint} />
+    </Labelled>
+  </View>
+);

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import Modal from 'react-native-modal';
+
+import { Backdrop } from './backdrop';
+import { Panel, type PanelProps } from './panel';
+
+const FADE_MS = 150;
+// iOS presents nothing new until it has dismissed the last modal, which is a moment after the fade.
+const GONE_MS = FADE_MS + 100;
+
+type Props = Omit<PanelProps, 'onClose'> & { isOpen: boolean; onDismiss: () => void; onHidden?: () => void };
+
+/** It only fades, which also suits those who ask for less motion. */
+export function Dialog({ isOpen, onDismiss, onHidden, ...panel }: Props) {
+  useEffect(() => {
+    if (isOpen || !onHidden) return undefined;
+    const waiting = setTimeout(onHidden, GONE_MS);
+    return () => clearTimeout(waiting);
+  }, [isOpen, onHidden]);
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={panel.title}
+      style={{ margin: 0, justifyContent: 'flex-end' }}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={FADE_MS}
+      animationOutTiming={FADE_MS}
+      backdropTransitionInTiming={FADE_MS}
+      backdropTransitionOutTiming={FADE_MS}
+      backdropOpacity={1}
+      customBackdrop={<Backdrop onPress={onDismiss} />}
+      onBackButtonPress={onDismiss}
+    >
+      <Panel {...panel} />
+    </Modal>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser's Back leaves the screen. */
+export const useHardwareBack = (): void => undefined;

@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAnnounced } from './announced';
+import { Button, Spinner } from './button';
+import { Icon, WASHES, type IconName, type WashTone } from './icon';
+import { Words, type Tone } from './words';
+
+/** A quiet line with an icon. */
+export const Aside = ({
+  icon,
+  tone = 'quiet',
+  children,
+}: {
+  icon: IconName;
+  tone?: Tone;
+  children: ReactNode;
+}) => (
+  <View className="shrink flex-row gap-2">
+    <View className="pt-0.5">
+      <Icon name={icon} tone={tone} size={15} />
+    </View>
+    <Words kind="detail" tone={tone} className="shrink">
+      {children}
+    </Words>
+  </View>
+);
+
+type NoticeProps = {
+  message: string;
+  icon: IconName | 'spinner';
+  tone?: WashTone;
+  actions?: { label: string; onPress: () => void }[];
+  /** It reports something that has just happened, so a screen reader says it at once. */
+  isNews?: boolean;
+};
+
+export function Notice({ message, icon, tone = 'quiet', actions = [], isNews }: NoticeProps) {
+  const alert = useAnnounced(isNews ? message : undefined);
+  return (
+    <View className={clsx('flex-row flex-wrap items-center justify-end rounded-button px-1', WASHES[tone])}>
+      <View className="grow basis-[190px] flex-row items-center gap-2.5 p-3">
+        {icon === 'spinner' ? <Spinner tone={tone} /> : <Icon name={icon} tone={tone} />}
+        <Words kind="detail" tone="ink" className="flex-1" {...alert}>
+          {message}
+        </Words>
+      </View>
+      <View className="max-w-full flex-row flex-wrap justify-end">
+        {actions.map((action) => (
+          <Button key={action.label} look="link" size="small" {...action} />
+        ))}
+      </View>
+    </View>
+  );
+}

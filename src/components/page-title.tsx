@@ -1,0 +1,45 @@
+import { useEffect, useRef } from 'react';
+import { View, type Text } from 'react-native';
+
+import { moveFocusTo } from './assistive';
+import { useIsCramped } from './theme/room';
+import { Words } from './words';
+
+export const Eyebrow = ({ children, isHeading }: { children: string; isHeading?: boolean }) => (
+  <View className="shrink flex-row items-center gap-2 px-1">
+    <View className="h-0.5 w-[18px] rounded-full bg-ember" />
+    <Words kind="eyebrow" className="shrink" {...(isHeading && { role: 'heading', 'aria-level': 2 })}>
+      {children}
+    </Words>
+  </View>
+);
+
+export const SectionTitle = ({ children }: { children: string }) => (
+  <View className="pt-3">
+    <Eyebrow isHeading>{children}</Eyebrow>
+  </View>
+);
+
+export type TitleProps = { eyebrow?: string; title: string; lead?: string; takesFocus?: boolean };
+
+/** Takes the focus when it appears, so that keyboards and screen readers start each screen from its top. */
+export function PageTitle({ eyebrow, title, lead, takesFocus = true }: TitleProps) {
+  const heading = useRef<Text>(null);
+  useEffect(() => {
+    if (takesFocus && heading.current) moveFocusTo(heading.current);
+  }, [takesFocus]);
+
+  return (
+    <View className="gap-1">
+      {!!eyebrow && <Eyebrow>{eyebrow}</Eyebrow>}
+      <Words ref={heading} role="heading" kind={useIsCramped() ? 'figure' : 'title'} className="px-1">
+        {title}
+      </Words>
+      {!!lead && (
+        <Words kind="detail" className="px-1">
+          {lead}
+        </Words>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
+export const useTextScale = (): number => scale;

@@ -1,0 +1,53 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import type { Ref } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+const words = cva('', {
+  variants: {
+    kind: {
+      hero: 'font-display text-hero',
+      title: 'font-display text-title',
+      figure: 'font-heavy text-figure',
+      heading: 'font-heavy text-heading',
+      amount: 'font-heavy text-control',
+      body: 'font-regular text-body',
+      strong: 'font-semi text-body',
+      control: 'font-semi text-control',
+      detail: 'font-regular text-detail',
+      caption: 'font-semi text-caption',
+      eyebrow: 'font-heavy text-eyebrow uppercase',
+    },
+    tone: {
+      ink: 'text-ink',
+      quiet: 'text-quiet',
+      page: 'text-page',
+      clay: 'text-clay',
+      'on-clay': 'text-on-clay',
+      stop: 'text-stop',
+      keep: 'text-keep',
+      test: 'text-test',
+      grow: 'text-grow',
+    },
+  },
+});
+
+type Variants = VariantProps<typeof words>;
+export type Tone = NonNullable<Variants['tone']>;
+
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export function Words({
+  kind = 'body',
+  tone,
+  className,
+  ...text
+}: TextProps & Variants & { ref?: Ref<Text> }) {
+  const usualTone = kind === 'detail' || kind === 'eyebrow' ? 'quiet' : 'ink';
+  return (
+    <Text
+      className={words({ kind, tone: tone ?? usualTone, className })}
+      style={kind === 'figure' || kind === 'amount' ? TABULAR : undefined}
+      {...text}
+    />
+  );
+}

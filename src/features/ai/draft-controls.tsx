@@ -1,0 +1,73 @@
+import { Button, IconButton } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { useIsCramped } from '@/components/theme/room';
+import { DRAFT_UNAVAILABLE, setDraftApplied } from '@/domain/draft';
+import type { Review } from '@/domain/entities';
+import { cancelDraft } from '@/state/ai';
+
+import { attemptDecision } from '../common/attempt';
+import type { DraftAccess } from './use-draft';
+
+type Props = { review?: Review; access: DraftAccess; onStart: () => void };
+
+export function DraftButton({ review, access, onStart }: Props) {
+  const isBusy = review?.aiDraftStatus === 'pending';
+  const button = {
+    look: 'wash',
+    icon: access === 'locked' ? 'lock' : 'zap',
+    label: 'AI draft',
+    onPress: onStart,
+  } as const;
+  return useIsCramped() ? (
+    <IconButton {...button} disabled={isBusy} />
+  ) : (
+    <Button {...button} size="small" isBusy={isBusy} />
+  );
+}
+
+/** Where the draft stands, and the one thing to do about it. */
+export function DraftNotice({ review, access, onStart }: Props) {
+  if (review?.aiDraftStatus === 'pending') {
+    return (
+      <Notice
+        isNews
+        tone="clay"
+        icon="spinner"
+        message="Drafting. You can keep answering."
+        actions={[{ label: 'Cancel', onPress: cancelDraft }]}
+      />
+    );
+  }
+
+  const draft = review?.progress?.draft;
+  const hasFailed = review?.aiDraftStatus === 'failed';
+  return (
+    <>
+      {hasFailed && (
+        <Notice
+          isNews
+          tone="test"
+          icon="cloud-off"
+          message={DRAFT_UNAVAILABLE}
+          actions={[{ label: 'Retry', onPress: onStart }]}
+        />
+      )}
+      {draft && (
+        <Notice
+          tone="clay"
+          icon="zap"
+          message={draft.applied ? 'Steps 3 to 6 are drafted. Change anything.' : 'The draft is set aside.'}
+          actions={[
+            {
+              label: draft.applied ? 'Undo draft' : 'Bring it back',
+              onPress: () => attemptDecision(setDraftApplied, !draft.applied),
+            },
+          ]}
+        />
+      )}
+      {access === 'free' && !hasFailed && review?.progress?.step === 'outcome' && (
+        <Notice tone="clay" icon="zap" message="Your first review comes with one free AI draft." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { RowCard } from '@/components/card';
+import type { IconName } from '@/components/icon';
+import { PlainRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { MIN_AREAS_TO_COMPARE } from '@/domain/comparison';
+import type { Records } from '@/domain/records';
+import { continuingCount } from '@/domain/review';
+import { RANGE_WEEKS } from '@/domain/timeline';
+
+import type { Benefit } from './gate';
+
+const BENEFITS: { id: Benefit; icon: IconName; label: string; detail: string }[] = [
+  {
+    id: 'draft',
+    icon: 'zap',
+    label: 'AI-drafted reviews',
+    detail: 'Ratings, decisions and an action for each area, drafted from your records for you to edit.',
+  },
+  {
+    id: 'compare',
+    icon: 'columns',
+    label: 'Compare two plans',
+    detail: 'Two ways to spend the same hours, side by side with your notes and evidence.',
+  },
+  {
+    id: 'trends',
+    icon: 'bar-chart-2',
+    label: 'Multi-week review',
+    detail: 'Your outcome, time and decisions across 2 to 12 weeks.',
+  },
+];
+
+/** Said before buying, where the feature asked for would open empty. */
+function nothingToShow(records: Records, wanted?: string): string | undefined {
+  if (wanted === 'trends' && records.closed.length < RANGE_WEEKS.min) {
+    return `The multi-week review has nothing to show yet: it needs ${RANGE_WEEKS.min} closed weeks, and you have ${records.closed.length}.`;
+  }
+  if (wanted === 'compare' && continuingCount(records) < MIN_AREAS_TO_COMPARE) {
+    return 'There is nothing to compare yet: it takes two areas to move time between.';
+  }
+  return undefined;
+}
+
+export function Benefits({ records, wanted }: { records: Records; wanted?: string }) {
+  const caveat = nothingToShow(records, wanted);
+  const wantedFirst = [...BENEFITS].sort((a, b) => Number(b.id === wanted) - Number(a.id === wanted));
+  return (
+    <>
+      {!!caveat && <Notice tone="test" icon="info" message={caveat} />}
+      <RowCard>
+        {wantedFirst.map(({ id, ...benefit }) => (
+          <PlainRow key={id} {...benefit} />
+        ))}
+      </RowCard>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import { isSubscribed } from '@/state/subscription';
+
+export type Benefit = 'draft' | 'compare' | 'trends';
+
+let interrupted: (() => void) | undefined;
+
+export function openPaywall(benefit?: Benefit, carryOn?: () => void): void {
+  interrupted = carryOn;
+  router.navigate({ pathname: '/paywall', params: { benefit } });
+}
+
+/** Does it now for a subscriber. Anyone else sees the Paywall, and it is done once they have subscribed. */
+export function withPlus(benefit: Benefit, action: () => void): void {
+  if (isSubscribed()) action();
+  else openPaywall(benefit, action);
+}
+
+export function carryOnAfterPaywall(): void {
+  const action = interrupted;
+  interrupted = undefined;
+  action?.();
+}

@@ -1,0 +1,137 @@
+import { openURL } from 'expo-linking';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { goBack } from '@/components/frames/leaving';
+import { showMessage } from '@/components/frames/messages';
+import { Screen } from '@/components/frames/screen';
+import { feelSuccess } from '@/components/haptics';
+import { Aside, Notice } from '@/components/notice';
+import { PageTitle } from '@/components/page-title';
+import { Words } from '@/components/words';
+import type { Offer, StoreTrouble } from '@/domain/subscription';
+import { counted } from '@/domain/wording';
+import { checkEntitlement, loadOffer, restorePurchases, subscribe, useAccess } from '@/state/subscription';
+
+import { useRecords } from '../common/use-records';
+import { Benefits } from './benefits';
+import { carryOnAfterPaywall } from './gate';
+import { STALE_MESSAGE, STORE_MESSAGES } from './store-messages';
+
+const TERMS_URL = process.env.EXPO_PUBLIC_TERMS_URL;
+const PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
+
+const openPage = (url: string) => openURL(url).catch(() => showMessage('That page could not be opened.'));
+
+function Price({ offer: { price, period } }: { offer: Offer }) {
+  const length = period.count === 1 ? period.unit : counted(period.count, period.unit);
+  return (
+    <Card>
+      <Words kind="strong" tone="quiet">
+        <Words kind="title">{price}</Words>
+        {` every ${length}`}
+      </Words>
+      <Words kind="detail">
+        {`Charged to your store account, and renewed every ${length} until you cancel. Cancel in the store at least a day before it renews.`}
+      </Words>
+    </Card>
+  );
+}
+
+function useOffer() {
+  const [offer, setOffer] = useState<Offer | StoreTrouble>();
+  useEffect(() => {
+    if (!offer) void loadOffer().then(setOffer);
+  }, [offer]);
+  return { offer, askAgain: () => setOffer(undefined) };
+}
+
+export function PaywallScreen() {
+  const { benefit } = useLocalSearchParams<{ benefit?: string }>();
+  const records = useRecords();
+  const access = useAccess();
+  const { offer, askAgain } = useOffer();
+  const [working, setWorking] = useState<'buy' | 'restore'>();
+  const [answer, setAnswer] = useState<string>();
+
+  // However it came about: bought, restored, or a pending purchase approved.
+  const isDone = useIsFocused() && access === 'subscribed';
+  useEffect(() => {
+    if (!isDone) return;
+    feelSuccess();
+    goBack();
+    carryOnAfterPaywall();
+  }, [isDone]);
+
+  async function askStore(task: 'buy' | 'restore') {
+    setWorking(task);
+    setAnswer(undefined);
+    setAnswer(STORE_MESSAGES[await (task === 'buy' ? subscribe() : restorePurchases())]);
+    setWorking(undefined);
+  }
+
+  const trouble = typeof offer === 'string' ? offer : undefined;
+  const message = answer ?? (trouble && STORE_MESSAGES[trouble]);
+  const tryAgain = () => {
+    setAnswer(undefined);
+    askAgain();
+    void checkEntitlement();
+  };
+
+  return (
+    <Screen
+      header={<IconButton icon="x" label="Close" onPress={goBack} />}
+      footer={
+        <>
+          {!!message && <Notice isNews tone="test" icon="info" message={message} />}
+          {!trouble && (
+            <Button
+              label="Subscribe"
+              isBusy={!offer || working === 'buy'}
+              disabled={!!working}
+              onPress={() => askStore('buy')}
+            />
+          )}
+          {trouble && trouble !== 'unavailable' && <Button label="Try again" onPress={tryAgain} />}
+          <Button
+            look="link"
+            size="small"
+            label="Restore purchases"
+            isBusy={working === 'restore'}
+            disabled={!!working}
+            onPress={() => askStore('restore')}
+          />
+        </>
+      }
+    >
+      <PageTitle eyebrow="Weekvane Plus" title="See more in every week" />
+      {access === 'stale' && <Notice tone="test" icon="wifi-off" message={STALE_MESSAGE} />}
+      <Benefits records={records} wanted={benefit} />
+      {typeof offer === 'object' && <Price offer={offer} />}
+      <View className="px-1">
+        <Aside icon="check">Logging, the weekly review, planning, your Playbook and backups stay free.</Aside>
+        <View className="flex-row flex-wrap gap-x-5">
+          {!!TERMS_URL && (
+            <Button
+              role="link"
+              look="link"
+              size="snug"
+              label="Terms of Use"
+              onPress={() => openPage(TERMS_URL)}
+            />
+          )}
+          <Button
+            role="link"
+            look="link"
+            size="snug"
+            label="Privacy Policy"
+            onPress={() => (PRIVACY_URL ? openPage(PRIVACY_URL) : router.navigate('/privacy'))}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { DecisionBadge } from '@/components/decision';
+import { Grid } from '@/components/grid';
+import { Aside } from '@/components/notice';
+import { Words } from '@/components/words';
+import { stepComparedPlan } from '@/domain/comparison';
+import type { Decision, FocusArea, PlanName } from '@/domain/entities';
+import { timeText } from '@/domain/wording';
+
+import { attempt } from '../common/attempt';
+
+function Side({ name, area, minutes }: { name: PlanName; area: FocusArea; minutes: number }) {
+  const step = (direction: 1 | -1) => attempt(stepComparedPlan, { name, areaId: area.id, direction });
+  return (
+    <View
+      role="group"
+      aria-label={`Plan ${name}`}
+      className="flex-1 gap-2 rounded-button border border-line bg-page p-2"
+    >
+      <View className="flex-row items-center justify-between px-1">
+        <Words kind="eyebrow">{name}</Words>
+        <Words kind="heading" aria-live="polite">
+          {timeText(minutes)}
+        </Words>
+      </View>
+      <View className="flex-row gap-2">
+        <IconButton
+          grow
+          icon="minus"
+          label={`Less time for ${area.name} in plan ${name}`}
+          disabled={minutes === 0}
+          onPress={() => step(-1)}
+        />
+        <IconButton
+          grow
+          icon="plus"
+          label={`More time for ${area.name} in plan ${name}`}
+          onPress={() => step(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+type Props = Record<PlanName, number> & {
+  area: FocusArea;
+  decision: Decision;
+  evidence: string;
+  notes: string;
+  action?: string;
+};
+
+export const ComparedArea = ({ area, decision, A, B, evidence, notes, action }: Props) => (
+  <Card role="group" aria-label={area.name}>
+    <View>
+      <AreaName area={area}>
+        <DecisionBadge decision={decision} />
+      </AreaName>
+      <Words kind="caption" tone={A === B ? 'quiet' : 'clay'}>
+        {A === B ? 'The same in both' : `${timeText(Math.abs(B - A))} ${B > A ? 'more' : 'less'} in B`}
+      </Words>
+    </View>
+    <Grid cellWidth={110}>
+      <Side name="A" area={area} minutes={A} />
+      <Side name="B" area={area} minutes={B} />
+    </Grid>
+    <Aside icon="bar-chart-2">{evidence}</Aside>
+    {!!notes && <Aside icon="edit-3">{notes}</Aside>}
+    {!!action && <Aside icon="arrow-right">{action}</Aside>}
+  </Card>
+);

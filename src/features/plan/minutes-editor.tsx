@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { IconButton } from '@/components/button';
+import { FieldNote, Input, KEYPADS } from '@/components/fields/text-field';
+import { RangeSlider } from '@/components/range-slider';
+import { useTextScale } from '@/components/theme/text-scale';
+import { stepOnGrid } from '@/domain/allocation';
+import { PLAN_FIELD } from '@/domain/duration-reader';
+import type { FocusArea, PlanLine } from '@/domain/entities';
+import { GRID_MIN } from '@/domain/limits';
+import type { Command } from '@/domain/records';
+import type { Result } from '@/domain/result';
+import { readDuration } from '@/domain/typed-input';
+import { spokenTime, timeText } from '@/domain/wording';
+
+import { attempt } from '../common/attempt';
+
+const FIELD_WIDTH = 82;
+
+const echoOf = (typed: Result<number>) => (typed.ok ? spokenTime(typed.value) : typed.reason);
+
+type Typing = { text: string; startedFromMin: number; isDone?: boolean };
+
+type Props = {
+  area: FocusArea;
+  plannedMin: number;
+  budgetMin: number;
+  /** The command that sets this plan's minutes. */
+  plan: Command<PlanLine>;
+  explanation?: string;
+  badge?: ReactNode;
+  children?: ReactNode;
+};
+
+/** One area's minutes, by slider, stepper or typing. */
+export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, badge, children }: Props) {
+  const [typing, setTyping] = useState<Typing>();
+  const typed = typing && readDuration(typing.text, PLAN_FIELD);
+  const error =
+    typing?.isDone && typed?.ok === false ? `${typed.reason} Still ${timeText(plannedMin)}.` : undefined;
+
+  function set(minutes: number) {
+    setTyping(undefined);
+    attempt(plan, { areaId: area.id, plannedMin: minutes });
+  }
+
+  // Each keystroke counts at once, since on a phone a tap on Confirm does not blur the field.
+  function type(text: string) {
+    const startedFromMin = typing?.startedFromMin ?? plannedMin;
+    const read = readDuration(text, PLAN_FIELD);
+    setTyping({ text, startedFromMin });
+    attempt(plan, { areaId: area.id, plannedMin: read.ok ? read.value : startedFromMin });
+  }
+
+  return (
+    <View role="group" aria-label={area.name} className="gap-1.5 py-3">
+      <AreaName area={area}>
+        {badge}
+        <View style={{ width: FIELD_WIDTH * useTextScale() }}>
+          <Input
+            isFigure
+            selectTextOnFocus
+            label={`Time for ${area.name}`}
+            value={typing?.text ?? timeText(plannedMin)}
+            isInvalid={!!error}
+            onChangeText={type}
+            onBlur={() => setTyping(typing && typed?.ok === false ? { ...typing, isDone: true } : undefined)}
+            {...KEYPADS.time}
+          />
+        </View>
+      </AreaName>
+      <FieldNote error={error} hint={typed ? echoOf(typed) : explanation} />
+      <View className="flex-row items-center gap-3">
+        <IconButton
+          icon="minus"
+          label={`Less time for ${area.name}`}
+          disabled={plannedMin === 0}
+          onPress={() => set(stepOnGrid(plannedMin, -1))}
+        />
+        <RangeSlider
+          label={`Share of the week for ${area.name}`}
+          value={Math.min(plannedMin, budgetMin)}
+          spokenValue={spokenTime(plannedMin)}
+          range={{ min: 0, max: budgetMin, step: GRID_MIN }}
+          colour={area.colour}
+          onChange={set}
+        />
+        <IconButton
+          icon="plus"
+          label={`More time for ${area.name}`}
+          onPress={() => set(stepOnGrid(plannedMin, 1))}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}

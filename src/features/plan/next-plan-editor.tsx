@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Card, RowCard } from '@/components/card';
+import { showMessage } from '@/components/frames/messages';
+import { Grid } from '@/components/grid';
+import { MOTION_MS } from '@/components/theme/shape';
+import { totalPlanned } from '@/domain/allocation';
+import { hasRoom } from '@/domain/areas';
+import { AREA_LIMIT_MESSAGE } from '@/domain/forms';
+import { fitNextPlan, nextPlan, resetNextPlan, type PlanRow } from '@/domain/next-plan';
+import { explainRow, remedyFor } from '@/domain/plan-explanation';
+import type { Records } from '@/domain/records';
+
+import { attempt } from '../common/attempt';
+import { NextPlanRow } from './next-plan-row';
+import { PlanBar } from './plan-bar';
+
+export const addForNextWeek = (): void =>
+  router.navigate({ pathname: '/area', params: { starting: 'nextWeek' } });
+
+/** Next week's bar begins as this week's, so that the freed time is seen to move. */
+function BeforeAndAfter({ rows, budgetMin }: { rows: PlanRow[]; budgetMin: number }) {
+  const [hasMoved, setMoved] = useState(false);
+  useEffect(() => {
+    const moving = setTimeout(() => setMoved(true), MOTION_MS.step);
+    return () => clearTimeout(moving);
+  }, []);
+
+  const before = rows.map(({ area, preview }) => ({ area, plannedMin: preview.previousMin }));
+  const wholeMin = Math.max(budgetMin, totalPlanned(before), totalPlanned(rows));
+  return (
+    <Card>
+      <PlanBar label="This week" rows={before} wholeMin={wholeMin} />
+      <PlanBar label="Next week" rows={hasMoved ? rows : before} wholeMin={wholeMin} />
+    </Card>
+  );
+}
+
+function PlanActions({
+  isOffBudget,
+  isEdited,
+  canAdd,
+}: Record<'isOffBudget' | 'isEdited' | 'canAdd', boolean>) {
+  return (
+    <>
+      {isEdited && (
+        <Grid cellWidth={140}>
+          {isOffBudget && (
+            <Button
+              grow
+              look="outline"
+              size="small"
+              icon="minimize-2"
+              label="Fit to budget"
+              onPress={() => attempt(fitNextPlan, undefined)}
+            />
+          )}
+          <Button
+            grow
+            look="outline"
+            size="small"
+            icon="rotate-ccw"
+            label="Reset to preview"
+            onPress={() => attempt(resetNextPlan, undefined)}
+          />
+        </Grid>
+      )}
+      <View className="items-start px-1">
+        <Button
+          look="link"
+          size="snug"
+          icon="plus"
+          label="Add or bring back an area"
+          onPress={canAdd ? addForNextWeek : () => showMessage(AREA_LIMIT_MESSAGE)}
+        />
+      </View>
+    </>
+  );
+}
+
+export function NextPlanEditor({ records }: { records: Records }) {
+  const rows = nextPlan(records);
+  const budgetMin = records.goal.weeklyBudgetMin;
+  return (
+    <>
+      <BeforeAndAfter rows={rows} budgetMin={budgetMin} />
+      <RowCard>
+        {rows.map((row) => (
+          <NextPlanRow
+            key={row.areaId}
+            area={row.area}
+            decision={row.preview.decision}
+            plannedMin={row.plannedMin}
+            budgetMin={budgetMin}
+            explanation={explainRow(records, row)}
+            isJoining={row.isJoining}
+            remedy={remedyFor(records, row)}
+          />
+        ))}
+      </RowCard>
+      <PlanActions
+        isOffBudget={totalPlanned(rows) !== budgetMin}
+        isEdited={rows.some((row) => row.source !== 'review')}
+        canAdd={hasRoom(records, 'nextWeek')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { Button } from '@/components/button';
+import { DecisionBadge, DecisionChoices } from '@/components/decision';
+import { Touch } from '@/components/touch';
+import { Words } from '@/components/words';
+import { withdrawArea } from '@/domain/areas';
+import type { Decision, FocusArea } from '@/domain/entities';
+import { editNextPlan, leaveRestUnplanned, spreadCut } from '@/domain/next-plan';
+import type { Remedy } from '@/domain/plan-explanation';
+import type { Command } from '@/domain/records';
+import { answerArea } from '@/domain/review';
+import { DECISION_WORDS, timeText } from '@/domain/wording';
+
+import { attempt, attemptDecision } from '../common/attempt';
+import { MinutesEditor } from './minutes-editor';
+
+const REMEDIES: Record<Remedy | 'withdraw', { label: string; command: Command<string> }> = {
+  leaveUnplanned: { label: 'Leave the rest unplanned', command: leaveRestUnplanned },
+  spreadCut: { label: 'Spread the cut', command: (records, _, now) => spreadCut(records, undefined, now) },
+  withdraw: { label: 'Take off the plan', command: withdrawArea },
+};
+
+type Props = {
+  area: FocusArea;
+  decision: Decision;
+  plannedMin: number;
+  budgetMin: number;
+  explanation: string;
+  isJoining: boolean;
+  remedy?: Remedy;
+};
+
+export function NextPlanRow({
+  area,
+  decision,
+  plannedMin,
+  budgetMin,
+  explanation,
+  isJoining,
+  remedy,
+}: Props) {
+  const [isDeciding, setDeciding] = useState(false);
+
+  function decide(chosen: Decision) {
+    setDeciding(false);
+    void attemptDecision(answerArea, { areaId: area.id, decision: chosen });
+  }
+
+  const badge = isJoining ? (
+    <DecisionBadge decision={decision} />
+  ) : (
+    <Touch
+      aria-label={`${DECISION_WORDS[decision]}. Change the decision for ${area.name}`}
+      aria-expanded={isDeciding}
+      onPress={() => setDeciding(!isDeciding)}
+      className="justify-center"
+    >
+      <DecisionBadge decision={decision} />
+    </Touch>
+  );
+  const offers = [remedy, isJoining ? ('withdraw' as const) : undefined].flatMap((offer) =>
+    offer ? REMEDIES[offer] : [],
+  );
+  const below = (
+    <>
+      {isDeciding && (
+        <View className="pt-1.5">
+          <DecisionChoices label={`Decision for ${area.name}`} value={decision} onChange={decide} />
+        </View>
+      )}
+      {offers.map(({ label, command }) => (
+        <View key={label} className="items-start">
+          <Button look="link" size="snug" label={label} onPress={() => attempt(command, area.id)} />
+        </View>
+      ))}
+    </>
+  );
+
+  if (decision === 'stop') {
+    return (
+      <View role="group" aria-label={area.name} className="pb-3 pt-2">
+        <AreaName area={area}>
+          {badge}
+          <Words kind="heading" tone="quiet" className="min-w-[82px] text-center">
+            {timeText(0)}
+          </Words>
+        </AreaName>
+        <Words kind="detail">{explanation}</Words>
+        {below}
+      </View>
+    );
+  }
+  return (
+    <MinutesEditor
+      area={area}
+      plannedMin={plannedMin}
+      budgetMin={budgetMin}
+      plan={editNextPlan}
+      explanation={explanation}
+      badge={badge}
+    >
+      {below}
+    </MinutesEditor>
+  );
+}

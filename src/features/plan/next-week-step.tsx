@@ -1,0 +1,120 @@
+import { useState } from 'react';
+
+import { Segments } from '@/components/choices';
+import { useHardwareBack } from '@/components/frames/hardware-back';
+import { StepButtons } from '@/components/frames/leaving';
+import { showMessage } from '@/components/frames/messages';
+import { agreesTo } from '@/components/frames/questions';
+import { Screen } from '@/components/frames/screen';
+import { feelSuccess } from '@/components/haptics';
+import { Notice } from '@/components/notice';
+import { PageTitle } from '@/components/page-title';
+import { totalPlanned } from '@/domain/allocation';
+import { confirmNextWeek, confirmNotes, nextWeekSpan } from '@/domain/close-week';
+import { continuing, nextPlan, previewRows } from '@/domain/next-plan';
+import { movedMinutes } from '@/domain/plan-explanation';
+import type { Records } from '@/domain/records';
+import { spanText, timeText } from '@/domain/wording';
+import { useApp, useToday } from '@/state/store';
+import { useAccess } from '@/state/subscription';
+
+import { attempt } from '../common/attempt';
+import { withPlus } from '../paywall/gate';
+import { acceptsTotal, BudgetLine } from './budget';
+import { ChoosePlanButtons, PlanCompare } from './plan-compare';
+import { ConfirmButton } from './confirm-button';
+import { addForNextWeek, NextPlanEditor } from './next-plan-editor';
+
+async function askForAnArea() {
+  const question = {
+    title: 'Every area is stopped',
+    message: 'A week needs at least one. Tap a Stop label to keep that area, or add or bring back another.',
+    dismiss: 'Keep one instead',
+  };
+  if (await agreesTo(question, { label: 'Add or bring back an area' })) addForNextWeek();
+}
+
+async function confirm() {
+  const { records } = useApp.getState();
+  if (records?.open.state !== 'in_review') return;
+  const plan = continuing(nextPlan(records));
+  if (plan.length === 0) return askForAnArea();
+  if (!(await acceptsTotal({ totalMin: totalPlanned(plan), budgetMin: records.goal.weeklyBudgetMin })))
+    return;
+  if (!attempt(confirmNextWeek, undefined, 'confirm_week')) return;
+  feelSuccess();
+  showMessage('Review saved. Your new week is ready.');
+}
+
+function ViewTabs({
+  isComparing,
+  isLocked,
+  onChange,
+}: {
+  isComparing: boolean;
+  isLocked: boolean;
+  onChange: (isComparing: boolean) => void;
+}) {
+  const views = [
+    { value: false, label: 'Your plan' },
+    {
+      value: true,
+      label: 'Compare plans',
+      ...(isLocked && { icon: 'lock' as const, spoken: 'Compare plans, with Weekvane Plus' }),
+    },
+  ];
+  return (
+    <Segments
+      as="tabs"
+      label="View"
+      options={views}
+      value={isComparing}
+      onChange={(wanted) => (wanted ? withPlus('compare', () => onChange(true)) : onChange(false))}
+    />
+  );
+}
+
+type Props = { records: Records; onBack: () => void };
+
+export function NextWeekStep({ records, onBack }: Props) {
+  const today = useToday();
+  const isLocked = useAccess() !== 'subscribed';
+  const [wantsToCompare, setComparing] = useState(false);
+  const isComparing = wantsToCompare && !isLocked;
+  useHardwareBack(isComparing ? () => setComparing(false) : onBack);
+
+  const rows = nextPlan(records);
+  // From the decisions alone: a title that rewrapped with each edit would move the slider under the finger.
+  const movedMin = movedMinutes(previewRows(records));
+  const planTitle = movedMin > 0 ? `${timeText(movedMin)} freed for what works` : 'Next week’s plan';
+  const footer = isComparing ? (
+    <ChoosePlanButtons records={records} onDone={() => setComparing(false)} />
+  ) : (
+    <>
+      <BudgetLine totalMin={totalPlanned(rows)} budgetMin={records.goal.weeklyBudgetMin} />
+      <StepButtons onBack={onBack}>
+        <ConfirmButton label="Confirm next week" onPress={confirm} />
+      </StepButtons>
+    </>
+  );
+
+  return (
+    <Screen page={isComparing ? 'compare' : 'plan'} footer={footer}>
+      <PageTitle
+        eyebrow={`Next week · ${spanText(nextWeekSpan(records, today))}`}
+        title={isComparing ? 'Same hours, two ways' : planTitle}
+      />
+      <ViewTabs isComparing={isComparing} isLocked={isLocked} onChange={setComparing} />
+      {isComparing ? (
+        <PlanCompare records={records} />
+      ) : (
+        <>
+          {confirmNotes(records, today).map((note) => (
+            <Notice key={note} icon="calendar" message={note} />
+          ))}
+          <NextPlanEditor records={records} />
+        </>
+      )}
+    </Screen>
+  );
+}

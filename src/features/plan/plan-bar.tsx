@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { SplitBar } from '@/components/charts/bars';
+import { useTextScale } from '@/components/theme/text-scale';
+import { Words } from '@/components/words';
+import type { FocusArea } from '@/domain/entities';
+import { spokenTime } from '@/domain/wording';
+
+const LABEL_WIDTH = 74;
+
+type Props = { label: string; rows: { area: FocusArea; plannedMin: number }[]; wholeMin: number };
+
+export function PlanBar({ label, rows, wholeMin }: Props) {
+  const spoken = rows.map(({ area, plannedMin }) => `${area.name} ${spokenTime(plannedMin)}`).join(', ');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${spoken}`}
+      className="flex-row flex-wrap items-center"
+    >
+      <View style={{ width: LABEL_WIDTH * useTextScale() }}>
+        <Words kind="detail">{label}</Words>
+      </View>
+      <View className="grow basis-[160px]">
+        <SplitBar
+          shares={rows.map(({ area, plannedMin }) => ({
+            id: area.id,
+            colour: area.colour,
+            minutes: plannedMin,
+          }))}
+          wholeMin={wholeMin}
+        />
+      </View>
+    </View>
+  );
+}

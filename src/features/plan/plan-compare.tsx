@@ -1,0 +1,104 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Grid } from '@/components/grid';
+import { NothingYet } from '@/components/nothing-yet';
+import { Aside } from '@/components/notice';
+import { choosePlan, comparedPlans, MIN_AREAS_TO_COMPARE, restartComparison } from '@/domain/comparison';
+import { evidenceFor } from '@/domain/evidence';
+import { DISCLAIMER, evidenceSentence } from '@/domain/evidence-wording';
+import { continuing, previewRows } from '@/domain/next-plan';
+import { rowFor, type Records } from '@/domain/records';
+import { answerFor, progressOf } from '@/domain/review';
+import { notesIn } from '@/domain/week-time';
+import { timeText } from '@/domain/wording';
+
+import { attempt } from '../common/attempt';
+import { ComparedArea } from './compared-area';
+import { addForNextWeek } from './next-plan-editor';
+import { PlanBar } from './plan-bar';
+
+const PLAN_NAMES = ['A', 'B'] as const;
+
+const canCompare = (records: Records) => continuing(previewRows(records)).length >= MIN_AREAS_TO_COMPARE;
+
+export function PlanCompare({ records }: { records: Records }) {
+  if (!canCompare(records)) {
+    return (
+      <NothingYet
+        icon="columns"
+        message="Comparing takes two areas to move time between."
+        action="Add or bring back an area"
+        onPress={addForNextWeek}
+      />
+    );
+  }
+
+  const { goal, open } = records;
+  const plans = comparedPlans(records);
+  const evidence = evidenceFor(records);
+  const rows = continuing(previewRows(records)).map(({ area, preview }) => ({
+    area,
+    decision: preview.decision,
+    A: rowFor(plans.A, area.id)?.plannedMin ?? 0,
+    B: rowFor(plans.B, area.id)?.plannedMin ?? 0,
+  }));
+
+  return (
+    <>
+      <Card>
+        {PLAN_NAMES.map((name) => (
+          <PlanBar
+            key={name}
+            label={`Plan ${name}`}
+            rows={rows.map((row) => ({ area: row.area, plannedMin: row[name] }))}
+            wholeMin={goal.weeklyBudgetMin}
+          />
+        ))}
+        <Aside icon="lock">{`Both stay at ${timeText(goal.weeklyBudgetMin)}. More for one area comes from the others.`}</Aside>
+      </Card>
+      {rows.map((row) => {
+        const found = evidence.find(({ area }) => area.id === row.area.id);
+        const notes = notesIn(open).filter((note) => note.areaId === row.area.id);
+        return (
+          <ComparedArea
+            key={row.area.id}
+            {...row}
+            action={answerFor(records, row.area.id)?.action}
+            evidence={found ? `This week: ${evidenceSentence(goal, found)}` : 'No records this week.'}
+            notes={notes.map((note) => note.text).join('\n')}
+          />
+        );
+      })}
+      <View className="items-start gap-1 px-1">
+        <Aside icon="info">{`Neither plan predicts a result. ${DISCLAIMER}`}</Aside>
+        {progressOf(records).comparison && (
+          <Button
+            look="link"
+            size="snug"
+            icon="rotate-ccw"
+            label="Start again from your plan"
+            onPress={() => attempt(restartComparison, undefined)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function ChoosePlanButtons({ records, onDone }: { records: Records; onDone: () => void }) {
+  if (!canCompare(records)) return <Button label="Back to your plan" onPress={onDone} />;
+  return (
+    <Grid cellWidth={60}>
+      {PLAN_NAMES.map((name) => (
+        <Button
+          key={name}
+          grow
+          label={`Use plan ${name}`}
+          onPress={() => attempt(choosePlan, name, 'choose_plan') && onDone()}
+        />
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { Button } from '@/components/button';
+import { RowCard } from '@/components/card';
+import { FormField } from '@/components/fields/form-field';
+import { useSaveAndLeave } from '@/components/frames/leaving';
+import { Sheet } from '@/components/frames/sheet';
+import { SectionTitle } from '@/components/page-title';
+import { addArea, editArea, reactivateArea, stoppedAreas } from '@/domain/areas';
+import type { FocusArea } from '@/domain/entities';
+import { areaForm, isSameName } from '@/domain/forms';
+import { findArea, type Command } from '@/domain/records';
+import { run } from '@/state/commands';
+
+import { useRecords } from '../common/use-records';
+import { AREA_PLACEHOLDERS } from '../setup/area-list-fields';
+import { offerTime } from './offer-time';
+
+/** Adds or edits an area. From next week's plan it also lists the stopped ones to bring back. */
+export function AreaSheet() {
+  const params = useLocalSearchParams<{ id?: string; starting?: string }>();
+  const records = useRecords();
+  const area = findArea(records, params.id);
+  const starting = params.starting === 'nextWeek' && records.open.state === 'in_review' ? 'nextWeek' : 'now';
+
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(areaForm),
+    defaultValues: { name: area?.name ?? '', hypothesis: area?.hypothesis ?? '' },
+  });
+  const typedName = useWatch({ control, name: 'name' });
+  const saveAndLeave = useSaveAndLeave(useFormState({ control }).isDirty);
+
+  function finish<Input>(command: Command<Input>, input: Input, name: string) {
+    saveAndLeave(() => {
+      const result = run(command, input, 'edit_area');
+      if (!result.ok) setError('name', { message: result.reason });
+      else if (!area && starting === 'now') offerTime(name);
+      return result.ok;
+    });
+  }
+  const save = handleSubmit((input) =>
+    area
+      ? finish(editArea, { ...input, areaId: area.id }, input.name)
+      : finish(addArea, { ...input, starting }, input.name),
+  );
+  const bringBack = ({ id, name }: FocusArea) => finish(reactivateArea, { areaId: id, starting }, name);
+
+  const stopped = area ? [] : stoppedAreas(records);
+  const namesake = stopped.find(({ name }) => isSameName(name, typedName));
+  return (
+    <Sheet
+      title={area ? 'Edit focus area' : 'Add a focus area'}
+      lead={starting === 'nextWeek' ? 'It joins next week as a Test.' : undefined}
+      footer={<Button label={area ? 'Save' : 'Add area'} onPress={save} />}
+    >
+      <FormField control={control} name="name" label="Name" placeholder={AREA_PLACEHOLDERS.name} />
+      {namesake && (
+        <Button
+          look="wash"
+          size="small"
+          icon="rotate-ccw"
+          label={`Reactivate ${namesake.name}`}
+          onPress={() => bringBack(namesake)}
+        />
+      )}
+      <FormField
+        control={control}
+        name="hypothesis"
+        label="My guess"
+        placeholder={AREA_PLACEHOLDERS.hypothesis}
+        multiline
+      />
+      {starting === 'nextWeek' && stopped.length > 0 && (
+        <>
+          <SectionTitle>Or bring one back</SectionTitle>
+          <RowCard>
+            {stopped.map((old) => (
+              <View key={old.id} className="py-1">
+                <AreaName area={old}>
+                  <Button
+                    look="link"
+                    size="snug"
+                    label="Bring back"
+                    aria-label={`Bring back ${old.name}`}
+                    onPress={() => bringBack(old)}
+                  />
+                </AreaName>
+              </View>
+            ))}
+          </RowCard>
+        </>
+      )}
+    </Sheet>
+  );
+}

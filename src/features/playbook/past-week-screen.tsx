@@ -1,0 +1,138 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { Card, RowCard } from '@/components/card';
+import { DecisionBadge } from '@/components/decision';
+import { Figures, NO_FIGURE, timeFigure } from '@/components/figures';
+import { BackButton } from '@/components/frames/leaving';
+import { ListScreen } from '@/components/frames/screen';
+import { Aside } from '@/components/notice';
+import { PageTitle, SectionTitle } from '@/components/page-title';
+import { Words } from '@/components/words';
+import { totalPlanned } from '@/domain/allocation';
+import { diaryOf } from '@/domain/diary';
+import type { PlanComparison } from '@/domain/entities';
+import { DISCLAIMER } from '@/domain/evidence-wording';
+import { measureOf, readOutcome } from '@/domain/outcome';
+import { areaWeek } from '@/domain/playbook';
+import { rowFor, type Records, type WeekRecord } from '@/domain/records';
+import { totalLogged, weekTime } from '@/domain/week-time';
+import { bridgeNote } from '@/domain/week-timing';
+import { dayText, numberText, signed, spanText, timeText } from '@/domain/wording';
+import { useToday } from '@/state/store';
+
+import { AiSummary } from '../ai/ai-summary';
+import { useRecords } from '../common/use-records';
+import { PlanBar } from '../plan/plan-bar';
+import { DiaryLine } from '../week/diary-line';
+import { VerdictLines } from './verdict-lines';
+
+function Totals({ records, week }: { records: Records; week: WeekRecord }) {
+  const { measureName, measureUnit } = measureOf(records.goal, week);
+  const { value, change, before } = readOutcome(records, week);
+  return (
+    <Card>
+      <Words kind="eyebrow">{measureName}</Words>
+      <Figures
+        figures={[
+          value === undefined
+            ? { ...NO_FIGURE, label: 'not recorded' }
+            : { value: numberText(value), label: measureUnit || 'outcome' },
+          ...(before && change !== undefined
+            ? [{ value: signed(change), label: `since ${dayText(before.endDate)}` }]
+            : []),
+          timeFigure(totalLogged(week), `of ${timeText(totalPlanned(week.allocations))} planned`),
+        ]}
+      />
+    </Card>
+  );
+}
+
+const Evidence = ({ text }: { text: string }) => (
+  <Card>
+    <Words kind="eyebrow">Evidence, as written at the review</Words>
+    {text
+      .split('\n')
+      .filter((line) => line !== DISCLAIMER)
+      .map((line, place) => (
+        <Words key={place} kind="detail" tone="ink">
+          {line}
+        </Words>
+      ))}
+    <Aside icon="info">{DISCLAIMER}</Aside>
+  </Card>
+);
+
+const ComparedPlans = ({
+  records,
+  comparison: { planA, planB, chosen },
+}: {
+  records: Records;
+  comparison: PlanComparison;
+}) => (
+  <Card>
+    <Words kind="eyebrow">
+      {chosen ? `You chose plan ${chosen} for this week` : 'Plans compared for this week'}
+    </Words>
+    {Object.entries({ A: planA, B: planB }).map(([name, plan]) => (
+      <PlanBar
+        key={name}
+        label={`Plan ${name}`}
+        wholeMin={totalPlanned(plan)}
+        rows={records.areas.flatMap((area) => {
+          const line = rowFor(plan, area.id);
+          return line ? { area, plannedMin: line.plannedMin } : [];
+        })}
+      />
+    ))}
+  </Card>
+);
+
+export function PastWeekScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const records = useRecords();
+  const today = useToday();
+  const week = records.closed.find((closed) => closed.id === id);
+  if (!week) return <Redirect href="/playbook" />;
+
+  const { review, comparison } = week;
+  const diary = diaryOf(week);
+  const unit = measureOf(records.goal, week).measureUnit;
+  return (
+    <ListScreen
+      isUnderTabBar
+      header={<BackButton />}
+      data={diary}
+      keyExtractor={(line) => line.key}
+      initialNumToRender={4}
+      renderItem={({ item }) => (
+        <DiaryLine isClosed line={item} areas={records.areas} unit={unit} today={today} />
+      )}
+    >
+      <PageTitle
+        eyebrow={`Playbook · ${review ? 'Reviewed' : 'Not reviewed'}`}
+        title={spanText(week, today)}
+        lead={bridgeNote(week)}
+      />
+      <Totals records={records} week={week} />
+      <RowCard>
+        {weekTime(records, week).map(({ area }) => {
+          const lived = areaWeek(week, area);
+          return (
+            <View key={area.id} role="group" aria-label={area.name} className="gap-3 py-4">
+              <AreaName area={area}>
+                {lived.verdict && <DecisionBadge decision={lived.verdict.decision} />}
+              </AreaName>
+              <VerdictLines {...lived} />
+            </View>
+          );
+        })}
+      </RowCard>
+      {!!review?.aiSummary && <AiSummary text={review.aiSummary} />}
+      {!!review?.evidenceText && <Evidence text={review.evidenceText} />}
+      {comparison && <ComparedPlans records={records} comparison={comparison} />}
+      <SectionTitle>{diary.length > 0 ? 'The week’s log' : 'Nothing was recorded this week'}</SectionTitle>
+    </ListScreen>
+  );
+}

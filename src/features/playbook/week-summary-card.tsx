@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { loggedShares, SplitBar } from '@/components/charts/bars';
+import { Icon } from '@/components/icon';
+import { Touch } from '@/components/touch';
+import { Words } from '@/components/words';
+import { totalPlanned } from '@/domain/allocation';
+import { DECISIONS } from '@/domain/entities';
+import { measureOf, readOutcome } from '@/domain/outcome';
+import type { Records, WeekRecord } from '@/domain/records';
+import { totalLogged, weekTime } from '@/domain/week-time';
+import { amountText, DECISION_WORDS, signed, spanText, timeText } from '@/domain/wording';
+import { useToday } from '@/state/store';
+
+import { OutcomeBadge } from '../common/outcome-badge';
+
+/** "1 Stop, 2 Keep". */
+function decisionsText({ review }: WeekRecord): string {
+  if (!review) return 'Not reviewed';
+  return DECISIONS.flatMap((decision) => {
+    const count = review.perAreaJson.filter((verdict) => verdict.decision === decision).length;
+    return count > 0 ? `${count} ${DECISION_WORDS[decision]}` : [];
+  }).join(', ');
+}
+
+export function WeekSummaryCard({ records, week }: { records: Records; week: WeekRecord }) {
+  const today = useToday();
+  const { value, change } = readOutcome(records, week);
+  const amount =
+    value === undefined ? undefined : amountText(value, measureOf(records.goal, week).measureUnit);
+  const [loggedMin, plannedMin] = [totalLogged(week), totalPlanned(week.allocations)];
+
+  return (
+    <Touch onPress={() => router.navigate({ pathname: '/playbook/week/[id]', params: { id: week.id } })}>
+      <Card>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Words kind="heading" className="shrink">
+              {spanText(week, today)}
+            </Words>
+            {!!amount && (
+              <OutcomeBadge
+                goal={records.goal}
+                change={change}
+                label={change ? `${amount} · ${signed(change)}` : amount}
+              />
+            )}
+          </View>
+          <Icon name="chevron-right" tone="quiet" />
+        </View>
+        <SplitBar shares={loggedShares(weekTime(records, week))} wholeMin={Math.max(loggedMin, plannedMin)} />
+        <Words kind="detail">{`${timeText(loggedMin)} of ${timeText(plannedMin)} · ${decisionsText(week)}`}</Words>
+      </Card>
+    </Touch>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { AreaName } from '@/components/area-name';
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { takeSuggestion } from '@/domain/draft';
+import type { Verdict } from '@/domain/entities';
+import type { Answer } from '@/domain/review';
+import { CHECK_WORDS, DECISION_WORDS } from '@/domain/wording';
+
+import { attemptDecision } from '../common/attempt';
+
+const inWords = ({ impact, hypothesisCheck, decision, action }: Verdict): Record<keyof Verdict, string> => ({
+  impact: `impact ${impact}`,
+  hypothesisCheck: CHECK_WORDS[hypothesisCheck],
+  decision: DECISION_WORDS[decision],
+  action: `“${action}”`,
+});
+
+type Props = { answer: Answer; fields: (keyof Verdict)[]; beside?: ReactNode; children: ReactNode };
+
+/** One area's question. It marks what the draft filled in, and offers what the draft would have said otherwise. */
+export function AnswerCard({
+  answer: { area, own, suggestion, aiSuggested },
+  fields,
+  beside,
+  children,
+}: Props) {
+  return (
+    <Card role="group" aria-label={area.name}>
+      <AreaName area={area}>
+        {aiSuggested && fields.some((field) => own[field] === undefined) ? (
+          <Badge tone="clay" icon="zap" label="Suggested" />
+        ) : (
+          beside
+        )}
+      </AreaName>
+      {children}
+      {suggestion &&
+        fields
+          .filter(
+            (field) => own[field] !== undefined && suggestion[field] && own[field] !== suggestion[field],
+          )
+          .map((field) => (
+            <Notice
+              key={field}
+              tone="clay"
+              icon="zap"
+              message={`The draft says ${inWords(suggestion)[field]}`}
+              actions={[
+                { label: 'Use', onPress: () => attemptDecision(takeSuggestion, { areaId: area.id, field }) },
+              ]}
+            />
+          ))}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { Button } from '@/components/button';
+import { DecisionChoices } from '@/components/decision';
+import { FieldNote, Input } from '@/components/fields/text-field';
+import { Words } from '@/components/words';
+import { hintFor, takeHints, untakenHints } from '@/domain/hints';
+import { MAX_LENGTH } from '@/domain/limits';
+import type { Records } from '@/domain/records';
+import { answerArea, answersOf, type Answer } from '@/domain/review';
+import { areaTime } from '@/domain/week-time';
+import { DECISION_WORDS, timeText, verdictText } from '@/domain/wording';
+
+import { attempt, attemptDecision } from '../common/attempt';
+import { AnswerCard } from './answer-card';
+
+function recap(records: Records, answer: Answer): string | undefined {
+  const { impact, hypothesisCheck } = answer;
+  const hint = hintFor(records, answer);
+  if (hint) return `Hint: ${DECISION_WORDS[hint.decision]} · ${hint.reason}`;
+  return impact && hypothesisCheck && verdictText({ impact, hypothesisCheck });
+}
+
+export function DecideStep({ records }: { records: Records }) {
+  const answers = answersOf(records);
+  const areHintsTaken = untakenHints(records).length === 0;
+  return (
+    <>
+      {/* It stays once used, so that the cards do not jump under the finger. */}
+      {answers.some((answer) => hintFor(records, answer)) && (
+        <Button
+          look="outline"
+          size="small"
+          icon={areHintsTaken ? 'check' : 'compass'}
+          label={areHintsTaken ? 'Hints taken' : 'Take all hints'}
+          onPress={() => attemptDecision(takeHints, undefined)}
+        />
+      )}
+      {answers.map((answer) => {
+        const { area, decision, action = '' } = answer;
+        return (
+          <AnswerCard
+            key={area.id}
+            answer={answer}
+            fields={['decision', 'action']}
+            beside={
+              <Words kind="detail">{`${timeText(areaTime(records.open, area).plannedMin)} planned`}</Words>
+            }
+          >
+            <Words kind="detail" className="-mt-1.5">
+              {recap(records, answer)}
+            </Words>
+            <DecisionChoices
+              label={`Decision for ${area.name}`}
+              value={decision}
+              onChange={(chosen) => attemptDecision(answerArea, { areaId: area.id, decision: chosen })}
+            />
+            <Input
+              multiline
+              label={`Action for ${area.name}`}
+              placeholder="One action for next week"
+              maxLength={MAX_LENGTH.action}
+              value={action}
+              onChangeText={(text) => attempt(answerArea, { areaId: area.id, action: text })}
+            />
+            {action.length === MAX_LENGTH.action && (
+              <FieldNote error={`An action holds ${MAX_LENGTH.action} characters, and this one is full.`} />
+            )}
+          </AnswerCard>
+        );
+      })}
+    </>
+  );
+}

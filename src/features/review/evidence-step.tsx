@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { Badge } from '@/components/badge';
+import { Card, Rule } from '@/components/card';
+import { Disclosure } from '@/components/disclosure';
+import { Figures, NO_FIGURE, timeFigure, type Figure } from '@/components/figures';
+import { Aside, Notice } from '@/components/notice';
+import { Words } from '@/components/words';
+import { comparableWeeks, evidenceFor, MIN_CLOSED_WEEKS, type AreaEvidence } from '@/domain/evidence';
+import { DISCLAIMER, PATTERN_WORDS, patternSentence } from '@/domain/evidence-wording';
+import { NO_PREVIOUS_WEEK, readOutcome } from '@/domain/outcome';
+import type { Records } from '@/domain/records';
+import { progressOf } from '@/domain/review';
+import { dayText, percentText, signed } from '@/domain/wording';
+
+import { AiSummary } from '../ai/ai-summary';
+import { PatternWeeks } from './pattern-weeks';
+
+function changeFigure(records: Records): Figure {
+  const { change, before, isFirstWeek } = readOutcome(records, records.open);
+  if (change === undefined)
+    return { ...NO_FIGURE, label: isFirstWeek ? NO_PREVIOUS_WEEK : 'change not recorded' };
+  return {
+    value: signed(change),
+    label: before && before.weeksAgo > 1 ? `overall since ${dayText(before.endDate)}` : 'outcome overall',
+  };
+}
+
+function timeFigures({ loggedMin, ofPlan, share = 0 }: AreaEvidence): Figure[] {
+  return [
+    ofPlan === undefined
+      ? timeFigure(loggedMin, 'unplanned')
+      : { value: percentText(ofPlan), label: 'of plan' },
+    loggedMin === 0
+      ? { ...NO_FIGURE, label: 'no time logged' }
+      : { value: percentText(share), label: 'of your time' },
+  ];
+}
+
+export function EvidenceStep({ records }: { records: Records }) {
+  const change = changeFigure(records);
+  const closedCount = comparableWeeks(records).length;
+  const { draft } = progressOf(records);
+
+  return (
+    <>
+      <View className="px-1">
+        <Aside icon="info">{DISCLAIMER}</Aside>
+      </View>
+      {draft?.applied && <AiSummary text={draft.summary} />}
+      {evidenceFor(records).map((evidence) => {
+        const { area, pattern } = evidence;
+        return (
+          <Card key={area.id} role="group" aria-label={area.name}>
+            <AreaName area={area}>{pattern && <Badge label={PATTERN_WORDS[pattern.label]} />}</AreaName>
+            <Figures figures={[...timeFigures(evidence), change]} />
+            {pattern && (
+              <>
+                <Rule />
+                <Disclosure summary={<Words kind="detail">{patternSentence(records.goal, pattern)}</Words>}>
+                  <PatternWeeks pattern={pattern} />
+                </Disclosure>
+              </>
+            )}
+          </Card>
+        );
+      })}
+      {closedCount < MIN_CLOSED_WEEKS && (
+        <Notice
+          icon="clock"
+          message={`After ${MIN_CLOSED_WEEKS} closed weeks, this step also sets time beside the outcome across weeks. You have ${closedCount}.`}
+        />
+      )}
+    </>
+  );
+}

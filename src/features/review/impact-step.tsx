@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { Choices } from '@/components/choices';
+import { RangeSlider } from '@/components/range-slider';
+import { Words } from '@/components/words';
+import { IMPACTS, type FocusArea, type Impact } from '@/domain/entities';
+import type { Records } from '@/domain/records';
+import { answerArea, answersOf } from '@/domain/review';
+import { areaTime } from '@/domain/week-time';
+import { IMPACT_WORDS, timeText } from '@/domain/wording';
+
+import { attempt } from '../common/attempt';
+import { AnswerCard } from './answer-card';
+
+const OPTIONS = IMPACTS.map((value) => ({
+  value,
+  label: String(value),
+  spoken: `${value}, ${IMPACT_WORDS[value]}`,
+}));
+const RANGE = { min: 1, max: 5, step: 1 };
+
+const ratingText = (impact: Impact | undefined) => (impact ? IMPACT_WORDS[impact] : 'Not rated');
+
+function Rating({ area, impact }: { area: FocusArea; impact?: Impact }) {
+  const label = `Impact of ${area.name}`;
+  const rate = (value: number) => attempt(answerArea, { areaId: area.id, impact: IMPACTS[value - 1] });
+  return (
+    <View className="-mt-2">
+      <View className="flex-row px-[6%]">
+        <RangeSlider
+          label={label}
+          value={impact}
+          spokenValue={ratingText(impact)}
+          range={RANGE}
+          colour={area.colour}
+          onChange={rate}
+        />
+      </View>
+      <Choices label={label} options={OPTIONS} cellWidth={24} value={impact} onChange={rate} />
+    </View>
+  );
+}
+
+export const ImpactStep = ({ records }: { records: Records }) =>
+  answersOf(records).map((answer) => (
+    <AnswerCard
+      key={answer.area.id}
+      answer={answer}
+      fields={['impact']}
+      beside={
+        <>
+          <Words kind="detail">{timeText(areaTime(records.open, answer.area).loggedMin)}</Words>
+          <Badge label={ratingText(answer.impact)} />
+        </>
+      }
+    >
+      <Rating area={answer.area} impact={answer.impact} />
+    </AnswerCard>
+  ));

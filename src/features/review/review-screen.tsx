@@ -1,0 +1,125 @@
+import { clsx } from 'clsx';
+import type { ComponentType } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Button, IconButton } from '@/components/button';
+import { useHardwareBack } from '@/components/frames/hardware-back';
+import { goBack, StepButtons } from '@/components/frames/leaving';
+import { clearMessage } from '@/components/frames/messages';
+import { Screen } from '@/components/frames/screen';
+import { Appear } from '@/components/motion';
+import { PageTitle } from '@/components/page-title';
+import { REVIEW_STEPS, type ReviewStep } from '@/domain/entities';
+import { freedByDecisions } from '@/domain/plan-explanation';
+import type { Records } from '@/domain/records';
+import { goToStep, progressOf } from '@/domain/review';
+import { timeText } from '@/domain/wording';
+
+import { DraftButton, DraftNotice } from '../ai/draft-controls';
+import { useDraft } from '../ai/use-draft';
+import { attempt } from '../common/attempt';
+import { useRecords } from '../common/use-records';
+import { NextWeekStep } from '../plan/next-week-step';
+import { CheckStep } from './check-step';
+import { DecideStep } from './decide-step';
+import { EvidenceStep } from './evidence-step';
+import { ImpactStep } from './impact-step';
+import { OutcomeStep } from './outcome-step';
+import { TimeStep } from './time-step';
+
+type Question = Exclude<ReviewStep, 'plan'>;
+
+const QUESTIONS: Record<
+  Question,
+  { title: string; lead?: string; Body: ComponentType<{ records: Records }> }
+> = {
+  outcome: { title: 'Did the number move?', Body: OutcomeStep },
+  time: { title: 'Where the time went', Body: TimeStep },
+  impact: { title: 'What felt useful?', lead: '1 is no impact, 5 is a lot.', Body: ImpactStep },
+  check: { title: 'Did your guess hold?', Body: CheckStep },
+  evidence: { title: 'What your records show', Body: EvidenceStep },
+  decide: {
+    title: 'What will you stop?',
+    lead: 'Stop frees all its time. Test caps it at 2h. Grow takes what is freed.',
+    Body: DecideStep,
+  },
+};
+const QUESTION_COUNT = Object.keys(QUESTIONS).length;
+
+function goTo(step: ReviewStep) {
+  Keyboard.dismiss();
+  clearMessage();
+  attempt(goToStep, step);
+}
+
+const Dashes = ({ filled }: { filled: number }) => (
+  <View aria-hidden className="flex-1 flex-row gap-1">
+    {Array.from({ length: QUESTION_COUNT }, (_, index) => (
+      <View
+        key={index}
+        className={clsx('h-1 flex-1 rounded-full', index < filled ? 'bg-ember' : 'bg-line')}
+      />
+    ))}
+  </View>
+);
+
+function QuestionStep({ records, step }: { records: Records; step: Question }) {
+  const { title, lead, Body } = QUESTIONS[step];
+  const index = REVIEW_STEPS.indexOf(step);
+  const previous = REVIEW_STEPS[index - 1];
+  const back = previous && (() => goTo(previous));
+  useHardwareBack(back);
+  const { access, start, consentSheet } = useDraft(records.closed);
+  const draft = { review: records.open.review, access, onStart: start };
+
+  const freedMin = step === 'decide' ? freedByDecisions(records) : 0;
+  const finish = freedMin > 0 ? `Move ${timeText(freedMin)} freed` : 'Plan next week';
+
+  return (
+    <Screen
+      page={step}
+      header={
+        <>
+          <IconButton
+            icon="x"
+            label="Close the review"
+            accessibilityHint="Your answers are kept"
+            onPress={goBack}
+          />
+          <Dashes filled={index + 1} />
+          <DraftButton {...draft} />
+        </>
+      }
+      footer={
+        <StepButtons onBack={back}>
+          <Button
+            grow
+            label={step === 'decide' ? finish : 'Next'}
+            iconAfter={step === 'decide' ? 'arrow-right' : undefined}
+            onPress={() => goTo(REVIEW_STEPS[index + 1] ?? 'plan')}
+          />
+        </StepButtons>
+      }
+    >
+      <PageTitle eyebrow={`Review · Step ${index + 1} of ${QUESTION_COUNT}`} title={title} lead={lead} />
+      <DraftNotice {...draft} />
+      <Appear style={{ gap: 12 }}>
+        <Body records={records} />
+      </Appear>
+      {consentSheet}
+    </Screen>
+  );
+}
+
+export function ReviewScreen() {
+  const records = useRecords();
+  // Confirming has just opened the next week, and the router is taking this screen away.
+  if (records.open.state !== 'in_review') return null;
+
+  const { step } = progressOf(records);
+  return step === 'plan' ? (
+    <NextWeekStep records={records} onBack={() => goTo('decide')} />
+  ) : (
+    <QuestionStep records={records} step={step} />
+  );
+}

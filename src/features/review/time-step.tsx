@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { RowCard } from '@/components/card';
+import { PlannedActualChart } from '@/components/charts/planned-actual-chart';
+import { Notice } from '@/components/notice';
+import { Words } from '@/components/words';
+import { totalPlanned } from '@/domain/allocation';
+import type { Records } from '@/domain/records';
+import { againstPlanText, totalLate, totalLogged, weekTime } from '@/domain/week-time';
+import { shortWeekNote } from '@/domain/week-timing';
+import { dayText, timeText } from '@/domain/wording';
+
+export function TimeStep({ records }: { records: Records }) {
+  const { open } = records;
+  const times = weekTime(records, open);
+  const scaleMin = Math.max(1, ...times.flatMap(({ plannedMin, loggedMin }) => [plannedMin, loggedMin]));
+  const note = shortWeekNote(records);
+  const lateMin = totalLate(open);
+
+  return (
+    <>
+      <Words kind="detail" className="px-1">
+        <Words kind="amount">{timeText(totalLogged(open))}</Words>
+        {` logged of ${timeText(totalPlanned(times))} planned`}
+      </Words>
+      {!!note && <Notice icon="calendar" message={note} />}
+      <RowCard>
+        {times.map((time) => (
+          <View key={time.area.id} role="group" aria-label={time.area.name} className="gap-2 py-4">
+            <AreaName area={time.area}>
+              <Badge label={againstPlanText(time, 'under')} />
+            </AreaName>
+            <PlannedActualChart
+              plannedMin={time.plannedMin}
+              loggedMin={time.loggedMin}
+              scaleMin={scaleMin}
+              colour={time.area.colour}
+            />
+          </View>
+        ))}
+      </RowCard>
+      {lateMin > 0 && (
+        <Notice
+          icon="corner-down-right"
+          message={`${timeText(lateMin)} logged after ${dayText(open.endDate)} is not part of this review.`}
+        />
+      )}
+      <Button
+        look="outline"
+        size="small"
+        icon="plus"
+        label="Add time you forgot to log"
+        onPress={() => router.navigate({ pathname: '/log', params: { within: 'review' } })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { SwitchRow } from '@/components/list-row';
+import { setAnalytics } from '@/state/analytics';
+import { useApp } from '@/state/store';
+
+export function AnalyticsRow() {
+  const isOn = useApp((state) => state.settings.analyticsEnabled);
+  return (
+    <SwitchRow
+      icon="bar-chart"
+      label="Usage analytics"
+      detail="Which screens and buttons are used. Never your records."
+      isOn={isOn}
+      onChange={setAnalytics}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { BackButton, useSaveAndLeave } from '@/components/frames/leaving';
+import { ask } from '@/components/frames/questions';
+import { Screen } from '@/components/frames/screen';
+import { PageTitle } from '@/components/page-title';
+import { asTypedGoal, goalForm } from '@/domain/forms';
+import { changesMeasure, editGoal } from '@/domain/goal';
+
+import { attempt } from '../common/attempt';
+import { useRecords } from '../common/use-records';
+import { GoalFields } from '../setup/goal-fields';
+
+const RENAMED = { label: 'The same number, renamed', isNewMeasure: false };
+const DIFFERENT = { label: 'A different number', look: 'outline', isNewMeasure: true } as const;
+const MEASURE_QUESTION = {
+  title: 'Is it the same number?',
+  message:
+    'A renamed number keeps its history. A different one starts afresh from this week, and earlier weeks keep their own name and unit.',
+};
+
+export function GoalScreen() {
+  const { goal } = useRecords();
+  const form = useForm({ resolver: zodResolver(goalForm), defaultValues: asTypedGoal(goal) });
+  const saveAndLeave = useSaveAndLeave(useFormState({ control: form.control }).isDirty);
+
+  const save = form.handleSubmit(async (edited) => {
+    const reply = changesMeasure(goal, edited) ? await ask(MEASURE_QUESTION, [RENAMED, DIFFERENT]) : RENAMED;
+    if (reply)
+      saveAndLeave(() => attempt(editGoal, { goal: edited, isNewMeasure: reply.isNewMeasure }, 'edit_goal'));
+  });
+
+  return (
+    <Screen header={<BackButton />} footer={<Button label="Save" onPress={save} />}>
+      <PageTitle
+        eyebrow="Settings"
+        title="Your goal"
+        lead="Past weeks stay as they were. A new budget or start day applies from your next plan."
+      />
+      <GoalFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+
+import { RowCard } from '@/components/card';
+import { showMessage } from '@/components/frames/messages';
+import { Screen } from '@/components/frames/screen';
+import { LinkRow, PlainRow } from '@/components/list-row';
+import { PageTitle, SectionTitle } from '@/components/page-title';
+import { Words } from '@/components/words';
+import { dayOfInstant } from '@/domain/calendar';
+import { fullDayText, timeText, WEEKDAY_NAMES } from '@/domain/wording';
+import { AI_PROVIDER, setAiConsent } from '@/state/ai';
+import { useApp } from '@/state/store';
+
+import { useRecords } from '../common/use-records';
+import { AnalyticsRow } from './analytics-row';
+import { deleteEverything, exportRecords, restoreFromFile } from './data-flows';
+import { SubscriptionRows } from './subscription-rows';
+
+const dateOf = (instant: string) => fullDayText(dayOfInstant(instant));
+
+function withdrawConsent() {
+  setAiConsent(false);
+  showMessage('Consent withdrawn. Weekvane will ask before it sends anything again.');
+}
+
+export function SettingsScreen() {
+  const { goal } = useRecords();
+  const aiConsentAt = useApp((state) => state.settings.aiConsentAt);
+  const lastExportedAt = useApp((state) => state.settings.lastExportedAt);
+
+  return (
+    <Screen isUnderTabBar>
+      <PageTitle eyebrow="Weekvane" title="Settings" />
+      <RowCard>
+        <LinkRow
+          icon="flag"
+          label="Edit goal"
+          detail={`${goal.title} · ${timeText(goal.weeklyBudgetMin)} a week, from ${WEEKDAY_NAMES[goal.weekStartDay]}`}
+          onPress={() => router.navigate('/goal')}
+        />
+      </RowCard>
+
+      <SectionTitle>Subscription</SectionTitle>
+      <SubscriptionRows />
+
+      <SectionTitle>Your data</SectionTitle>
+      <RowCard>
+        <LinkRow
+          icon="share"
+          label="Export a backup"
+          detail={lastExportedAt ? `Last made on ${dateOf(lastExportedAt)}` : 'None made yet'}
+          onPress={exportRecords}
+        />
+        <LinkRow
+          icon="download"
+          label="Restore a backup"
+          detail="Replaces the records on this phone"
+          onPress={restoreFromFile}
+        />
+        <LinkRow
+          icon="trash-2"
+          tone="stop"
+          label="Delete all data"
+          detail="Asks twice"
+          onPress={deleteEverything}
+        />
+      </RowCard>
+      <Words kind="detail" className="px-1">
+        This phone holds the only copy of your records. Its own backup does not include them.
+      </Words>
+
+      <SectionTitle>Privacy</SectionTitle>
+      <RowCard>
+        <AnalyticsRow />
+        {aiConsentAt ? (
+          <LinkRow
+            icon="zap-off"
+            label="Withdraw AI consent"
+            detail={`Given on ${dateOf(aiConsentAt)}, for ${AI_PROVIDER}`}
+            onPress={withdrawConsent}
+          />
+        ) : (
+          <PlainRow
+            icon="zap-off"
+            tone="quiet"
+            label="AI consent not given"
+            detail="You are asked before the first draft"
+          />
+        )}
+        <LinkRow
+          icon="shield"
+          label="What leaves this phone"
+          detail="Nothing, unless you choose"
+          onPress={() => router.navigate('/privacy')}
+        />
+      </RowCard>
+      <Words kind="detail" className="pt-2 text-center">{`Weekvane ${Constants.expoConfig?.version}`}</Words>
+    </Screen>
+  );
+}

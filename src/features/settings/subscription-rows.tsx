@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { Badge } from '@/components/badge';
+import { RowCard } from '@/components/card';
+import { showMessage } from '@/components/frames/messages';
+import { LinkRow, PlainRow } from '@/components/list-row';
+import { manageSubscription, restorePurchases, useAccess } from '@/state/subscription';
+
+import { openPaywall } from '../paywall/gate';
+import { STALE_MESSAGE, STORE_MESSAGES } from '../paywall/store-messages';
+
+function report(answer: keyof typeof STORE_MESSAGES) {
+  const message = STORE_MESSAGES[answer];
+  if (message) showMessage(message);
+}
+
+export function SubscriptionRows() {
+  const access = useAccess();
+  const [isRestoring, setRestoring] = useState(false);
+
+  async function restore() {
+    setRestoring(true);
+    report(await restorePurchases());
+    setRestoring(false);
+  }
+
+  return (
+    <RowCard>
+      {access === 'free' && (
+        <LinkRow
+          icon="zap"
+          label="Upgrade to Plus"
+          detail="You are on the free plan"
+          onPress={() => openPaywall()}
+        />
+      )}
+      {access === 'stale' && (
+        <PlainRow icon="wifi-off" tone="test" label="Weekvane Plus is paused" detail={STALE_MESSAGE} />
+      )}
+      {access === 'subscribed' && (
+        <PlainRow icon="zap" label="Weekvane Plus">
+          <Badge tone="grow" icon="check" label="Active" />
+        </PlainRow>
+      )}
+      {access !== 'free' && (
+        <LinkRow
+          icon="credit-card"
+          label="Manage subscription"
+          detail="Change or cancel it in the store"
+          onPress={() => manageSubscription().then(report)}
+        />
+      )}
+      <LinkRow
+        icon="refresh-cw"
+        label="Restore purchases"
+        detail="Ask the store about your subscription"
+        isBusy={isRestoring}
+        onPress={restore}
+      />
+    </RowCard>
+  );
+}

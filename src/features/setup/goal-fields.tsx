@@ -1,0 +1,165 @@
+import { Controller, useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { Card, Rule } from '@/components/card';
+import { Choices, Segments } from '@/components/choices';
+import { FormField } from '@/components/fields/form-field';
+import { FieldNote, Input, KEYPADS, Labelled } from '@/components/fields/text-field';
+import { Grid } from '@/components/grid';
+import { clamp } from '@/domain/arithmetic';
+import { BUDGET_FIELD } from '@/domain/duration-reader';
+import { readOptionalNumber, type GoalInput, type TypedGoal } from '@/domain/forms';
+import { readDuration } from '@/domain/typed-input';
+import { timeText, WEEKDAY_NAMES } from '@/domain/wording';
+
+import { echoAmount, echoDuration } from '../common/echo';
+
+type Props = { form: UseFormReturn<TypedGoal, unknown, GoalInput> };
+
+const DIRECTIONS = [
+  { value: false, label: 'Higher is better' },
+  { value: true, label: 'Lower is better' },
+];
+const KINDS = [
+  { value: false, label: 'Keeps running' },
+  { value: true, label: 'Resets weekly' },
+];
+const START_DAYS = ([1, 2, 3, 4, 5, 6, 0] as const).map((value) => ({
+  value,
+  label: WEEKDAY_NAMES[value].slice(0, 3),
+  spoken: WEEKDAY_NAMES[value],
+}));
+
+function MeasureCard({ form: { control, getValues, getFieldState, setValue } }: Props) {
+  const unit = useWatch({ control, name: 'measureUnit' });
+
+  // The figures suggest the direction, until the user has chosen one.
+  function suggestDirection() {
+    const [baseline, target] = getValues(['baseline', 'target']).map((text) =>
+      readOptionalNumber(text, unit),
+    );
+    const gap = baseline?.ok && target?.ok ? (target.value ?? NaN) - (baseline.value ?? NaN) : NaN;
+    if (gap && !getFieldState('lowerIsBetter').isTouched) setValue('lowerIsBetter', gap < 0);
+  }
+
+  const figure = {
+    control,
+    placeholder: 'Optional',
+    echo: echoAmount(unit),
+    onChangeText: suggestDirection,
+    ...KEYPADS.number,
+  };
+  return (
+    <Card>
+      <FormField control={control} name="title" label="Goal" placeholder="What you want to achieve" />
+      <FormField
+        control={control}
+        name="measureName"
+        label="The number you want to move"
+        placeholder="Such as customers so far"
+      />
+      <Grid cellWidth={100}>
+        <FormField
+          control={control}
+          name="measureUnit"
+          label="Unit"
+          placeholder="Optional"
+          autoCapitalize="none"
+        />
+        <FormField {...figure} name="baseline" label="Baseline" />
+        <FormField {...figure} name="target" label="Target" />
+      </Grid>
+      <Controller
+        control={control}
+        name="lowerIsBetter"
+        render={({ field }) => (
+          <Segments
+            label="Direction"
+            options={DIRECTIONS}
+            value={field.value}
+            onChange={(value) => setValue('lowerIsBetter', value, { shouldTouch: true, shouldDirty: true })}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="resetsWeekly"
+        render={({ field }) => (
+          <View className="gap-1.5">
+            <Segments label="Kind of number" options={KINDS} value={field.value} onChange={field.onChange} />
+            <FieldNote
+              hint={
+                field.value
+                  ? 'You count from zero again each week.'
+                  : 'A total so far, or a level such as revenue.'
+              }
+            />
+          </View>
+        )}
+      />
+    </Card>
+  );
+}
+
+function BudgetField({ form: { control } }: Props) {
+  const {
+    field: { ref, value: text, onChange },
+    fieldState,
+  } = useController({ control, name: 'weeklyBudgetMin' });
+  const error = fieldState.error?.message;
+
+  function stepBy(minutes: number) {
+    const budget = readDuration(text, BUDGET_FIELD);
+    onChange(timeText(clamp((budget.ok ? budget.value : 0) + minutes, BUDGET_FIELD)));
+  }
+  return (
+    <Labelled label="Time each week">
+      <View className="flex-row gap-2">
+        <IconButton icon="minus" label="One hour less" onPress={() => stepBy(-60)} />
+        <View className="flex-1">
+          <Input
+            ref={ref}
+            isFigure
+            selectTextOnFocus
+            label="Time each week"
+            value={text}
+            isInvalid={!!error}
+            onChangeText={onChange}
+            {...KEYPADS.time}
+          />
+        </View>
+        <IconButton icon="plus" label="One hour more" onPress={() => stepBy(60)} />
+      </View>
+      <FieldNote
+        error={error}
+        hint={`${echoDuration(text, BUDGET_FIELD) ?? '1 to 100 hours'} a week for this goal`}
+      />
+    </Labelled>
+  );
+}
+
+export const GoalFields = ({ form }: Props) => (
+  <>
+    <MeasureCard form={form} />
+    <Card>
+      <BudgetField form={form} />
+      <Rule />
+      <Controller
+        control={form.control}
+        name="weekStartDay"
+        render={({ field }) => (
+          <Labelled label="Week starts on">
+            <Choices
+              label="Week starts on"
+              options={START_DAYS}
+              cellWidth={54}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Labelled>
+        )}
+      />
+    </Card>
+  </>
+);

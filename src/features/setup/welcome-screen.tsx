@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { Image, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { RowCard } from '@/components/card';
+import { Screen } from '@/components/frames/screen';
+import type { IconName } from '@/components/icon';
+import { LinkRow } from '@/components/list-row';
+import { Aside } from '@/components/notice';
+import { SectionTitle } from '@/components/page-title';
+import { useIsCramped } from '@/components/theme/room';
+import { Words } from '@/components/words';
+import { ROLE_TEMPLATES, type RoleId } from '@/domain/templates';
+
+import { restoreFromFile } from '../settings/data-flows';
+
+const ROLE_ICONS: Record<RoleId, IconName> = {
+  sales: 'phone-call',
+  engineering: 'code',
+  founder: 'flag',
+  marketing: 'volume-2',
+  freelancer: 'briefcase',
+};
+
+export function WelcomeScreen() {
+  return (
+    <Screen>
+      <View className="gap-3 px-1 pt-2">
+        <View className="flex-row flex-wrap items-center gap-2.5 pb-3">
+          <Image
+            aria-hidden
+            alt=""
+            source={require('../../../assets/badge.png')}
+            style={{ width: 40, height: 40 }}
+          />
+          <Words kind="figure">Weekvane</Words>
+        </View>
+        <Words role="heading" kind={useIsCramped() ? 'figure' : 'hero'}>
+          {'Find what works.\nStop the rest.'}
+        </Words>
+        <Words tone="quiet">
+          One goal, a few focus areas, and a short review each week that moves your hours.
+        </Words>
+      </View>
+      <SectionTitle>Start from your role</SectionTitle>
+      <RowCard>
+        {ROLE_TEMPLATES.map(({ id, role, goal }) => (
+          <LinkRow
+            key={id}
+            icon={ROLE_ICONS[id]}
+            label={role}
+            detail={goal.title}
+            onPress={() => router.navigate({ pathname: '/setup', params: { role: id } })}
+          />
+        ))}
+      </RowCard>
+      <Button look="outline" icon="edit-3" label="Write your own" onPress={() => router.navigate('/setup')} />
+      <View className="items-center pt-1">
+        <Aside icon="lock">No account. Your records stay on this phone.</Aside>
+        <Button look="link" size="small" label="Restore a backup" onPress={restoreFromFile} />
+      </View>
+    </Screen>
+  );
+}

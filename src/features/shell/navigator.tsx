@@ -1,0 +1,60 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+
+import { usePalette } from '@/components/theme/use-palette';
+import { useApp } from '@/state/store';
+
+import { ScreenTracker } from './screen-tracker';
+import { useUpkeep } from './use-upkeep';
+
+const AS_SHEET = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 200,
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+/** A route that is closed in the present state leads to the first one that is open. */
+export function Navigator() {
+  useUpkeep();
+  const weekState = useApp((state) => state.records?.open.state);
+  const isSetUp = weekState !== undefined && weekState !== 'planning';
+  const { page, ink, clay, line } = usePalette();
+  const colors = {
+    ...DefaultTheme.colors,
+    background: page,
+    card: page,
+    text: ink,
+    primary: clay,
+    border: line,
+  };
+
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors }}>
+      <ScreenTracker />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSetUp}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="log" options={AS_SHEET} />
+          <Stack.Screen name="note" options={AS_SHEET} />
+          <Stack.Screen name="outcome" options={AS_SHEET} />
+          <Stack.Screen name="area" options={AS_SHEET} />
+          <Stack.Screen name="plan" />
+          <Stack.Screen name="trends" />
+          <Stack.Screen name="goal" />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={weekState === 'in_review'}>
+          {/* A swipe from the edge would fight the sliders. */}
+          <Stack.Screen name="review" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
+        </Stack.Protected>
+        <Stack.Protected guard={weekState === undefined}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSetUp}>
+          <Stack.Screen name="setup" options={{ gestureEnabled: false }} />
+        </Stack.Protected>
+        <Stack.Screen name="privacy" />
+      </Stack>
+    </ThemeProvider>
+  );
+}

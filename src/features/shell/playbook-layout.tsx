@@ -1,0 +1,3 @@
+import { Stack } from 'expo-router';
+
+export const PlaybookLayout = () => <Stack screenOptions={{ headerShown: false }} />;

@@ -1,0 +1,54 @@
+import { RowCard } from '@/components/card';
+import { showMessage } from '@/components/frames/messages';
+import { Screen } from '@/components/frames/screen';
+import { LinkRow } from '@/components/list-row';
+import { PageTitle } from '@/components/page-title';
+import { exportRawData } from '@/state/backups';
+import { loadRecords } from '@/state/launch';
+import { useApp } from '@/state/store';
+
+import { succeeded } from '../common/attempt';
+import { deleteEverything, restoreFromFile } from '../settings/data-flows';
+
+async function tryAgain() {
+  await loadRecords();
+  if (useApp.getState().load.status === 'unreadable')
+    showMessage('Still unreadable. Restarting the phone can help.');
+}
+
+export const RecoveryScreen = ({ reason }: { reason: string }) => (
+  <Screen>
+    <PageTitle
+      eyebrow="Recovery"
+      title="Your records did not open"
+      lead={`${reason} Nothing has been changed or saved over.`}
+    />
+    <RowCard>
+      <LinkRow
+        icon="refresh-cw"
+        label="Try again"
+        detail="Storage sometimes fails only once"
+        onPress={tryAgain}
+      />
+      <LinkRow
+        icon="share"
+        label="Export the raw data"
+        detail="A copy of all that can be read"
+        onPress={() => exportRawData().then(succeeded)}
+      />
+      <LinkRow
+        icon="download"
+        label="Restore a backup"
+        detail="The unreadable data is set aside"
+        onPress={restoreFromFile}
+      />
+      <LinkRow
+        icon="trash-2"
+        tone="stop"
+        label="Start over"
+        detail="Deletes all data on this phone"
+        onPress={deleteEverything}
+      />
+    </RowCard>
+  </Screen>
+);

@@ -1,0 +1,39 @@
+import '@/components/theme/styles.css';
+
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import { StandingNotice } from '@/components/frames/screen';
+import { SwipeRoot } from '@/components/swipe-row';
+import { useAreFontsReady } from '@/components/theme/use-fonts';
+import { loadRecords } from '@/state/launch';
+import { useApp } from '@/state/store';
+
+import { Navigator } from './navigator';
+import { RecoveryScreen } from './recovery-screen';
+import { StorageNotice } from './storage-notice';
+
+void preventAutoHideAsync();
+
+const STORAGE_NOTICE = <StorageNotice />;
+
+export function RootLayout() {
+  const load = useApp((state) => state.load);
+  const isReady = useAreFontsReady() && load.status !== 'loading';
+
+  useEffect(() => void loadRecords(), []);
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <SwipeRoot>
+      <StatusBar style="auto" />
+      <StandingNotice value={STORAGE_NOTICE}>
+        {load.status === 'unreadable' ? <RecoveryScreen reason={load.reason} /> : <Navigator />}
+      </StandingNotice>
+    </SwipeRoot>
+  );
+}

@@ -1,0 +1,128 @@
+import { View } from 'react-native';
+
+import { AreaName, Legend } from '@/components/area-name';
+import { Card } from '@/components/card';
+import { Canvas, WeekLabels } from '@/components/charts/canvas';
+import { OutcomeChart } from '@/components/charts/outcome-chart';
+import { StackedTimeChart } from '@/components/charts/stacked-time-chart';
+import { DecisionBadge, DecisionStrip } from '@/components/decision';
+import { Disclosure } from '@/components/disclosure';
+import { Figures, NO_FIGURE, timeFigure } from '@/components/figures';
+import { useCardWidth } from '@/components/theme/room';
+import { Words } from '@/components/words';
+import { totalPlanned } from '@/domain/allocation';
+import { exactChange, sum, sumOf } from '@/domain/arithmetic';
+import { DECISIONS } from '@/domain/entities';
+import { verdictIn } from '@/domain/playbook';
+import type { Records } from '@/domain/records';
+import { outcomePoints, weeksIn, type Slot } from '@/domain/timeline';
+import { timeAcross, tookPart, totalLogged, weekTime } from '@/domain/week-time';
+import { counted, dayText, DECISION_WORDS, percentText, signed, spanText, timeText } from '@/domain/wording';
+
+type Props = { records: Records; slots: Slot[] };
+
+const areasIn = ({ records, slots }: Props) =>
+  records.areas.filter((area) => weeksIn(slots).some((week) => tookPart(week, area)));
+
+const Heading = ({ children }: { children: string }) => (
+  <Words role="heading" aria-level={2} kind="eyebrow">
+    {children}
+  </Words>
+);
+
+export function RangeFigures({ records, slots }: Props) {
+  const weeks = weeksIn(slots);
+  const [first, ...later] = outcomePoints(records.goal, slots).flatMap((point) => point.value ?? []);
+  const last = later.at(-1);
+  const loggedMin = sum(weeks.map(totalLogged));
+  const plannedMin = sumOf(weeks, (week) => totalPlanned(week.allocations));
+  return (
+    <Card>
+      <Figures
+        figures={[
+          first === undefined || last === undefined
+            ? { ...NO_FIGURE, label: 'change not recorded' }
+            : { value: signed(exactChange(first, last)), label: 'first to last' },
+          timeFigure(loggedMin, 'logged'),
+          plannedMin > 0
+            ? { value: percentText(loggedMin / plannedMin), label: 'of plan' }
+            : { ...NO_FIGURE, label: 'unplanned' },
+        ]}
+      />
+    </Card>
+  );
+}
+
+export function OutcomeCard({ records: { goal }, slots }: Props) {
+  const points = outcomePoints(goal, slots);
+  const notes = weeksIn(slots).flatMap((week) => week.changeNotes);
+  return (
+    <Card>
+      <Heading>{goal.measureName}</Heading>
+      {points.some((point) => point.value !== undefined) ? (
+        <OutcomeChart marksNotes measureName={goal.measureName} points={points} target={goal.target} />
+      ) : (
+        <Words tone="quiet">Not recorded in these weeks.</Words>
+      )}
+      {notes.length > 0 && (
+        <Disclosure
+          summary={
+            <View className="flex-row items-center gap-2.5 pl-1">
+              <View className="h-1.5 w-1.5 bg-quiet" style={{ transform: [{ rotate: '45deg' }] }} />
+              <Words kind="control">{counted(notes.length, 'change note')}</Words>
+            </View>
+          }
+        >
+          {notes.map(({ id, date, text }) => (
+            <Words key={id}>
+              <Words kind="detail">{`${dayText(date)}  `}</Words>
+              {text}
+            </Words>
+          ))}
+        </Disclosure>
+      )}
+    </Card>
+  );
+}
+
+export const TimeCard = ({ records, slots }: Props) => (
+  <Card>
+    <Heading>Time by area</Heading>
+    <StackedTimeChart
+      weeks={slots.map(({ week, ...span }) => ({ ...span, times: week && weekTime(records, week) }))}
+    />
+    <Legend areas={areasIn({ records, slots })} />
+  </Card>
+);
+
+export function DecisionsCard({ records, slots }: Props) {
+  const size = { width: useCardWidth(), height: 16 };
+  return (
+    <Card>
+      <Heading>Decisions</Heading>
+      {areasIn({ records, slots }).map((area) => {
+        const decisions = slots.map(({ week }) => week && verdictIn(week, area)?.decision);
+        const spoken = slots.map((slot, place) => {
+          const decision = decisions[place];
+          return `${spanText(slot)} ${decision ? DECISION_WORDS[decision] : 'none'}`;
+        });
+        return (
+          <View key={area.id} className="gap-1.5">
+            <AreaName area={area}>
+              <Words kind="detail">{timeText(timeAcross(weeksIn(slots), area))}</Words>
+            </AreaName>
+            <DecisionStrip decisions={decisions} label={`Decisions for ${area.name}: ${spoken.join(', ')}`} />
+          </View>
+        );
+      })}
+      <Canvas {...size} description={`One column for each of ${counted(slots.length, 'week')}`}>
+        <WeekLabels weeks={slots} {...size} />
+      </Canvas>
+      <View aria-hidden className="flex-row flex-wrap gap-1.5">
+        {DECISIONS.map((decision) => (
+          <DecisionBadge key={decision} decision={decision} />
+        ))}
+      </View>
+    </Card>
+  );
+}

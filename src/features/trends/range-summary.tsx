@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { DRAFT_UNAVAILABLE } from '@/domain/draft';
+import type { Records, WeekRecord } from '@/domain/records';
+import { requestSummary } from '@/state/ai';
+
+import { AiSummary } from '../ai/ai-summary';
+import { useAiConsent } from '../ai/consent';
+
+type State = { request?: AbortController; hasFailed?: boolean; text?: string };
+
+/** Give it a new key for each range, so that a summary is never shown beside other weeks than its own. */
+export function RangeSummary({ records, weeks }: { records: Records; weeks: WeekRecord[] }) {
+  const [{ request, hasFailed, text }, setState] = useState<State>({});
+  const { withConsent, sheet } = useAiConsent({
+    eyebrow: 'AI summary',
+    title: 'Summarise these weeks?',
+    agree: 'Send and summarise',
+  });
+  useEffect(() => () => request?.abort(), [request]);
+
+  async function send() {
+    const sent = new AbortController();
+    setState({ request: sent });
+    const summary = await requestSummary(records, weeks, sent);
+    setState((state) => (state.request === sent ? { text: summary, hasFailed: !summary } : state));
+  }
+  const start = () => withConsent(records, weeks, () => void send());
+
+  return (
+    <>
+      {!!text && <AiSummary text={text} />}
+      {request && (
+        <Notice
+          isNews
+          tone="clay"
+          icon="spinner"
+          message="Summarising these weeks."
+          actions={[{ label: 'Cancel', onPress: () => setState({}) }]}
+        />
+      )}
+      {hasFailed && (
+        <Notice
+          isNews
+          tone="test"
+          icon="cloud-off"
+          message={DRAFT_UNAVAILABLE}
+          actions={[{ label: 'Retry', onPress: start }]}
+        />
+      )}
+      {!text && !request && !hasFailed && (
+        <Button look="wash" size="small" icon="zap" label="Get an AI summary" onPress={start} />
+      )}
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { BackButton } from '@/components/frames/leaving';
+import { Screen } from '@/components/frames/screen';
+import { NothingYet } from '@/components/nothing-yet';
+import { Aside } from '@/components/notice';
+import { PageTitle } from '@/components/page-title';
+import { DISCLAIMER } from '@/domain/evidence-wording';
+import type { Records } from '@/domain/records';
+import { RANGE_WEEKS, recentSlots, weeksIn } from '@/domain/timeline';
+import { dayText, spanText } from '@/domain/wording';
+import { useToday } from '@/state/store';
+import { useAccess } from '@/state/subscription';
+
+import { useRecords } from '../common/use-records';
+import { openPaywall } from '../paywall/gate';
+import { DecisionsCard, OutcomeCard, RangeFigures, TimeCard } from './range-cards';
+import { RangePicker, type Range } from './range-picker';
+import { RangeSummary } from './range-summary';
+
+const TITLE = 'Multi-week review';
+
+function Trends({ records }: { records: Records }) {
+  const today = useToday();
+  const [range, setRange] = useState<Range>({ count: 8, weeksBack: 0 });
+  const history = records.closed.slice(0, records.closed.length - range.weeksBack);
+  const slots = recentSlots(history, range.count);
+  const span = { startDate: slots[0]?.startDate ?? today, endDate: slots.at(-1)?.endDate ?? today };
+
+  return (
+    <>
+      <PageTitle eyebrow={spanText(span, today)} title={TITLE} />
+      <RangePicker
+        range={range}
+        shownCount={slots.length}
+        ending={dayText(span.endDate)}
+        canGrow={history[0]?.startDate !== span.startDate}
+        canGoEarlier={history.length > RANGE_WEEKS.min}
+        onChange={setRange}
+      />
+      <RangeFigures records={records} slots={slots} />
+      <OutcomeCard records={records} slots={slots} />
+      <TimeCard records={records} slots={slots} />
+      <DecisionsCard records={records} slots={slots} />
+      <RangeSummary key={`${span.startDate} ${span.endDate}`} records={records} weeks={weeksIn(slots)} />
+      <View className="px-1">
+        <Aside icon="info">{DISCLAIMER}</Aside>
+      </View>
+    </>
+  );
+}
+
+function NotYet({ isLocked }: { isLocked: boolean }) {
+  return (
+    <>
+      <PageTitle eyebrow="Weekvane Plus" title={TITLE} />
+      {isLocked ? (
+        <NothingYet
+          icon="lock"
+          message="Reviewing several weeks at once is part of Weekvane Plus."
+          action="See Weekvane Plus"
+          onPress={() => openPaywall('trends')}
+        />
+      ) : (
+        <NothingYet
+          icon="bar-chart-2"
+          message={`This fills in once you have closed ${RANGE_WEEKS.min} weeks.`}
+          action="Go to This Week"
+          onPress={() => router.dismissTo('/')}
+        />
+      )}
+    </>
+  );
+}
+
+export function TrendsScreen() {
+  const records = useRecords();
+  const isLocked = useAccess() !== 'subscribed';
+  return (
+    <Screen header={<BackButton />}>
+      {isLocked || records.closed.length < RANGE_WEEKS.min ? (
+        <NotYet isLocked={isLocked} />
+      ) : (
+        <Trends records={records} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/area-name';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { PlanProgress } from '@/components/charts/bars';
+import { Grid } from '@/components/grid';
+import { Aside } from '@/components/notice';
+import { useTextScale } from '@/components/theme/text-scale';
+import { Touch } from '@/components/touch';
+import { Words } from '@/components/words';
+import type { FocusArea } from '@/domain/entities';
+import { againstPlanText, type AreaTime } from '@/domain/week-time';
+import { spokenTime, timeText } from '@/domain/wording';
+
+import { quickLog, undoQuickLog, useUndoableLog } from './quick-log';
+
+const QUICK_MINUTES = [15, 30, 60];
+// Room for the longest total, so that a tap never rewraps the name and moves the chips.
+const TOTAL_WIDTH = 132;
+
+const QuickChips = ({ area }: { area: FocusArea }) => (
+  <Grid cellWidth={62}>
+    {QUICK_MINUTES.map((minutes) => (
+      <Button
+        key={minutes}
+        grow
+        look="chip"
+        size="snug"
+        label={`+${minutes}`}
+        aria-label={`+${minutes} minutes on ${area.name}`}
+        onPress={() => quickLog(area, minutes)}
+      />
+    ))}
+    <Button
+      grow
+      look="chip"
+      size="snug"
+      label="Custom"
+      aria-label={`Custom time on ${area.name}`}
+      onPress={() => router.navigate({ pathname: '/log', params: { areaId: area.id } })}
+    />
+  </Grid>
+);
+
+/** It lies over the bar's corner, where it covers no chip and moves nothing. */
+function Undo({ areaId }: { areaId: string }) {
+  const log = useUndoableLog(areaId);
+  if (!log) return null;
+  return (
+    <View className="absolute bottom-0 right-0">
+      <Touch
+        aria-label={`Undo ${spokenTime(log.minutes)}`}
+        onPress={() => undoQuickLog(log)}
+        className="justify-end"
+      >
+        <Words kind="control" tone="clay" className="bg-card pl-3">
+          {`Undo +${log.minutes}`}
+        </Words>
+      </Touch>
+    </View>
+  );
+}
+
+export function AreaCard({ action, ...time }: AreaTime & { action?: string }) {
+  const { area, plannedMin, loggedMin, lateMin } = time;
+  const isActive = area.status === 'active';
+  const status = lateMin > 0 ? `+${timeText(lateMin)} since the week ended` : againstPlanText(time, 'left');
+  return (
+    <Card role="group" aria-label={area.name}>
+      <View className="gap-2">
+        <AreaName area={area}>
+          <View aria-hidden style={{ minWidth: Math.min(TOTAL_WIDTH * useTextScale(), 240) }}>
+            <Words kind="detail" className="text-right">
+              <Words kind="amount">{timeText(loggedMin)}</Words>
+              {plannedMin > 0 && ` of ${timeText(plannedMin)}`}
+            </Words>
+          </View>
+        </AreaName>
+        <PlanProgress label={area.name} loggedMin={loggedMin} plannedMin={plannedMin} colour={area.colour} />
+        <Words kind="detail">{isActive ? status : `Stopped · ${status}`}</Words>
+        <Undo areaId={area.id} />
+      </View>
+      {isActive && !!action && (
+        <Aside icon="arrow-right" tone="ink">
+          {action}
+        </Aside>
+      )}
+      {isActive && <QuickChips area={area} />}
+    </Card>
+  );
+}

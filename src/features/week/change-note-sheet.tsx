@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+
+import { AreaField } from '@/components/fields/area-field';
+import { FormField } from '@/components/fields/form-field';
+import { saveChangeNote } from '@/domain/entries';
+import { changeNoteForm } from '@/domain/forms';
+import { choosableAreas } from '@/domain/records';
+
+import { EntrySheet, useOpening } from './entry-sheet';
+
+const NO_AREA = { id: '', name: 'No area' };
+
+export function ChangeNoteSheet() {
+  const { records, entry, date, opening } = useOpening('changeNotes');
+  const areas = [NO_AREA, ...choosableAreas(records, entry?.areaId)];
+  const form = useForm({
+    resolver: zodResolver(changeNoteForm),
+    defaultValues: { areaId: entry?.areaId ?? NO_AREA.id, text: entry?.text ?? '', date },
+  });
+
+  return (
+    <EntrySheet
+      title={entry ? 'Edit change note' : 'Note a change'}
+      lead="Something you did differently, or that happened around you. It comes up in your review."
+      opening={opening}
+      form={form}
+      command={saveChangeNote}
+      action="note_change"
+    >
+      {() => (
+        <>
+          <FormField control={form.control} name="text" label="What changed" multiline autoFocus />
+          <Controller
+            control={form.control}
+            name="areaId"
+            render={({ field }) => <AreaField areas={areas} value={field.value} onChange={field.onChange} />}
+          />
+        </>
+      )}
+    </EntrySheet>
+  );
+}

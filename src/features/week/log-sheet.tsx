@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+
+import { AreaField } from '@/components/fields/area-field';
+import { FormField } from '@/components/fields/form-field';
+import { KEYPADS } from '@/components/fields/text-field';
+import { saveLog } from '@/domain/entries';
+import { logForm } from '@/domain/forms';
+import { choosableAreas, findArea } from '@/domain/records';
+import { timeText } from '@/domain/wording';
+
+import { echoDuration } from '../common/echo';
+import { EntrySheet, useOpening } from './entry-sheet';
+
+export function LogSheet() {
+  const { records, entry, areaId, date, opening } = useOpening('timeLogs');
+  const areas = choosableAreas(records, entry?.areaId);
+  const area = areas.length === 1 ? areas[0] : findArea({ areas }, entry?.areaId ?? areaId);
+  const form = useForm({
+    resolver: zodResolver(logForm),
+    defaultValues: {
+      areaId: area?.id ?? '',
+      minutes: entry ? timeText(entry.minutes) : '',
+      date,
+      note: entry?.note ?? '',
+    },
+  });
+
+  return (
+    <EntrySheet
+      title={entry ? 'Edit log' : 'Log time'}
+      opening={opening}
+      form={form}
+      command={saveLog}
+      action="log_time"
+      afterDate={
+        <FormField control={form.control} name="note" label="Note" placeholder="Optional" multiline />
+      }
+    >
+      {(save) => (
+        <>
+          <Controller
+            control={form.control}
+            name="areaId"
+            render={({ field, fieldState }) => (
+              <AreaField
+                areas={areas}
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <FormField
+            control={form.control}
+            name="minutes"
+            label="Time spent"
+            placeholder="Minutes"
+            hint="Such as 45, 1:30 or 1h 15m"
+            echo={echoDuration}
+            autoFocus
+            selectTextOnFocus
+            onSubmitEditing={save}
+            {...KEYPADS.time}
+          />
+        </>
+      )}
+    </EntrySheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+
+import { announce } from '@/components/assistive';
+import { feelLog } from '@/components/haptics';
+import type { FocusArea, TimeLog } from '@/domain/entities';
+import { deleteEntry, logToday } from '@/domain/entries';
+import { spokenTime } from '@/domain/wording';
+import { useApp } from '@/state/store';
+
+import { attempt } from '../common/attempt';
+
+const UNDO_MS = 8000;
+
+const useLastTap = create<{ log?: TimeLog }>(() => ({}));
+let expiry: ReturnType<typeof setTimeout> | undefined;
+
+const openLogs = () => useApp.getState().records?.open.timeLogs ?? [];
+
+export function quickLog(area: FocusArea, minutes: number): void {
+  const before = new Set(openLogs());
+  if (!attempt(logToday, { areaId: area.id, minutes }, 'log_time')) return;
+  feelLog();
+  announce(`Logged ${spokenTime(minutes)} on ${area.name}`);
+  useLastTap.setState({ log: openLogs().find((log) => !before.has(log)) });
+  clearTimeout(expiry);
+  expiry = setTimeout(() => useLastTap.setState({ log: undefined }), UNDO_MS);
+}
+
+/** The area's quick log of a moment ago, while it still stands as it was made. */
+export function useUndoableLog(areaId: string): TimeLog | undefined {
+  const log = useLastTap((last) => (last.log?.areaId === areaId ? last.log : undefined));
+  return useApp(({ records }) => log && records?.open.timeLogs.find((standing) => standing === log));
+}
+
+export function undoQuickLog(log: TimeLog): void {
+  if (attempt(deleteEntry, { list: 'timeLogs', item: log })) announce(`Removed ${spokenTime(log.minutes)}`);
+}

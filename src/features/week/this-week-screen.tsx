@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { ListScreen } from '@/components/frames/screen';
+import { Grid } from '@/components/grid';
+import { NothingYet } from '@/components/nothing-yet';
+import { PageTitle, SectionTitle } from '@/components/page-title';
+import { diaryOf } from '@/domain/diary';
+import { lastVerdict } from '@/domain/review';
+import { weekTime } from '@/domain/week-time';
+import { timingText } from '@/domain/week-timing';
+import { spanText } from '@/domain/wording';
+import { useToday } from '@/state/store';
+
+import { useRecords } from '../common/use-records';
+import { AreaCard } from './area-card';
+import { BackupReminder } from './backup-reminder';
+import { DiaryLine } from './diary-line';
+import { GoalCard } from './goal-card';
+
+const Title = ({ eyebrow }: { eyebrow: string }) => (
+  <View className="flex-row flex-wrap items-end gap-2">
+    <View className="max-w-full grow">
+      <PageTitle eyebrow={eyebrow} title="This Week" takesFocus={false} />
+    </View>
+    <Button look="chip" size="small" label="Edit plan" onPress={() => router.navigate('/plan')} />
+  </View>
+);
+
+const RecordButtons = () => (
+  <Grid cellWidth={155}>
+    <Button
+      grow
+      look="outline"
+      size="small"
+      icon="activity"
+      label="Record outcome"
+      onPress={() => router.navigate('/outcome')}
+    />
+    <Button
+      grow
+      look="outline"
+      size="small"
+      icon="edit-3"
+      label="Add change note"
+      onPress={() => router.navigate('/note')}
+    />
+  </Grid>
+);
+
+export function ThisWeekScreen() {
+  const records = useRecords();
+  const today = useToday();
+  const { open, areas } = records;
+  const unit = records.goal.measureUnit;
+
+  return (
+    <ListScreen
+      isUnderTabBar
+      data={diaryOf(open)}
+      keyExtractor={(line) => line.key}
+      renderItem={({ item }) => <DiaryLine line={item} areas={areas} unit={unit} today={today} />}
+      initialNumToRender={3}
+      whenEmpty={
+        <NothingYet
+          icon="clock"
+          message="Nothing recorded yet. Each log, note and outcome will appear here."
+          action="Add a time log"
+          onPress={() => router.navigate('/log')}
+        />
+      }
+    >
+      <Title eyebrow={`${spanText(open)} · ${timingText(open, today)}`} />
+      <GoalCard records={records} today={today} />
+      {weekTime(records, open).map((time) => (
+        <AreaCard key={time.area.id} {...time} action={lastVerdict(records, time.area.id)?.action} />
+      ))}
+      <RecordButtons />
+      <BackupReminder closed={records.closed} />
+      <SectionTitle>This week’s log</SectionTitle>
+    </ListScreen>
+  );
+}
