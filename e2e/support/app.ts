@@ -71,6 +71,17 @@ export class App {
     await this.page.waitForTimeout(650);
   }
 
+  fillStorage = () =>
+    this.page.evaluate(() => {
+      for (let size = 2 ** 22; size >= 1; size /= 2) {
+        try {
+          localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+        } catch {
+          // That much no longer fits; half as much may.
+        }
+      }
+    });
+
   rawStorage = () => this.page.evaluate(() => ({ ...localStorage }));
 
   /** The document that the next launch would load. */

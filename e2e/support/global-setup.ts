@@ -3,6 +3,8 @@ import { BUILDS, exportForTests, exportRelease, serveBuild } from '@dev/builds';
 
 export default async function globalSetup() {
   if (process.env.CI && !supabaseOnPath()) throw new Error('CI needs the `supabase` command on PATH.');
+  if (!supabaseOnPath())
+    console.warn('Skipping the tests that need a backend: the `supabase` command is not on PATH.');
   await exportRelease('all');
 
   const backend = supabaseOnPath() ? await startLocalBackend() : undefined;

@@ -139,11 +139,7 @@ export const SCENES = {
   privacy: on(salesWeeks, '/privacy'),
   recovery: on(null, '/', undefined, { storage: { 'weekvane/pointer': '{' } }),
   'save-failed': on(firstWeek, '/', async (app) => {
-    await app.page.evaluate(() => {
-      Storage.prototype.setItem = () => {
-        throw new Error('full');
-      };
-    });
+    await app.fillStorage();
     await app.tap('+15 minutes on Cold outreach');
   }),
 };

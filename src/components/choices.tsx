@@ -80,16 +80,17 @@ export function Segments<Value>({
   onChange,
   as = 'radios',
 }: ChoicesProps<Value> & { as?: 'radios' | 'tabs' }) {
+  const isStacked = useIsCramped();
   return (
     <View
       role={as === 'tabs' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className={clsx('rounded-button bg-sunken p-1', !useIsCramped() && 'flex-row')}
+      className={clsx('rounded-button bg-sunken p-1', !isStacked && 'flex-row')}
     >
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <View key={option.label} className="grow">
+          <View key={option.label} className={isStacked ? undefined : 'flex-1'}>
             <Touch
               {...(as === 'tabs'
                 ? { role: 'tab', 'aria-selected': isChosen }

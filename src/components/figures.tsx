@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { spokenTime, timeText } from '@/domain/wording';
 
-import { Grid } from './grid';
 import { Words } from './words';
 
 export type Figure = { value: string; label: string; spoken?: string };
@@ -15,15 +14,19 @@ export const timeFigure = (minutes: number, label: string): Figure => ({
   label,
 });
 
-const DIGIT_WIDTH = 13;
-
 export const Figures = ({ figures }: { figures: Figure[] }) => (
-  <Grid cellWidth={Math.max(80, ...figures.map(({ value }) => value.length * DIGIT_WIDTH))}>
+  <View className="flex-row flex-wrap gap-x-4 gap-y-2">
     {figures.map(({ value, label, spoken }, place) => (
-      <View key={place} accessible role="group" aria-label={`${spoken ?? value} ${label}`} className="flex-1">
+      <View
+        key={place}
+        accessible
+        role="group"
+        aria-label={`${spoken ?? value} ${label}`}
+        className="max-w-full grow"
+      >
         <Words kind="figure">{value}</Words>
         <Words kind="detail">{label}</Words>
       </View>
     ))}
-  </Grid>
+  </View>
 );

@@ -2,11 +2,13 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import type { Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-const words = cva('', {
+// A browser lets a long word push out of a row unless the text may shrink to nothing.
+const words = cva('min-w-0', {
   variants: {
     kind: {
       hero: 'font-display text-hero',
       title: 'font-display text-title',
+      headline: 'font-heavy text-hero',
       figure: 'font-heavy text-figure',
       heading: 'font-heavy text-heading',
       amount: 'font-heavy text-control',

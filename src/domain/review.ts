@@ -12,7 +12,6 @@ import { MAX_ACTIVE_AREAS, MAX_LENGTH } from './limits';
 import { activeAreas, rowFor, withOpenWeek, type Command, type Now, type Records } from './records';
 import { remember } from './remember';
 import { accept, refuse, type Result } from './result';
-import { listText } from './wording';
 
 export type Answer = Partial<Verdict> & {
   area: FocusArea;
@@ -60,8 +59,9 @@ export const answersOf = remember((records: Records): Answer[] => {
 export function unansweredBefore(records: Records, target: ReviewStep) {
   for (const { step, field, request } of REQUIRED) {
     if (REVIEW_STEPS.indexOf(step) >= REVIEW_STEPS.indexOf(target)) break;
-    const names = answersOf(records).flatMap((answer) => (answer[field] ? [] : answer.area.name));
-    if (names.length > 0) return { step, reason: `${request} ${listText(names)} to go on.` };
+    const [first, ...others] = answersOf(records).filter((answer) => !answer[field]);
+    const more = others.length > 0 ? ` and ${others.length} more` : '';
+    if (first) return { step, reason: `${request} ${first.area.name}${more} to go on.` };
   }
   return undefined;
 }

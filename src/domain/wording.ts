@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import pluralize from 'pluralize';
 
+import { clamp } from './arithmetic';
 import { noonOf, shiftDay, type Day, type Span } from './calendar';
 import type { Check, Decision, Impact, Verdict } from './entities';
 
@@ -53,6 +54,14 @@ export const numberText = (value: number): string => grouped.format(value + 0);
 export const editableNumber = (value: number | undefined): string =>
   value === undefined ? '' : ungrouped.format(value + 0);
 
+/** Short enough for a chart: 1,377,696 is "1.38M". Hermes has no compact notation on iOS. */
+export function briefNumber(value: number): string {
+  const exact = numberText(value);
+  if (exact.length <= 6) return exact;
+  const thousands = clamp(Math.floor(Math.log10(Math.abs(value)) / 3), { min: 0, max: 4 });
+  return `${numberText(Number((value / 1000 ** thousands).toPrecision(3)))}${['', 'k', 'M', 'B', 'T'][thousands]}`;
+}
+
 /** "1 week", "3 weeks". */
 export const counted = (count: number, noun: string): string =>
   `${numberText(count)} ${pluralize(noun, count)}`;
@@ -66,7 +75,11 @@ export const percentText = (fraction: number): string => `${Math.round(fraction 
 
 /** A value in the user's own unit: "9 meetings", "$1,200", "12%". */
 export function amountText(value: number, unit: string): string {
-  if (/^[$€£¥₹₩]$/.test(unit)) return `${value < 0 ? '-' : ''}${unit}${numberText(Math.abs(value))}`;
+  if (/^[$€£¥₹₩]$/.test(unit)) {
+    // Money has two decimals or none.
+    const money = numberText(Math.abs(value)).replace(/[.,]\d$/, '$&0');
+    return `${value < 0 ? '-' : ''}${unit}${money}`;
+  }
   if (unit === '' || unit === '%') return `${numberText(value)}${unit}`;
   // Short units such as "ms" or "fps" only look like plurals.
   const isPluralWord = /^[a-z -]{3,}s$/.test(unit) && /[aeiou]/.test(unit);

@@ -3,8 +3,10 @@ import { accept, refuse, type Result } from '@/domain/result';
 
 import {
   BLANK_POINTER,
+  isFromNewerApp,
   isSliceKey,
   KEY_PREFIX,
+  keysMentionedIn,
   keysNamedBy,
   parsePointer,
   POINTER_KEY,
@@ -89,8 +91,8 @@ export class DocumentStore {
     this.pointer = undefined;
     this.pointerText = await this.disk.getItem(POINTER_KEY);
     if (this.pointerText === null && (await this.sliceKeys()).length > 0) return UNREADABLE;
+    if (this.pointerText !== null && isFromNewerApp(this.pointerText)) return FROM_NEWER_APP;
     const pointer = this.pointerText === null ? BLANK_POINTER : parsePointer(this.pointerText);
-    if (pointer.format > STORAGE_VERSION) return FROM_NEWER_APP;
 
     const { current, lastGood, setAside } = pointer;
     const document = current && (await this.readVersion(current).catch(() => undefined));
@@ -130,7 +132,11 @@ export class DocumentStore {
         before && isSameSection(before.section, section) && before.keys.every((key) => present.includes(key));
       return isOnDisk ? before : { section, keys: toSlices(section).map(add) };
     });
-    const unread = () => (foundText === null ? present : [...present, add(foundText)]);
+    // iOS stops listing a key that it has failed to read, so the pointer is asked as well.
+    const unread = () =>
+      foundText === null
+        ? present
+        : [...new Set([...present, ...keysMentionedIn(foundText), add(foundText)])];
     const pointer = {
       format: STORAGE_VERSION,
       current: written.map(({ keys }) => keys),

@@ -20,9 +20,15 @@ export type Pointer = z.infer<typeof pointerSchema>;
 
 export const BLANK_POINTER: Pointer = { format: STORAGE_VERSION, setAside: [] };
 
+export const isFromNewerApp = (text: string): boolean =>
+  z.pick(pointerSchema, { format: true }).parse(JSON.parse(text)).format > STORAGE_VERSION;
+
 export const parsePointer = (text: string): Pointer => pointerSchema.parse(JSON.parse(text));
 
 export const isSliceKey = (key: string): boolean => key.startsWith(KEY_PREFIX) && key !== POINTER_KEY;
+
+/** Works on a damaged pointer too. */
+export const keysMentionedIn = (text: string): string[] => text.split('"').filter(isSliceKey);
 
 export const keysNamedBy = ({ current = [], lastGood = [], setAside }: Pointer): string[] => [
   ...current.flat(),

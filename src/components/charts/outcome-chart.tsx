@@ -1,7 +1,7 @@
 import { Circle, G, Line, Path } from 'react-native-svg';
 
 import type { OutcomePoint } from '@/domain/timeline';
-import { counted, numberText, spanText } from '@/domain/wording';
+import { briefNumber, counted, numberText, spanText } from '@/domain/wording';
 
 import { useCardWidth } from '../theme/room';
 import { usePalette } from '../theme/use-palette';
@@ -46,7 +46,7 @@ export function OutcomeChart(props: OutcomeChartProps) {
   const columns = columnsOf(width, points.length);
 
   const recorded = points.flatMap(({ value }, index) =>
-    value === undefined ? [] : { value, index, label: numberText(value) },
+    value === undefined ? [] : { value, index, label: briefNumber(value) },
   );
   const [low, high] = rangeOf([
     ...recorded.map(({ value }) => value),

@@ -10,7 +10,7 @@ import { usePalette } from '../theme/use-palette';
 import { Words } from '../words';
 import type { Share } from './bars';
 
-const SIZE = 100;
+const SIZE = 108;
 const STROKE = 10;
 const GAP = 2.5;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE, fill: 'none' };

@@ -19,6 +19,7 @@ import { checkEntitlement, loadOffer, restorePurchases, subscribe, useAccess } f
 import { useRecords } from '../common/use-records';
 import { Benefits } from './benefits';
 import { carryOnAfterPaywall } from './gate';
+import { PlusPicture } from './plus-picture';
 import { STALE_MESSAGE, STORE_MESSAGES } from './store-messages';
 
 const TERMS_URL = process.env.EXPO_PUBLIC_TERMS_URL;
@@ -109,6 +110,7 @@ export function PaywallScreen() {
     >
       <PageTitle eyebrow="Weekvane Plus" title="See more in every week" />
       {access === 'stale' && <Notice tone="test" icon="wifi-off" message={STALE_MESSAGE} />}
+      <PlusPicture />
       <Benefits records={records} wanted={benefit} />
       {typeof offer === 'object' && <Price offer={offer} />}
       <View className="px-1">

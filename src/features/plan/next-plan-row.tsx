@@ -84,7 +84,7 @@ export function NextPlanRow({
       <View role="group" aria-label={area.name} className="pb-3 pt-2">
         <AreaName area={area}>
           {badge}
-          <Words kind="heading" tone="quiet" className="min-w-[82px] text-center">
+          <Words kind="heading" tone="quiet" className="w-[82px] text-center">
             {timeText(0)}
           </Words>
         </AreaName>

@@ -6,6 +6,7 @@ import { Badge } from '@/components/badge';
 import { Button, IconButton } from '@/components/button';
 import { Card, Rule } from '@/components/card';
 import { OutcomeChart } from '@/components/charts/outcome-chart';
+import { useIsCramped } from '@/components/theme/room';
 import { Words } from '@/components/words';
 import { exactChange } from '@/domain/arithmetic';
 import type { Goal } from '@/domain/entities';
@@ -42,6 +43,7 @@ function baselineText(baseline: number, value: number | undefined): string {
 
 function OutcomeCard({ records }: { records: Records }) {
   const { goal, open } = records;
+  const isCramped = useIsCramped();
   const reading = readOutcome(records, open);
   const { value, change, before } = reading;
   const points = outcomePoints(goal, recentSlots(measuredWeeks(records), WEEKS_CHARTED));
@@ -58,7 +60,7 @@ function OutcomeCard({ records }: { records: Records }) {
               Not recorded
             </Words>
           ) : (
-            <Words kind="hero">{amountText(value, goal.measureUnit)}</Words>
+            <Words kind={isCramped ? 'figure' : 'headline'}>{amountText(value, goal.measureUnit)}</Words>
           )}
         </View>
         {value !== undefined && <IconButton icon="edit-2" label="Correct the outcome" onPress={record} />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { outOfReach } from '@/components/assistive';
 import { Icon } from '@/components/icon';
+import { PageFade } from '@/components/page-fade';
 import { useIsCramped } from '@/components/theme/room';
 import { GUTTER, SHADOWS, TAB_BAR_HEIGHT } from '@/components/theme/shape';
 import { Touch } from '@/components/touch';
@@ -76,7 +77,15 @@ function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export const TabsLayout = () => (
-  <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingBar {...props} />}>
+  <Tabs
+    screenOptions={{ headerShown: false }}
+    tabBar={(props) => (
+      <>
+        <PageFade height={Math.max(props.insets.bottom, GUTTER) + TAB_BAR_HEIGHT + GUTTER} />
+        <FloatingBar {...props} />
+      </>
+    )}
+  >
     {TABS.map(({ name }) => (
       <Tabs.Screen key={name} name={name} />
     ))}

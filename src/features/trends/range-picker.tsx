@@ -61,7 +61,7 @@ export function RangePicker({
       <Segments
         label="Range"
         options={PRESETS}
-        value={count}
+        value={shownCount}
         onChange={(preset) => onChange({ count: preset, weeksBack })}
       />
       <Grid cellWidth={125}>

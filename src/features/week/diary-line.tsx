@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { showMessage } from '@/components/frames/messages';
 import { agreesTo } from '@/components/frames/questions';
+import { Icon } from '@/components/icon';
 import { RailStop } from '@/components/rail';
 import { SwipeRow } from '@/components/swipe-row';
 import { usePalette } from '@/components/theme/use-palette';
@@ -66,7 +67,7 @@ async function deleteAfterAsking(entry: Entry) {
 }
 
 const EntryText = ({ title, amount, text }: Shown) => (
-  <View className="min-h-12 justify-center gap-0.5 py-2 pl-3">
+  <View className="min-h-12 flex-1 justify-center gap-0.5 py-2 pl-3">
     <View className="flex-row flex-wrap justify-between gap-x-2">
       <Words kind="control" className="shrink">
         {title}
@@ -95,16 +96,17 @@ const EntryRow = memo(function EntryRow({ areas, unit, isClosed, ...entry }: Ent
     <RailStop colour={shown.area?.colour ?? quiet}>
       {isClosed ? (
         <View className={SURFACE}>
-          <View className="flex-1">
-            <EntryText {...shown} />
-          </View>
+          <EntryText {...shown} />
           {entry.list === 'timeLogs' ? deleteButton : <View className="w-11" />}
         </View>
       ) : (
         <SwipeRow id={entry.item.id} onEdit={edit} onDelete={remove}>
           <View className={SURFACE}>
-            <Touch grow aria-label={`Edit ${shown.spoken}`} onPress={edit}>
+            <Touch grow aria-label={`Edit ${shown.spoken}`} onPress={edit} className="flex-row gap-4">
               <EntryText {...shown} />
+              <View className="pt-4">
+                <Icon name="edit-2" tone="quiet" size={16} />
+              </View>
             </Touch>
             {deleteButton}
           </View>

@@ -1,0 +1,148 @@
+import { writeFile } from 'node:fs/promises';
+
+import { test as base } from '@playwright/test';
+
+import { readEvents, sharedBackend } from '@dev/backend/local-backend';
+
+import { App } from './support/app';
+import { needsBackend, watchTraffic } from './support/backend';
+import { asFile, SALES_BACKUP } from './support/files';
+import { firstWeek, salesWeeks } from './support/samples';
+import { expect, test } from './support/test';
+
+const CHIP = '+15 minutes on Cold outreach';
+
+async function damageSection(app, place) {
+  const stored = await app.rawStorage();
+  const [key] = JSON.parse(stored['weekvane/pointer']).current.at(place);
+  await app.launch({ storage: { ...stored, [key]: 'damaged' } });
+  return key;
+}
+
+test('a backup that went through mail and an editor restores, after showing what it holds', async ({
+  release: app,
+}) => {
+  await app.launch({ records: firstWeek().records, path: '/settings' });
+  await app.pickBackup(
+    asFile(`\ufeff${SALES_BACKUP.replaceAll('\n', '\r\n')}`, 'attachment (1)', 'application/octet-stream'),
+  );
+  await expect(
+    app.text('made on 7 Jan 2027. It holds 6 weeks, 3 focus areas, 36 logs and 6 change notes.'),
+  ).toBeVisible();
+  await app.reply('Replace and restore');
+  await expect(app.alert('Backup restored.')).toBeVisible();
+  await app.tab('This Week').click();
+  await expect(app.text('target 40')).toBeVisible();
+});
+
+test('a file over 50 MB is refused unread', async ({ release: app }) => {
+  await writeFile(test.info().outputPath('large.json'), Buffer.alloc(51e6));
+  await app.launch();
+  await app.page.evaluate(() => delete Blob.prototype.arrayBuffer);
+  await app.pickBackup(test.info().outputPath('large.json'));
+  await expect(app.text('over 50 MB')).toBeVisible();
+});
+
+test('with storage full, a save and a restore fail aloud, and the save can be retried', async ({
+  release: app,
+}) => {
+  await app.launch(firstWeek());
+  await app.fillStorage();
+  await app.tap(CHIP);
+  await expect(app.alert('Your latest changes are not saved.')).toBeVisible();
+
+  await app.tab('Settings').click();
+  await app.pickBackup(asFile(SALES_BACKUP));
+  await app.reply('Replace and restore');
+  await expect(app.text('could not be stored beside your present records')).toBeVisible();
+  await app.reply('OK');
+
+  await app.page.evaluate(() => localStorage.removeItem('filler'));
+  await app.tap('Save again');
+  await expect(app.alert('not saved')).toBeHidden();
+  expect((await app.saved()).records).toMatchObject({ closed: [], open: { timeLogs: [{ minutes: 15 }] } });
+});
+
+test('an unreadable save falls back to the one before, and says so', async ({ release: app }) => {
+  await app.launch(firstWeek());
+  await app.tap(CHIP, CHIP);
+  await damageSection(app, -1);
+  await expect(app.alert('this is the version before it')).toBeVisible();
+  await expect(app.card('Cold outreach')).toContainText('15m of 4h');
+});
+
+test('with nothing readable, recovery offers retry, the raw data, a restore and a fresh start', async ({
+  app,
+}) => {
+  await app.launch(salesWeeks());
+  const key = await damageSection(app, 1);
+  const before = await app.rawStorage();
+  await app.tap(/^Try again/);
+  await expect(app.alert('Still unreadable')).toBeVisible();
+  expect((await app.exportBackup(/^Export the raw data/)).suggestedFilename()).toMatch('raw-data');
+  expect(await app.rawStorage()).toEqual(before);
+
+  await app.pickBackup(asFile(SALES_BACKUP));
+  await app.reply('Restore');
+  await expect(app.heading('This Week')).toBeVisible();
+  expect((await app.rawStorage())[key]).toBe('damaged');
+
+  await damageSection(app, 1);
+  await app.deleteAll(/^Start over/);
+  expect(JSON.stringify(await app.rawStorage())).not.toMatch(/damaged|Referral/);
+});
+
+base('a screen that crashes offers an export and a way back', async ({ page }) => {
+  const app = new App(page, process.env.RELEASE_URL);
+  await app.launch({ records: salesWeeks().records, path: '/playbook' });
+  // Only an area's own page rounds a mean, so only it breaks.
+  await page.evaluate(() => {
+    const { toFixed } = Number.prototype;
+    Object.assign(Number.prototype, {
+      toFixed(places) {
+        return toFixed.call(this, places === 1 ? -1 : places);
+      },
+    });
+  });
+  await app.tap(/^Referral asks/);
+  await expect(app.heading('That screen stopped')).toBeVisible();
+  expect((await app.exportBackup()).suggestedFilename()).toMatch('backup');
+  await app.tap(/^Back to This Week/);
+  await expect(app.heading('This Week')).toBeVisible();
+});
+
+test('after a fourth review an export is suggested, until one is made', async ({ release: app }) => {
+  await app.launch(salesWeeks(4));
+  await expect(app.text('4 reviews are only on this phone')).toBeVisible();
+  await app.exportBackup('Export');
+  await expect(app.text('only on this phone')).toBeHidden();
+});
+
+test('analytics start only when turned on, and carry nothing of the records', async ({ app }) => {
+  needsBackend();
+  const traffic = watchTraffic(app);
+  await app.launch();
+  await app.tap(/^Sales/);
+  await app.field('Goal').fill('MARKER goal');
+  await app.tap('Choose focus areas');
+  await app.field('Name').first().fill('MARKER area');
+  await app.tap('Plan the week');
+  expect(traffic).toEqual([]);
+
+  await app.page.getByRole('switch').check();
+  await app.tap('Confirm first week', 'Custom time on MARKER area');
+  await app.field('Time spent').fill('77');
+  await app.field('Note').fill('MARKER note');
+  await app.tap('Save');
+
+  const { installId } = (await app.saved()).settings;
+  const ownEvents = async () =>
+    (await readEvents(sharedBackend())).filter((event) => JSON.stringify(event).includes(installId));
+  await expect.poll(ownEvents).toContainEqual(expect.objectContaining({ screen: 'log', action: 'log_time' }));
+  expect(
+    JSON.stringify([await ownEvents(), traffic.map((request) => [request.url(), request.headers()])]),
+  ).not.toMatch('MARKER');
+  expect(new Set(traffic.map((request) => Object.keys(request.postDataJSON()).join()))).toEqual(
+    new Set(['installId,screen,action']),
+  );
+});
