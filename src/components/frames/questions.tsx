@@ -8,7 +8,7 @@ import { Dialog } from './dialog';
 
 type Question = { title: string; message: string; dismiss?: string };
 type Reply = { label: string; look?: ButtonLook };
-type Asked = Question & { replies: Reply[]; settle: (reply?: Reply) => void };
+type Asked = Question & { replies: Reply[]; onSettled: (reply?: Reply) => void };
 
 const useQuestion = create<{ asked?: Asked; isOpen: boolean; reply?: Reply }>(() => ({ isOpen: false }));
 
@@ -17,11 +17,12 @@ export function ask<Option extends Reply>(
   question: Question,
   replies: Option[],
 ): Promise<Option | undefined> {
-  if (useQuestion.getState().asked) return Promise.resolve(undefined);
+  if (useQuestion.getState().isOpen) return Promise.resolve(undefined);
+  settle();
   Keyboard.dismiss();
   return new Promise((resolve) => {
-    const settle = (reply?: Reply) => resolve(replies.find((option) => option === reply));
-    useQuestion.setState({ asked: { ...question, replies, settle }, isOpen: true, reply: undefined });
+    const onSettled = (reply?: Reply) => resolve(replies.find((option) => option === reply));
+    useQuestion.setState({ asked: { ...question, replies, onSettled }, isOpen: true, reply: undefined });
   });
 }
 
@@ -36,7 +37,7 @@ function settle() {
   const { asked, reply } = useQuestion.getState();
   if (!asked) return;
   useQuestion.setState({ asked: undefined, isOpen: false });
-  asked.settle(reply);
+  asked.onSettled(reply);
 }
 
 /** Mounted by the frame in front, since iOS presents a dialog only from the topmost screen. */

@@ -41,6 +41,7 @@ export function Navigator() {
           <Stack.Screen name="plan" />
           <Stack.Screen name="trends" />
           <Stack.Screen name="goal" />
+          <Stack.Screen name="privacy" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
         <Stack.Protected guard={weekState === 'in_review'}>
@@ -53,7 +54,6 @@ export function Navigator() {
         <Stack.Protected guard={!isSetUp}>
           <Stack.Screen name="setup" options={{ gestureEnabled: false }} />
         </Stack.Protected>
-        <Stack.Screen name="privacy" />
       </Stack>
     </ThemeProvider>
   );
