@@ -43,7 +43,8 @@ export class MemoryDisk implements Disk {
 
   setItem = async (key: string, value: string) => {
     this.spendWrite();
-    if (this.size + value.length > this.capacity) throw new Error('database or disk is full');
+    if (this.size + value.length - (this.values.get(key)?.length ?? 0) > this.capacity)
+      throw new Error('database or disk is full');
     this.forgotten.delete(key);
     // Through UTF-8, as on a phone, where half a surrogate pair is lost.
     this.values.set(key, Buffer.from(value).toString());

@@ -39,7 +39,7 @@ export class Story {
       areas: areas ?? sales.areas,
       roleTemplateId: 'sales',
     };
-    return new Story(firstRecords(input, noonOn(today, random)), today, random).do(
+    return new Story(firstRecords(input, null, noonOn(today, random)), today, random).do(
       confirmFirstWeek,
       undefined,
     );

@@ -35,6 +35,7 @@ test('a setup killed at its first plan resumes there, and can still go back', as
   await app.launch({ now: '2027-01-09T10:00Z' });
   await app.tap(/^Engineering/, 'Choose focus areas', 'Plan the week', 'More time for Code review');
   await app.visit('/');
+  await app.tap('Back', 'Plan the week');
   await expect(app.field('Time for Code review')).toHaveValue('2h 15m');
   await app.tap('Back', 'Back');
   await expect(app.field('Goal')).toHaveValue('Bring open bugs down');

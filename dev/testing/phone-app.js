@@ -12,7 +12,7 @@ import { DocumentStore } from '@/storage/document-store';
 const onDisk = () => new DocumentStore(AsyncStorage, randomUUID);
 
 /** Lets animations, dialogs and saves finish. */
-export const settle = (ms = 400) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const settle = (ms = 800) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the real routes on whatever is stored, as after a kill. */
 export async function relaunch(today = '2027-01-07', initialUrl = '/') {
@@ -26,7 +26,7 @@ export async function relaunch(today = '2027-01-07', initialUrl = '/') {
 
 export async function launch({ records, settings, today, path } = {}) {
   await AsyncStorage.clear();
-  if (records) await onDisk().erase({ records, settings: { ...freshSettings(randomUUID()), ...settings } });
+  if (records) await onDisk().replace({ records, settings: { ...freshSettings(randomUUID()), ...settings } });
   await relaunch(today, path);
 }
 

@@ -11,7 +11,7 @@ export const TODAY = '2027-01-07';
 
 export async function storedForm(records, settings = {}) {
   const disk = new MemoryDisk();
-  await new DocumentStore(disk, randomUUID).erase({
+  await new DocumentStore(disk, randomUUID).replace({
     records,
     settings: { ...freshSettings(randomUUID()), ...settings },
   });

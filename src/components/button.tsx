@@ -17,7 +17,7 @@ const button = cva('flex-row items-center justify-center', {
       link: '',
     },
     size: {
-      large: 'min-h-14 gap-2 rounded-button px-5 py-2',
+      large: 'min-h-14 gap-2 rounded-button px-4 py-2',
       small: 'gap-1.5 rounded-control px-3 py-2',
       snug: 'gap-1.5 rounded-control py-2',
     },
@@ -77,11 +77,17 @@ export function Button({
   );
 }
 
-type IconButtonProps = TouchProps & { label: string; icon: IconName; look?: ButtonLook; tone?: Tone };
+type IconButtonProps = TouchProps & {
+  label: string;
+  icon: IconName;
+  look?: ButtonLook;
+  size?: 'large' | 'snug';
+  tone?: Tone;
+};
 
-export function IconButton({ label, icon, look = 'chip', tone, ...touch }: IconButtonProps) {
+export function IconButton({ label, icon, look = 'chip', size = 'snug', tone, ...touch }: IconButtonProps) {
   return (
-    <Touch aria-label={label} className={button({ look, size: 'snug', isDimmed: touch.disabled })} {...touch}>
+    <Touch aria-label={label} className={button({ look, size, isDimmed: touch.disabled })} {...touch}>
       <Icon name={icon} tone={tone ?? TONES[look]} />
     </Touch>
   );

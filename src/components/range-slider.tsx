@@ -1,6 +1,11 @@
 import Slider from '@react-native-community/slider';
+import { View } from 'react-native';
+
+import { clamp } from '@/domain/arithmetic';
 
 import { usePalette } from './theme/use-palette';
+
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
   label: string;
@@ -22,25 +27,42 @@ export function RangeSlider({
 }: Props) {
   const { line } = usePalette();
   const report = (slid: number) => slid !== value && onChange(Math.round(slid));
+  const tint = value === undefined ? line : colour;
+  // VoiceOver cannot adjust the library's own view, so this one speaks for it.
   return (
-    <Slider
-      accessibilityLabel={label}
-      accessibilityValue={{ text: spokenValue }}
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value ?? min}
       aria-valuetext={spokenValue}
-      style={{ flexGrow: 1, flexShrink: 1, width: 44, height: 44 }}
-      minimumValue={min}
-      maximumValue={max}
-      step={step}
-      value={value ?? min}
-      tapToSeek
-      minimumTrackTintColor={value === undefined ? line : colour}
-      maximumTrackTintColor={line}
-      thumbTintColor={value === undefined ? line : colour}
-      onValueChange={report}
-      onSlidingComplete={report}
-    />
+      accessibilityActions={ADJUSTMENTS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        report(
+          value === undefined
+            ? min
+            : clamp(value + (actionName === 'increment' ? step : -step), { min, max }),
+        )
+      }
+      className="flex-1"
+    >
+      <View aria-hidden>
+        <Slider
+          style={{ height: 44 }}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          value={value ?? min}
+          tapToSeek
+          minimumTrackTintColor={tint}
+          maximumTrackTintColor={line}
+          thumbTintColor={tint}
+          onValueChange={report}
+          onSlidingComplete={report}
+        />
+      </View>
+    </View>
   );
 }

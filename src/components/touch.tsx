@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 
 import { onSpaceBar } from './assistive';
 import { Eased } from './motion';
@@ -14,7 +14,7 @@ export type TouchProps = Omit<PressableProps, 'children' | 'onPress'> & {
 };
 
 /** Everything that can be tapped: at least 44 points each way, and it gives under the finger. */
-export function Touch({ grow, className, onPress, ...pressable }: TouchProps) {
+export function Touch({ grow, role = 'button', className, onPress, ...pressable }: TouchProps) {
   const [isPressed, setPressed] = useState(false);
   return (
     <Eased
@@ -27,8 +27,9 @@ export function Touch({ grow, className, onPress, ...pressable }: TouchProps) {
       }}
     >
       <Pressable
-        role="button"
-        className={clsx('min-h-11 min-w-11 grow', className)}
+        // VoiceOver has no word for a tab.
+        role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+        className={clsx('min-h-11 min-w-11', grow && 'grow', className)}
         onPress={() => onPress()}
         onPressIn={() => setPressed(true)}
         onPressOut={() => setPressed(false)}

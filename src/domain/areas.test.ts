@@ -44,7 +44,8 @@ test('a name is used once, and a past review keeps the guess it checked', () => 
 });
 
 describe('editing the goal', () => {
-  const twoWeeks = () => Story.setUp('2027-01-10').outcome(5).review().on('2027-01-12').outcome(8);
+  const twoWeeks = () =>
+    Story.setUp('2027-01-10', { baseline: 2, target: 20 }).outcome(5).review().on('2027-01-12').outcome(8);
   const units = ({ records }) => allWeeks(records).map((week) => measureOf(records.goal, week).measureUnit);
 
   test('a new budget applies from the next plan', () => {
@@ -63,7 +64,8 @@ describe('editing the goal', () => {
   test('a different measure starts afresh, and loses nothing', () => {
     const story = twoWeeks()
       .changeGoal({ measureUnit: 'calls' })
-      .changeGoal({ measureName: 'Revenue', measureUnit: '$' }, true);
+      .changeGoal({ measureName: 'Revenue', measureUnit: '$', target: 5000 }, true);
+    expect(story.records.goal).toMatchObject({ baseline: undefined, target: 5000 });
     expect([newestOutcome(story.records), units(story)]).toEqual([undefined, ['calls', '$']]);
     expect(story.records.open.outcomeEntries).toMatchObject([
       { value: 8, formerMeasure: { measureUnit: 'calls' } },

@@ -77,9 +77,9 @@ export const addArea: Command<AreaInput & { starting: Starting }> = (records, in
   nameClash(records, input.name) ??
   activate(records, newArea({ ...records, areas: knownAreas(records) }, input, now), input.starting, now);
 
-export const reactivateArea: Command<{ areaId: string; starting: Starting }> = (
+export const reactivateArea: Command<{ areaId: string; starting: Starting; newGuess?: string }> = (
   records,
-  { areaId, starting },
+  { areaId, starting, newGuess },
   now,
 ) => {
   const area = findArea(records, areaId);
@@ -89,7 +89,12 @@ export const reactivateArea: Command<{ areaId: string; starting: Starting }> = (
   const isTaken = activeAreas({ areas: others }).some(({ colour }) => colour === area.colour);
   return activate(
     records,
-    { ...area, status: 'active', colour: isTaken ? freeColour(others) : area.colour },
+    {
+      ...area,
+      status: 'active',
+      hypothesis: newGuess || area.hypothesis,
+      colour: isTaken ? freeColour(others) : area.colour,
+    },
     starting,
     now,
   );

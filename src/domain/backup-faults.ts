@@ -19,7 +19,7 @@ function problemText(issue: z.core.$ZodIssue): string {
     case 'too_small':
       return issue.origin === 'string' ? 'is empty' : `is under ${issue.minimum}`;
     case 'invalid_format':
-      return 'is not a real date';
+      return issue.format === 'regex' ? 'is empty' : 'is not a real date';
     case 'invalid_value':
       return `is not one of ${issue.values.join(', ')}`;
     default:

@@ -14,7 +14,9 @@ export const BACKUP_TOO_LARGE = refuse(
 
 export type Backup = Pick<BackupFile, 'exportedAt' | 'settings'> & { records: Records };
 
-const NOT_A_BACKUP = refuse('This file is not a Weekvane backup. Choose the JSON file that Export made.');
+const NOT_A_BACKUP = refuse(
+  'This file is not a Weekvane backup. Choose the JSON file that Export made, saved as UTF-8.',
+);
 const damaged = (fault: string) => refuse(`This backup is damaged: ${fault}.`);
 
 export function writeBackup(records: Records, settings: Settings, exportedAt: string): string {

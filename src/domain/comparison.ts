@@ -26,12 +26,16 @@ export const stepComparedPlan: Command<{ name: PlanName; areaId: string; directi
   const budgetMin = records.goal.weeklyBudgetMin;
   const stepped = stepOnGrid(rowFor(plans[name], areaId)?.plannedMin ?? 0, direction);
   const edited = { areaId, plannedMin: Math.min(stepped, budgetMin) };
+  // The others scale from where the run began, so that a step back undoes a step forward exactly.
+  const earlier = progressOf(records).comparison?.run;
+  const run =
+    earlier?.name === name && earlier.areaId === areaId ? earlier : { name, areaId, from: plans[name] };
   const others = fitToBudget(
-    plans[name].filter((line) => line.areaId !== areaId),
+    atBudget(records, run.from).filter((line) => line.areaId !== areaId),
     budgetMin - edited.plannedMin,
   );
   const plan = plans[name].map((line) => rowFor(others, line.areaId) ?? edited);
-  return changeProgress(records, { comparison: { ...plans, [name]: plan } }, now);
+  return changeProgress(records, { comparison: { ...plans, [name]: plan, run } }, now);
 };
 
 export const choosePlan: Command<PlanName> = (records, chosen, now) =>

@@ -1,4 +1,5 @@
 import type { Draft, Review, Settings, Verdict } from './entities';
+import { losesPlanWork } from './next-plan';
 import { withOpenWeek, type Command, type Records } from './records';
 import { refuse } from './result';
 import { answerFor, changeProgress, changeReview, pastReviews, progressOf, withOwnAnswer } from './review';
@@ -25,12 +26,16 @@ export function withoutPendingDraft(records: Records): Records {
 }
 
 export const receiveDraft: Command<Draft> = (records, { areas, summary }, now) => {
-  const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary, applied: true };
+  const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary };
   // An action typed and then erased is unanswered again.
   const answers = progressOf(records).answers.map((own) =>
     own.action?.trim() ? own : { ...own, action: undefined },
   );
-  const drafted = changeProgress(records, { draft, answers }, now);
+  const receive = (applied: boolean) =>
+    changeProgress(records, { draft: { ...draft, applied }, answers }, now);
+  // A draft that would go unseen, or would undo work on the plan, waits until the user brings it in.
+  const mustWait = progressOf(records).step === 'plan' || losesPlanWork(records, receive(true));
+  const drafted = receive(!mustWait);
   return drafted.ok ? setDraftStatus(drafted.value, 'done', now) : drafted;
 };
 

@@ -16,17 +16,20 @@ const HOURS = ' ?(?:h|hrs?|hours?)\\.?';
 const MINUTES = ' ?(?:m|mins?|minutes?)\\.?';
 const BARE = new RegExp(`^${AMOUNT}$`);
 const ONLY_MINUTES = new RegExp(`^${AMOUNT}${MINUTES}$`);
-const WITH_HOURS = new RegExp(`^${AMOUNT}${HOURS}(?:(?:,? (?:and )?)?(\\d+)(?:${MINUTES})?)?$`);
+const WITH_HOURS = new RegExp(`^${AMOUNT}${HOURS}(?: ?(?:[,:&+]|and)? ?(\\d+)(?:${MINUTES})?)?$`);
 const CLOCK = new RegExp(`^(\\d*) ?: ?(\\d\\d)(?::00)?(?:${HOURS})?$`);
-const FRACTIONS: Record<string, string> = { '¼': '.25', '½': '.5', '¾': '.75' };
+
+const SPOKEN_FORMS: [RegExp, string][] = [
+  [/^\+ ?| ?(?:\/|a |per |each ) ?(?:week|wk)$/g, ''],
+  [/ ?¼|(?:^| )1\/4/, '.25'],
+  [/ ?½|(?:^| )1\/2|^half(?: an)?(?= h)| and a half(?= h)/, '.5'],
+  [/ ?¾|(?:^| )3\/4/, '.75'],
+  [/^(?:an|one) hour/, '1h'],
+  [/ and a half$/, ' 30m'],
+];
 
 const inDigits = (text: string) =>
-  text
-    .replace(/^\+ ?/, '')
-    .replace(/ ?([¼½¾])/, (_, fraction: string) => FRACTIONS[fraction] ?? fraction)
-    .replace(/^half an hour$/, '30m')
-    .replace(/^an hour/, '1h')
-    .replace(/ and a half$/, ' 30m');
+  SPOKEN_FORMS.reduce((soFar, [form, digits]) => soFar.replace(form, digits), text);
 
 function fromHours(hoursText: string, minutesText = '0'): Result<number> {
   const hours = readNumber(hoursText, NUMBER_LOCALE);

@@ -12,7 +12,7 @@ const id = z.string().check(z.minLength(1));
 const day = z.iso.date();
 const instant = z.iso.datetime({ offset: true });
 const text = (max: number) => z.string().check(z.maxLength(max));
-const filledText = (max: number) => text(max).check(z.minLength(1));
+const filledText = (max: number) => text(max).check(z.regex(/\S/));
 const minutes = ({ min, max }: { min: number; max: number }) => z.int().check(z.gte(min), z.lte(max));
 
 export const goalSchema = z.object({
@@ -120,7 +120,13 @@ const progressSchema = z.object({
   joining: z.array(focusAreaSchema),
   planEdits: z.array(planLineSchema),
   comparison: z.optional(
-    z.object({ A: z.array(planLineSchema), B: z.array(planLineSchema), chosen: z.optional(planName) }),
+    z.object({
+      A: z.array(planLineSchema),
+      B: z.array(planLineSchema),
+      chosen: z.optional(planName),
+      // The plan as it stood before the latest run of steps on one area.
+      run: z.optional(z.object({ name: planName, areaId: id, from: z.array(planLineSchema) })),
+    }),
   ),
 });
 

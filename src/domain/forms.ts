@@ -7,7 +7,7 @@ import type { Result } from './result';
 import { readDuration, readNumber } from './typed-input';
 import { editableNumber, NUMBER_LOCALE, timeText } from './wording';
 
-export const AREA_LIMIT_MESSAGE = `You can have up to ${MAX_ACTIVE_AREAS} active focus areas. Stop or remove one to make room.`;
+export const AREA_LIMIT_MESSAGE = `You can have up to ${MAX_ACTIVE_AREAS} active focus areas. Stopping one in a review makes room.`;
 export const REPEATED_NAME_MESSAGE = 'You already have an area with this name.';
 
 const tidyLine = (text: string) => text.replace(/[\s\u200b]+/g, ' ').trim();

@@ -18,9 +18,9 @@ function failedLastTwoReviews(records: Records, areaId: string): boolean {
   );
 }
 
-/** Rests on the user's own answers alone: never on the correlation, nor on an untouched draft. */
+/** Rests on the user's own answers alone: never on the correlation, nor on a draft. */
 export function hintFor(records: Records, answer: Answer): Hint | undefined {
-  const { impact, hypothesisCheck } = answer.aiSuggested ? answer.own : answer;
+  const { impact, hypothesisCheck } = answer.own;
   if (!impact || !hypothesisCheck) return undefined;
   const reason = `impact ${impact}, ${CHECK_REASONS[hypothesisCheck]}`;
   const notHeld = hypothesisCheck === 'not_held';

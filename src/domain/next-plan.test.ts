@@ -103,6 +103,13 @@ describe('compared plans', () => {
     }
   });
 
+  test('come back exactly when the steps are retraced', () => {
+    const story = decided();
+    for (const direction of [...Array(8).fill(1), ...Array(8).fill(-1)])
+      story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction });
+    expect(minutesOf(comparedPlans(story.records).B)).toEqual([240, 240, 120]);
+  });
+
   test('are no longer the chosen plan once it is edited by hand', () => {
     const story = decided();
     story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 }).do(choosePlan, 'B');

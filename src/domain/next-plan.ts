@@ -1,10 +1,10 @@
 import { beforeBalancing, fitToBudget, previewAllocation, type PreviewRow } from './allocation';
-import { allocationSchema, type FocusArea, type PlanLine, type PlanName, type Progress } from './entities';
+import { allocationSchema, type FocusArea, type PlanLine, type PlanName } from './entities';
 import { PLANNED_MIN } from './limits';
 import type { SourcedLine } from './new-week';
 import { rowFor, type Command, type Now, type Records } from './records';
 import { remember } from './remember';
-import { refuse } from './result';
+import { refuse, type Result } from './result';
 import { answersOf, changeProgress, progressOf } from './review';
 import { areaTime } from './week-time';
 import { spokenTime } from './wording';
@@ -64,8 +64,13 @@ export const nextPlan = remember((records: Records): PlanRow[] => {
   });
 });
 
-export const hasPlanWork = ({ planEdits, comparison }: Progress): boolean =>
-  planEdits.length > 0 || comparison !== undefined;
+function hasPlanWork(records: Records): boolean {
+  const { planEdits, comparison } = progressOf(records);
+  return planEdits.length > 0 || comparison !== undefined;
+}
+
+export const losesPlanWork = (before: Records, after: Result<Records>): boolean =>
+  after.ok && hasPlanWork(before) && !hasPlanWork(after.value);
 
 function editByHand(records: Records, rows: PlanRow[], now: Now) {
   const { comparison } = progressOf(records);

@@ -16,8 +16,11 @@ function withoutUnit(text: string, unit: string): string {
   const forms = [unit, pluralize.plural(unit), pluralize.singular(unit)].filter((form) =>
     /^[^\d.,]/.test(form),
   );
-  const typed = forms.find((form) => text.endsWith(form));
-  return typed ? text.slice(0, -typed.length).trim() : text;
+  const after = forms.find((form) => text.endsWith(form));
+  if (after) return text.slice(0, -after.length).trim();
+  const before = forms.find((form) => text.startsWith(form));
+  // The dot of "Rs. 500" belongs to the unit.
+  return before ? text.slice(before.length).replace(/[a-z]$/.test(before) ? /^\.? ?/ : /^ ?/, '') : text;
 }
 
 function marksOf(locale: string) {
@@ -30,13 +33,14 @@ function marksOf(locale: string) {
 function splitAtDecimal(body: string, locale: string): Result<[string, string]> {
   const [, whole = '', mark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(body) ?? [];
   if (!mark) return accept([body, '']);
-  if (!GROUPED.test(body)) return whole.includes(mark) ? accept([body, '']) : accept([whole, fraction]);
-  if (/\D/.test(whole)) return accept([body, '']);
-
+  const isGrouped = GROUPED.test(body);
   // One mark before three digits is the only form that the text leaves open.
+  const isOpen = /^[1-9]\d*$/.test(whole) && fraction.length === 3;
+  if (!isOpen) return accept(isGrouped || whole.includes(mark) ? [body, ''] : [whole, fraction]);
+
   const { group, decimal } = marksOf(locale);
   if (mark === decimal) return accept([whole, fraction]);
-  if (mark === group) return accept([body, '']);
+  if (mark === group && isGrouped) return accept([body, '']);
   return refuse(
     `“${body}” could be ${whole}${fraction} or ${whole}${decimal}${fraction}. Type the one you mean.`,
   );

@@ -3,7 +3,7 @@ import { weeksApart, type Day } from './calendar';
 import type { Goal, OutcomeEntry, Week } from './entities';
 import { allWeeks, type Records, type WeekRecord } from './records';
 import { isLate } from './week-time';
-import { counted, dayText, numberText, signed } from './wording';
+import { amountText, counted, dayText, numberText, signed } from './wording';
 
 export const NO_PREVIOUS_WEEK = 'No previous week yet';
 
@@ -56,6 +56,12 @@ export function comparisonText({ isFirstWeek, before, change }: OutcomeReading):
   return change === undefined
     ? `${numberText(before.value)} on ${dayText(before.endDate)} (${gap} before)`
     : `${signed(change)} since ${dayText(before.endDate)} (${gap})`;
+}
+
+/** "9 meetings · +2". A change across missed weeks says how many. */
+export function chipText(value: number, unit: string, { change, before }: OutcomeReading): string {
+  const gap = before && before.weeksAgo > 1 ? ` in ${counted(before.weeksAgo, 'week')}` : '';
+  return `${amountText(value, unit)}${change ? ` · ${signed(change)}${gap}` : ''}`;
 }
 
 /** The newest value of the current measure, whichever week it is in. */

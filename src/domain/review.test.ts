@@ -88,6 +88,16 @@ describe('a draft', () => {
     expect(firstAnswer(story.do(setDraftApplied, true)).decision).toBe('grow');
   });
 
+  test('that arrives after the last question waits to be brought in', () => {
+    const story = drafted(inReview().decide().do(goToStep, 'plan'));
+    expect([progressOf(story.records).draft.applied, firstAnswer(story).action]).toEqual([false, undefined]);
+  });
+
+  test('gives no ground for a hint, even once its action is edited', () => {
+    const story = drafted(inReview()).answer(0, { action: 'My own' });
+    expect(hintFor(story.records, firstAnswer(story))).toBeUndefined();
+  });
+
   test('gives way to the user, until they take its suggestion', () => {
     const story = drafted(inReview().answer(0, { impact: 2 }));
     expect(firstAnswer(story.do(takeSuggestion, { areaId: story.areaId(0), field: 'impact' })).impact).toBe(

@@ -9,15 +9,17 @@ import { accept } from './result';
 import { findTemplate, startingWeight } from './templates';
 
 /** The first records: the goal, its areas, and a first week whose plan awaits confirmation. */
-export function firstRecords(input: SetupInput, now: Now): Records {
+export function firstRecords(input: SetupInput, earlier: Records | null, now: Now): Records {
   const { roleTemplateId } = input;
   const goal = { id: now.newId(), ...input.goal, roleTemplateId, createdAt: now.instant };
   const areas: FocusArea[] = [];
   for (const area of input.areas) areas.push(newArea({ goal, areas }, area, now));
 
-  const weights = areas.map(({ id, name }) => ({
+  // Going back to mend a word keeps the hours already set.
+  const kept = earlier?.areas.length === areas.length ? earlier.open.allocations : [];
+  const weights = areas.map(({ id, name }, place) => ({
     areaId: id,
-    plannedMin: startingWeight(findTemplate(roleTemplateId), name),
+    plannedMin: kept[place]?.plannedMin ?? startingWeight(findTemplate(roleTemplateId), name),
     source: 'manual' as const,
   }));
   const plan = fitToBudget(weights, goal.weeklyBudgetMin);

@@ -32,6 +32,11 @@ describe('durations', () => {
     '1 hr, 30 mins',
     '1.5 Hours',
     'an hour and a half',
+    '1 1/2 hours',
+    '1 and a half hours',
+    '1h:30m',
+    '1 hr & 30 min',
+    '1.5h/week',
   ])('%j is 90 minutes', (text) => {
     expect(readDuration(text)).toEqual(understood(90));
   });
@@ -90,7 +95,8 @@ describe('numbers', () => {
     ['12,34,567', 1234567],
     ['1.234.567', 1234567],
     ['0,200', 0.2],
-    ['1234,567', 1234.567],
+    ['1234.567', 1234.567],
+    ['1200,000', null],
     ['.5', 0.5],
     ['12.', 12],
     ['USD 40', 40],
@@ -118,6 +124,9 @@ describe('numbers', () => {
   });
 
   test('the field’s own unit may be spelled out, and no other', () => {
+    expect([readNumber('Rs.500', 'en-IN', 'Rs').value, readNumber('$.5', 'en-US', '$').value]).toEqual([
+      500, 0.5,
+    ]);
     expect(
       ['12 Meetings', '1 meeting', '12 calls'].map((text) => readNumber(text, 'en-US', 'meetings').value),
     ).toEqual([12, 1, undefined]);

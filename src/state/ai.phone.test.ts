@@ -27,7 +27,7 @@ const REPLY = {
 const document = () => ({ records: useApp.getState().records, settings: useApp.getState().settings });
 
 beforeEach(async () => {
-  await swapDocument({ records, settings: freshSettings('install') }, 'erase');
+  await swapDocument({ records, settings: freshSettings('install') }, 'replace');
   setAiConsent(true);
   callFunction.mockReset().mockResolvedValue(REPLY);
 });

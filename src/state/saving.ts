@@ -38,7 +38,7 @@ export const changeSettings = (changes: Partial<Settings>): void =>
 /** Swaps the whole document. The screens change only once it is safely stored. */
 export const swapDocument = (document: StoredDocument, how: 'replace' | 'erase'): Promise<Result<void>> =>
   afterEarlierJobs(async () => {
-    const stored = await phoneStore[how](document);
+    const stored = await (how === 'erase' ? phoneStore.erase() : phoneStore.replace(document));
     if (stored.ok)
       useApp.setState({ ...document, load: { status: 'ready' }, fellBack: false, saveFailure: undefined });
     return stored;

@@ -6,5 +6,6 @@ import { tick, useApp } from './store';
 
 /** Keeps the setup form's answers, or with null forgets them. It never replaces real records. */
 export function setSetup(input: SetupInput | null): void {
-  if (canRedoSetup(useApp.getState().records)) commit({ records: input && firstRecords(input, tick()) });
+  const { records } = useApp.getState();
+  if (canRedoSetup(records)) commit({ records: input && firstRecords(input, records, tick()) });
 }

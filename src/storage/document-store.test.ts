@@ -35,7 +35,7 @@ test.each([
   ['a log', [BEFORE], 'save', LOGGED],
   ['a confirmed review', [LOGGED, BEFORE], 'save', lived((story) => story.review('stop'))],
   ['a restore', [LOGGED, BEFORE], 'replace', OTHER],
-  ['delete all', [LOGGED, BEFORE], 'erase', EMPTY],
+  ['delete all', [LOGGED, BEFORE], 'erase', undefined],
 ])(
   'killed at each write of %s, the app relaunches before it or after it',
   async (_, earlier, action, after) => {
@@ -44,6 +44,7 @@ test.each([
       const { store, disk } = await holding(...earlier);
       disk.writesLeft = writes;
       const { ok } = await store[action](after);
+      await store.sweep();
       expect(await found(disk)).toEqual(whole(ok ? after : earlier.at(-1)));
       seen.push(ok);
       wasKilled = disk.writesLeft === 0;
@@ -52,14 +53,14 @@ test.each([
   },
 );
 
-test('a tap writes the open week and the pointer, and nothing piles up', async () => {
+test('a tap writes no closed week, and nothing piles up', async () => {
   const { store, disk, loaded } = await launch((await holding(BEFORE)).disk);
   const before = new Map(disk.values);
   const story = new Story(loaded.value.document.records, today);
   for (let tap = 0; tap < 5; tap += 1)
     await store.save({ ...loaded.value.document, records: story.log(1, 15).records });
   const written = [...disk.values].filter(([key, value]) => before.get(key) !== value);
-  expect([written.length, disk.values.size]).toEqual([3, before.size + 1]);
+  expect([written.length, disk.values.size]).toEqual([5, before.size + 2]);
   expect(Math.max(...written.map(([, value]) => value.length))).toBeLessThan(8000);
 });
 
@@ -138,13 +139,22 @@ describe.each([
   });
 });
 
-test('delete all leaves no record behind, set aside or not, and no other key is touched', async () => {
+test('delete all leaves no record behind, even unlisted or on a full disk, and touches no other key', async () => {
   const { disk } = await holding(BEFORE, LOGGED);
-  disk.values.set(sliceKeys(disk).at(-1), 'Cold outreach').set('someone-else', 'kept');
+  disk.values.set('someone-else', 'kept');
+  disk.failsOnce.add(sliceKeys(disk)[1]);
+  disk.capacity = disk.size;
   const { store } = await launch(disk);
-  await store.erase(EMPTY);
-  expect([...disk.values.keys()].sort()).toEqual(['someone-else', POINTER_KEY, ...sliceKeys(disk)].sort());
-  expect(await found(disk)).toEqual(whole(EMPTY));
+  await store.erase();
+  await store.sweep();
+  expect([...disk.values.keys()]).toEqual([POINTER_KEY, 'someone-else']);
+  expect(await found(disk)).toEqual(whole(undefined));
+});
+
+test('a save that changes only the settings still leaves a version to fall back to', async () => {
+  const { disk } = await holding(LOGGED, { ...LOGGED, settings: EMPTY.settings });
+  disk.unreadable.add(sliceKeys(disk).at(-1));
+  expect((await launch(disk)).loaded.value).toEqual({ document: LOGGED, fellBack: true });
 });
 
 test('a second window cannot save over the first one’s newer records', async () => {

@@ -20,7 +20,7 @@ import { fromSections, isSameSection, toSections, toSlices, type Disk, type Sect
 export type Loaded = { document?: StoredDocument; fellBack: boolean };
 
 type Written = { section: Section; keys: string[] };
-type Intent = 'save' | 'replace' | 'erase';
+type Intent = 'save' | 'replace';
 
 const UNREADABLE = refuse('Your records could not be read from this phone’s storage.');
 const FROM_NEWER_APP = refuse('Your records were saved by a newer Weekvane. Please update the app.');
@@ -40,6 +40,7 @@ export class DocumentStore {
   private doubtful: Pointer[] = [];
   private pointerText: string | null = null;
   private written: Written[] = [];
+  private erased: string[] = [];
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -55,8 +56,14 @@ export class DocumentStore {
   /** For a restore. Works after a failed load too, by setting aside all that is there. */
   replace = (document: StoredDocument) => this.inTurn(() => this.write(document, 'replace'), UNWRITABLE);
 
-  /** Leaves a pointer to this document alone. `sweep` then removes the rest. */
-  erase = (document: StoredDocument) => this.inTurn(() => this.write(document, 'erase'), UNWRITABLE);
+  /** Points at nothing, which fits even on a full disk. `sweep` then removes the slices. */
+  erase = () =>
+    this.inTurn(async () => {
+      const mentioned = keysMentionedIn((await this.storedPointer()) ?? '');
+      await this.point(BLANK_POINTER);
+      this.erased = mentioned;
+      return accept(undefined);
+    }, UNWRITABLE);
 
   /** Every write tidies up after itself. This is for the caller that must know it has worked. */
   sweep = () => this.inTurn(async () => accept(await this.removeUnnamed()), UNWRITABLE);
@@ -76,6 +83,8 @@ export class DocumentStore {
     this.queue = result;
     return result;
   }
+
+  private storedPointer = () => this.disk.getItem(POINTER_KEY).catch(() => null);
 
   private sliceKeys = async () => (await this.disk.getAllKeys()).filter(isSliceKey);
 
@@ -114,7 +123,7 @@ export class DocumentStore {
     const previous = this.pointer;
     if (!previous && intent === 'save') return UNREADABLE;
     const present = await this.sliceKeys();
-    const foundText = await this.disk.getItem(POINTER_KEY).catch(() => null);
+    const foundText = await this.storedPointer();
     if (intent === 'save' && this.isForeign(foundText)) return CHANGED_ELSEWHERE;
     // Slices with no pointer read as damage, so a first save begins with a blank one.
     if (foundText === null && present.length === 0) await this.point(BLANK_POINTER);
@@ -126,13 +135,14 @@ export class DocumentStore {
       fresh.push([key, text]);
       return key;
     };
-    const written = toSections(document).map((section, index) => {
-      const before = this.written[index];
+    const written = toSections(document).map((section, index, { length }) => {
+      // The head and the open week are always written, so that the last good version has copies of its own.
+      const before = index > 0 && index < length - 1 ? this.written[index] : undefined;
       const isOnDisk =
         before && isSameSection(before.section, section) && before.keys.every((key) => present.includes(key));
       return isOnDisk ? before : { section, keys: toSlices(section).map(add) };
     });
-    // iOS stops listing a key that it has failed to read, so the pointer is asked as well.
+
     const unread = () =>
       foundText === null
         ? present
@@ -141,7 +151,7 @@ export class DocumentStore {
       format: STORAGE_VERSION,
       current: written.map(({ keys }) => keys),
       lastGood: intent === 'save' ? previous?.current : undefined,
-      setAside: intent === 'erase' ? [] : (previous?.setAside ?? unread()),
+      setAside: previous?.setAside ?? unread(),
     };
 
     if (fresh.length > 0) await this.writeSlices(fresh);
@@ -177,7 +187,10 @@ export class DocumentStore {
   private async removeUnnamed() {
     if (!this.pointer || this.isForeign(await this.disk.getItem(POINTER_KEY))) return;
     const named = new Set([this.pointer, ...this.doubtful].flatMap(keysNamedBy));
-    const unnamed = (await this.sliceKeys()).filter((key) => !named.has(key));
+    const unnamed = [...new Set([...(await this.sliceKeys()), ...this.erased])].filter(
+      (key) => !named.has(key),
+    );
     if (unnamed.length > 0) await this.disk.multiRemove(unnamed);
+    this.erased = [];
   }
 }

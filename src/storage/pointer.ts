@@ -27,7 +27,7 @@ export const parsePointer = (text: string): Pointer => pointerSchema.parse(JSON.
 
 export const isSliceKey = (key: string): boolean => key.startsWith(KEY_PREFIX) && key !== POINTER_KEY;
 
-/** Works on a damaged pointer too. */
+/** Works on a damaged pointer too, and finds the keys that iOS stops listing once it has failed to read them. */
 export const keysMentionedIn = (text: string): string[] => text.split('"').filter(isSliceKey);
 
 export const keysNamedBy = ({ current = [], lastGood = [], setAside }: Pointer): string[] => [

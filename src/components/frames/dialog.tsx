@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { Backdrop } from './backdrop';
 import { Panel, type PanelProps } from './panel';
 
 const FADE_MS = 150;
-// iOS presents nothing new until it has dismissed the last modal, which is a moment after the fade.
-const GONE_MS = FADE_MS + 100;
+// iOS presents nothing new until it has dismissed the last modal. It reports that itself, so there this is a deadline.
+const IS_IOS = Platform.OS === 'ios';
+const GONE_MS = IS_IOS ? 750 : FADE_MS;
 
 type Props = Omit<PanelProps, 'onClose'> & { isOpen: boolean; onDismiss: () => void; onHidden?: () => void };
 
@@ -32,6 +34,7 @@ export function Dialog({ isOpen, onDismiss, onHidden, ...panel }: Props) {
       backdropOpacity={1}
       customBackdrop={<Backdrop onPress={onDismiss} />}
       onBackButtonPress={onDismiss}
+      onDismiss={IS_IOS && !isOpen ? onHidden : undefined}
     >
       <Panel {...panel} />
     </Modal>

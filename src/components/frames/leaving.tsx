@@ -16,8 +16,10 @@ export const BackButton = () => <IconButton icon="chevron-left" label="Back" onP
 export function StepButtons({ onBack, children }: { onBack?: () => void; children: ReactNode }) {
   const isTight = useTextRoom() < 280;
   return (
-    <View className="flex-row gap-2">
-      {onBack && isTight && <IconButton look="outline" icon="chevron-left" label="Back" onPress={onBack} />}
+    <View className="flex-row items-center gap-2">
+      {onBack && isTight && (
+        <IconButton look="outline" size="large" icon="chevron-left" label="Back" onPress={onBack} />
+      )}
       {onBack && !isTight && <Button look="outline" label="Back" onPress={onBack} />}
       {children}
     </View>

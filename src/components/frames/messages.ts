@@ -1,5 +1,7 @@
+import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { announce } from '../assistive';
 import { TAB_BAR_HEIGHT } from '../theme/shape';
 import { currentPalette } from '../theme/use-palette';
 import { nativeSnackbar } from './native-snackbar';
@@ -20,12 +22,14 @@ export function clearMessage(): void {
 
 /** A passing message: the platform's snackbar where there is one, and the app's own bar elsewhere. */
 export function showMessage(text: string, action?: Message['action']): void {
-  const snackbar = nativeSnackbar();
+  // On iOS the snackbar would lie behind the keyboard, and it says nothing to VoiceOver.
+  const snackbar = Keyboard.isVisible() ? undefined : nativeSnackbar();
   if (!snackbar) {
     clearTimeout(expiry);
     expiry = setTimeout(clearMessage, SHOWN_MS);
     return useMessage.setState({ message: { text, action } });
   }
+  if (Platform.OS === 'ios') announce(text);
   const { ink, page } = currentPalette();
   snackbar.show({
     text,

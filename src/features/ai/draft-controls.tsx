@@ -66,7 +66,7 @@ export function DraftNotice({ review, access, onStart }: Props) {
         />
       )}
       {access === 'free' && !hasFailed && review?.progress?.step === 'outcome' && (
-        <Notice tone="clay" icon="zap" message="Your first review comes with one free AI draft." />
+        <Notice tone="clay" icon="zap" message="You have one free AI draft, for this review." />
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import { showMessage } from '@/components/frames/messages';
 import { agreesTo } from '@/components/frames/questions';
-import { hasPlanWork } from '@/domain/next-plan';
+import { losesPlanWork } from '@/domain/next-plan';
 import type { Command } from '@/domain/records';
 import type { Result } from '@/domain/result';
-import { progressOf } from '@/domain/review';
+
 import type { ActionType } from '@/state/analytics';
 import { rehearse, run } from '@/state/commands';
 import { useApp } from '@/state/store';
@@ -20,9 +20,8 @@ export const attempt = <Input>(command: Command<Input>, input: Input, action?: A
 /** For a command that may change a decision. It asks first if that would undo work on next week's plan. */
 export async function attemptDecision<Input>(command: Command<Input>, input: Input): Promise<void> {
   const before = useApp.getState().records;
-  const after = rehearse(command, input);
-  const losesWork =
-    before && after.ok && hasPlanWork(progressOf(before)) && !hasPlanWork(progressOf(after.value));
+
+  const losesWork = before && losesPlanWork(before, rehearse(command, input));
   const question = {
     title: 'Work out the plan again?',
     message: 'A different decision gives a new preview. Your edits to next week’s plan will be cleared.',

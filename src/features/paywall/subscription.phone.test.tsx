@@ -16,7 +16,7 @@ async function storeBecomes(state) {
 }
 
 async function openTab(name) {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(screen.getByLabelText(name));
   await settle();
 }
 

@@ -1,20 +1,27 @@
 import { View } from 'react-native';
 
 import { AreaName } from '@/components/area-name';
+import { announce } from '@/components/assistive';
 import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { DecisionBadge } from '@/components/decision';
 import { Grid } from '@/components/grid';
 import { Aside } from '@/components/notice';
 import { Words } from '@/components/words';
+import { stepOnGrid } from '@/domain/allocation';
 import { stepComparedPlan } from '@/domain/comparison';
 import type { Decision, FocusArea, PlanName } from '@/domain/entities';
-import { timeText } from '@/domain/wording';
+import { spokenTime, timeText } from '@/domain/wording';
 
 import { attempt } from '../common/attempt';
 
-function Side({ name, area, minutes }: { name: PlanName; area: FocusArea; minutes: number }) {
-  const step = (direction: 1 | -1) => attempt(stepComparedPlan, { name, areaId: area.id, direction });
+type SideProps = { name: PlanName; area: FocusArea; minutes: number; budgetMin: number };
+
+function Side({ name, area, minutes, budgetMin }: SideProps) {
+  function step(direction: 1 | -1) {
+    if (attempt(stepComparedPlan, { name, areaId: area.id, direction }))
+      announce(spokenTime(stepOnGrid(minutes, direction)));
+  }
   return (
     <View
       role="group"
@@ -23,9 +30,7 @@ function Side({ name, area, minutes }: { name: PlanName; area: FocusArea; minute
     >
       <View className="flex-row items-center justify-between px-1">
         <Words kind="eyebrow">{name}</Words>
-        <Words kind="heading" aria-live="polite">
-          {timeText(minutes)}
-        </Words>
+        <Words kind="heading">{timeText(minutes)}</Words>
       </View>
       <View className="flex-row gap-2">
         <IconButton
@@ -39,6 +44,7 @@ function Side({ name, area, minutes }: { name: PlanName; area: FocusArea; minute
           grow
           icon="plus"
           label={`More time for ${area.name} in plan ${name}`}
+          disabled={minutes === budgetMin}
           onPress={() => step(1)}
         />
       </View>
@@ -46,7 +52,7 @@ function Side({ name, area, minutes }: { name: PlanName; area: FocusArea; minute
   );
 }
 
-type Props = Record<PlanName, number> & {
+type Props = Record<PlanName | 'budgetMin', number> & {
   area: FocusArea;
   decision: Decision;
   evidence: string;
@@ -54,7 +60,7 @@ type Props = Record<PlanName, number> & {
   action?: string;
 };
 
-export const ComparedArea = ({ area, decision, A, B, evidence, notes, action }: Props) => (
+export const ComparedArea = ({ area, decision, A, B, budgetMin, evidence, notes, action }: Props) => (
   <Card role="group" aria-label={area.name}>
     <View>
       <AreaName area={area}>
@@ -65,8 +71,8 @@ export const ComparedArea = ({ area, decision, A, B, evidence, notes, action }: 
       </Words>
     </View>
     <Grid cellWidth={110}>
-      <Side name="A" area={area} minutes={A} />
-      <Side name="B" area={area} minutes={B} />
+      <Side name="A" area={area} minutes={A} budgetMin={budgetMin} />
+      <Side name="B" area={area} minutes={B} budgetMin={budgetMin} />
     </Grid>
     <Aside icon="bar-chart-2">{evidence}</Aside>
     {!!notes && <Aside icon="edit-3">{notes}</Aside>}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AreaName } from '@/components/area-name';
+import { announce } from '@/components/assistive';
 import { IconButton } from '@/components/button';
 import { FieldNote, Input, KEYPADS } from '@/components/fields/text-field';
 import { RangeSlider } from '@/components/range-slider';
@@ -21,7 +22,7 @@ const FIELD_WIDTH = 82;
 
 const echoOf = (typed: Result<number>) => (typed.ok ? spokenTime(typed.value) : typed.reason);
 
-type Typing = { text: string; startedFromMin: number; isDone?: boolean };
+type Typing = { text: string; startedFromMin: number; gaveMin: number; isDone?: boolean };
 
 type Props = {
   area: FocusArea;
@@ -36,7 +37,9 @@ type Props = {
 
 /** One area's minutes, by slider, stepper or typing. */
 export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, badge, children }: Props) {
-  const [typing, setTyping] = useState<Typing>();
+  const [lastTyping, setTyping] = useState<Typing>();
+  // The text stands only until something else changes the minutes.
+  const typing = lastTyping?.gaveMin === plannedMin ? lastTyping : undefined;
   const typed = typing && readDuration(typing.text, PLAN_FIELD);
   const error =
     typing?.isDone && typed?.ok === false ? `${typed.reason} Still ${timeText(plannedMin)}.` : undefined;
@@ -46,12 +49,19 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
     attempt(plan, { areaId: area.id, plannedMin: minutes });
   }
 
+  function step(direction: 1 | -1) {
+    const minutes = Math.min(stepOnGrid(plannedMin, direction), PLAN_FIELD.max);
+    set(minutes);
+    announce(spokenTime(minutes));
+  }
+
   // Each keystroke counts at once, since on a phone a tap on Confirm does not blur the field.
   function type(text: string) {
     const startedFromMin = typing?.startedFromMin ?? plannedMin;
     const read = readDuration(text, PLAN_FIELD);
-    setTyping({ text, startedFromMin });
-    attempt(plan, { areaId: area.id, plannedMin: read.ok ? read.value : startedFromMin });
+    const gaveMin = read.ok ? read.value : startedFromMin;
+    setTyping({ text, startedFromMin, gaveMin });
+    attempt(plan, { areaId: area.id, plannedMin: gaveMin });
   }
 
   return (
@@ -77,7 +87,7 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
           icon="minus"
           label={`Less time for ${area.name}`}
           disabled={plannedMin === 0}
-          onPress={() => set(stepOnGrid(plannedMin, -1))}
+          onPress={() => step(-1)}
         />
         <RangeSlider
           label={`Share of the week for ${area.name}`}
@@ -87,11 +97,7 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
           colour={area.colour}
           onChange={set}
         />
-        <IconButton
-          icon="plus"
-          label={`More time for ${area.name}`}
-          onPress={() => set(stepOnGrid(plannedMin, 1))}
-        />
+        <IconButton icon="plus" label={`More time for ${area.name}`} onPress={() => step(1)} />
       </View>
       {children}
     </View>

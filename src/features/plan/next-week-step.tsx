@@ -109,6 +109,14 @@ export function NextWeekStep({ records, onBack }: Props) {
         <PlanCompare records={records} />
       ) : (
         <>
+          {records.open.review?.progress?.draft?.applied === false && (
+            <Notice
+              tone="clay"
+              icon="zap"
+              message="An AI draft is set aside, and plays no part in this plan."
+              actions={[{ label: 'See it', onPress: onBack }]}
+            />
+          )}
           {confirmNotes(records, today).map((note) => (
             <Notice key={note} icon="calendar" message={note} />
           ))}

@@ -65,6 +65,7 @@ export function PlanCompare({ records }: { records: Records }) {
           <ComparedArea
             key={row.area.id}
             {...row}
+            budgetMin={goal.weeklyBudgetMin}
             action={answerFor(records, row.area.id)?.action}
             evidence={found ? `This week: ${evidenceSentence(goal, found)}` : 'No records this week.'}
             notes={notes.map((note) => note.text).join('\n')}

@@ -7,7 +7,7 @@ import { AreaName } from '@/components/area-name';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { FormField } from '@/components/fields/form-field';
-import { useSaveAndLeave } from '@/components/frames/leaving';
+import { agreesToDiscard, useSaveAndLeave } from '@/components/frames/leaving';
 import { Sheet } from '@/components/frames/sheet';
 import { SectionTitle } from '@/components/page-title';
 import { addArea, editArea, reactivateArea, stoppedAreas } from '@/domain/areas';
@@ -32,7 +32,8 @@ export function AreaSheet() {
     defaultValues: { name: area?.name ?? '', hypothesis: area?.hypothesis ?? '' },
   });
   const typedName = useWatch({ control, name: 'name' });
-  const saveAndLeave = useSaveAndLeave(useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
+  const saveAndLeave = useSaveAndLeave(isDirty);
 
   function finish<Input>(command: Command<Input>, input: Input, name: string) {
     saveAndLeave(() => {
@@ -47,7 +48,11 @@ export function AreaSheet() {
       ? finish(editArea, { ...input, areaId: area.id }, input.name)
       : finish(addArea, { ...input, starting }, input.name),
   );
-  const bringBack = ({ id, name }: FocusArea) => finish(reactivateArea, { areaId: id, starting }, name);
+  const bringBack = ({ id, name }: FocusArea, newGuess?: string) =>
+    finish(reactivateArea, { areaId: id, starting, newGuess }, name);
+  async function bringBackInstead(old: FocusArea) {
+    if (!isDirty || (await agreesToDiscard())) bringBack(old);
+  }
 
   const stopped = area ? [] : stoppedAreas(records);
   const namesake = stopped.find(({ name }) => isSameName(name, typedName));
@@ -64,7 +69,7 @@ export function AreaSheet() {
           size="small"
           icon="rotate-ccw"
           label={`Reactivate ${namesake.name}`}
-          onPress={() => bringBack(namesake)}
+          onPress={handleSubmit(({ hypothesis }) => bringBack(namesake, hypothesis))}
         />
       )}
       <FormField
@@ -86,7 +91,7 @@ export function AreaSheet() {
                     size="snug"
                     label="Bring back"
                     aria-label={`Bring back ${old.name}`}
-                    onPress={() => bringBack(old)}
+                    onPress={() => bringBackInstead(old)}
                   />
                 </AreaName>
               </View>

@@ -8,10 +8,10 @@ import { Touch } from '@/components/touch';
 import { Words } from '@/components/words';
 import { totalPlanned } from '@/domain/allocation';
 import { DECISIONS } from '@/domain/entities';
-import { measureOf, readOutcome } from '@/domain/outcome';
+import { chipText, measureOf, readOutcome } from '@/domain/outcome';
 import type { Records, WeekRecord } from '@/domain/records';
 import { totalLogged, weekTime } from '@/domain/week-time';
-import { amountText, DECISION_WORDS, signed, spanText, timeText } from '@/domain/wording';
+import { DECISION_WORDS, spanText, timeText } from '@/domain/wording';
 import { useToday } from '@/state/store';
 
 import { OutcomeBadge } from '../common/outcome-badge';
@@ -27,9 +27,8 @@ function decisionsText({ review }: WeekRecord): string {
 
 export function WeekSummaryCard({ records, week }: { records: Records; week: WeekRecord }) {
   const today = useToday();
-  const { value, change } = readOutcome(records, week);
-  const amount =
-    value === undefined ? undefined : amountText(value, measureOf(records.goal, week).measureUnit);
+  const reading = readOutcome(records, week);
+  const { value, change } = reading;
   const [loggedMin, plannedMin] = [totalLogged(week), totalPlanned(week.allocations)];
 
   return (
@@ -40,11 +39,11 @@ export function WeekSummaryCard({ records, week }: { records: Records; week: Wee
             <Words kind="heading" className="shrink">
               {spanText(week, today)}
             </Words>
-            {!!amount && (
+            {value !== undefined && (
               <OutcomeBadge
                 goal={records.goal}
                 change={change}
-                label={change ? `${amount} · ${signed(change)}` : amount}
+                label={chipText(value, measureOf(records.goal, week).measureUnit, reading)}
               />
             )}
           </View>

@@ -69,7 +69,7 @@ export function EvidenceStep({ records }: { records: Records }) {
       {closedCount < MIN_CLOSED_WEEKS && (
         <Notice
           icon="clock"
-          message={`After ${MIN_CLOSED_WEEKS} closed weeks, this step also sets time beside the outcome across weeks. You have ${closedCount}.`}
+          message={`After ${MIN_CLOSED_WEEKS} closed weeks with this measure, this step also sets time beside the outcome across weeks. You have ${closedCount}.`}
         />
       )}
     </>

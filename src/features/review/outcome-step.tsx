@@ -5,7 +5,7 @@ import { Dot } from '@/components/area-name';
 import { Badge } from '@/components/badge';
 import { Button, IconButton } from '@/components/button';
 import { Card, Rule } from '@/components/card';
-import { OutcomeChart } from '@/components/charts/outcome-chart';
+import { OutcomeChart } from '@/components/charts/lazy-charts';
 import { useIsCramped } from '@/components/theme/room';
 import { Words } from '@/components/words';
 import { exactChange } from '@/domain/arithmetic';

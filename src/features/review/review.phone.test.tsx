@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { notificationAsync } from 'expo-haptics';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
@@ -19,7 +20,10 @@ test('from a clean install through setup, logging, a kill and the review to a ne
   expect(screen.getByLabelText('Planned 4 hours, actual 1 hour')).toBeOnTheScreen();
   await tap('Next');
   await choose(/^Impact of/, 2, 5);
-  fireEvent(screen.getAllByLabelText('Impact of Social posts')[0], 'slidingComplete', 3);
+  fireEvent(screen.UNSAFE_getAllByType(Slider)[2], 'slidingComplete', 2);
+  fireEvent(screen.getByRole('adjustable', { name: 'Impact of Social posts' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   await tap('Next');
 
   await relaunch();

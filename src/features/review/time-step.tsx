@@ -5,7 +5,7 @@ import { AreaName } from '@/components/area-name';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
-import { PlannedActualChart } from '@/components/charts/planned-actual-chart';
+import { PlannedActualChart } from '@/components/charts/lazy-charts';
 import { Notice } from '@/components/notice';
 import { Words } from '@/components/words';
 import { totalPlanned } from '@/domain/allocation';

@@ -18,7 +18,7 @@ const DIFFERENT = { label: 'A different number', look: 'outline', isNewMeasure: 
 const MEASURE_QUESTION = {
   title: 'Is it the same number?',
   message:
-    'A renamed number keeps its history. A different one starts afresh from this week, and earlier weeks keep their own name and unit.',
+    'A renamed number keeps its history. A different one starts afresh from this week, without the old baseline and target. Earlier weeks keep their own name and unit.',
 };
 
 export function GoalScreen() {

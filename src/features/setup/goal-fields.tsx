@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Controller, useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -32,6 +33,7 @@ const START_DAYS = ([1, 2, 3, 4, 5, 6, 0] as const).map((value) => ({
 }));
 
 function MeasureCard({ form: { control, getValues, getFieldState, setValue } }: Props) {
+  const [startedLower] = useState(() => getValues('lowerIsBetter'));
   const unit = useWatch({ control, name: 'measureUnit' });
 
   // The figures suggest the direction, until the user has chosen one.
@@ -40,7 +42,7 @@ function MeasureCard({ form: { control, getValues, getFieldState, setValue } }: 
       readOptionalNumber(text, unit),
     );
     const gap = baseline?.ok && target?.ok ? (target.value ?? NaN) - (baseline.value ?? NaN) : NaN;
-    if (gap && !getFieldState('lowerIsBetter').isTouched) setValue('lowerIsBetter', gap < 0);
+    if (!getFieldState('lowerIsBetter').isTouched) setValue('lowerIsBetter', gap ? gap < 0 : startedLower);
   }
 
   const figure = {
@@ -115,7 +117,7 @@ function BudgetField({ form: { control } }: Props) {
   }
   return (
     <Labelled label="Time each week">
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         <IconButton icon="minus" label="One hour less" onPress={() => stepBy(-60)} />
         <View className="flex-1">
           <Input

@@ -38,7 +38,7 @@ export function Navigator() {
           <Stack.Screen name="note" options={AS_SHEET} />
           <Stack.Screen name="outcome" options={AS_SHEET} />
           <Stack.Screen name="area" options={AS_SHEET} />
-          <Stack.Screen name="plan" />
+          <Stack.Screen name="plan" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="trends" />
           <Stack.Screen name="goal" />
           <Stack.Screen name="privacy" />

@@ -68,7 +68,7 @@ function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
         aria-label="Log time"
         onPress={() => router.navigate('/log')}
         className="items-center justify-center rounded-card bg-clay"
-        style={{ ...SHADOWS.floating, width: TAB_BAR_HEIGHT }}
+        style={{ ...SHADOWS.floating, width: TAB_BAR_HEIGHT, height: TAB_BAR_HEIGHT }}
       >
         <Icon name="plus" tone="on-clay" size={28} />
       </Touch>

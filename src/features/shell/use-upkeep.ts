@@ -1,16 +1,20 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { loadCharts } from '@/components/charts/lazy-charts';
 import { tick } from '@/state/store';
 import { checkEntitlement, watchEntitlement } from '@/state/subscription';
 
 const CLOCK_CHECK_MS = 60_000;
+// Late enough to stay out of the way of a quick log.
+const CHARTS_AFTER_MS = 3000;
 
 /** Keeps today's date and the subscription current, at launch, on resume and while the app stays open. */
 export function useUpkeep(): void {
   useEffect(() => {
     void checkEntitlement();
     const stopWatching = watchEntitlement();
+    const warming = setTimeout(loadCharts, CHARTS_AFTER_MS);
     const clock = setInterval(tick, CLOCK_CHECK_MS);
     const resuming = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
@@ -19,6 +23,7 @@ export function useUpkeep(): void {
     });
     return () => {
       stopWatching();
+      clearTimeout(warming);
       clearInterval(clock);
       resuming.remove();
     };

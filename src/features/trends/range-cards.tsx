@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { AreaName, Legend } from '@/components/area-name';
 import { Card } from '@/components/card';
 import { Canvas, WeekLabels } from '@/components/charts/canvas';
-import { OutcomeChart } from '@/components/charts/outcome-chart';
-import { StackedTimeChart } from '@/components/charts/stacked-time-chart';
+import { OutcomeChart, StackedTimeChart } from '@/components/charts/lazy-charts';
 import { DecisionBadge, DecisionStrip } from '@/components/decision';
 import { Disclosure } from '@/components/disclosure';
 import { Figures, NO_FIGURE, timeFigure } from '@/components/figures';
@@ -62,7 +61,7 @@ export function OutcomeCard({ records: { goal }, slots }: Props) {
       {points.some((point) => point.value !== undefined) ? (
         <OutcomeChart marksNotes measureName={goal.measureName} points={points} target={goal.target} />
       ) : (
-        <Words tone="quiet">Not recorded in these weeks.</Words>
+        <Words tone="quiet">This measure was not recorded in these weeks.</Words>
       )}
       {notes.length > 0 && (
         <Disclosure

@@ -13,11 +13,11 @@ import { Words } from '@/components/words';
 import { totalPlanned } from '@/domain/allocation';
 import type { Day } from '@/domain/calendar';
 import type { Goal } from '@/domain/entities';
-import { newestOutcome, outcomeOf, reachesTarget, readOutcome } from '@/domain/outcome';
+import { chipText, newestOutcome, outcomeOf, reachesTarget, readOutcome } from '@/domain/outcome';
 import type { Records } from '@/domain/records';
 import { weekTime } from '@/domain/week-time';
 import { calendarNote, hasBegun, isReviewDue } from '@/domain/week-timing';
-import { amountText, dayText, numberText, signed } from '@/domain/wording';
+import { amountText, dayText, numberText } from '@/domain/wording';
 
 import { OutcomeBadge } from '../common/outcome-badge';
 import { ReviewButton } from './review-button';
@@ -28,11 +28,12 @@ type Latest = { label: string; value?: number; change?: number };
 function latestOf(records: Records): Latest {
   const entry = newestOutcome(records);
   if (!entry) return { label: 'No outcome yet' };
-  const amount = amountText(entry.value, records.goal.measureUnit);
+  const { value, date } = entry;
+  const unit = records.goal.measureUnit;
   if (entry !== outcomeOf(records.open))
-    return { label: `${amount} · ${dayText(entry.date)}`, value: entry.value };
-  const { change } = readOutcome(records, records.open);
-  return { label: change ? `${amount} · ${signed(change)}` : amount, value: entry.value, change };
+    return { label: `${amountText(value, unit)} · ${dayText(date)}`, value };
+  const reading = readOutcome(records, records.open);
+  return { label: chipText(value, unit, reading), value, change: reading.change };
 }
 
 const GoalAndOutcome = ({ goal, label, value, change }: Latest & { goal: Goal }) => (
