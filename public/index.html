@@ -33,6 +33,9 @@
       body textarea:focus-visible {
         outline-offset: -2px;
       }
+      #root ::placeholder {
+        color: var(--quiet);
+      }
       circle[stroke-dasharray] {
         transition:
           stroke-dasharray 400ms ease-out,

@@ -32,7 +32,13 @@ export function PageTitle({ eyebrow, title, lead, takesFocus = true }: TitleProp
   return (
     <View className="gap-1">
       {!!eyebrow && <Eyebrow>{eyebrow}</Eyebrow>}
-      <Words ref={heading} role="heading" kind={useIsCramped() ? 'figure' : 'title'} className="px-1">
+      <Words
+        ref={heading}
+        role="heading"
+        aria-level={1}
+        kind={useIsCramped() ? 'figure' : 'title'}
+        className="px-1"
+      >
         {title}
       </Words>
       {!!lead && (

@@ -99,7 +99,7 @@ export function readBackup(text: string): Result<Backup> {
   if (version > BACKUP_VERSION)
     return refuse('This backup is from a newer Weekvane. Please update the app to restore it.');
 
-  const { data: file, error } = backupFileSchema.safeParse(json.value, { reportInput: true });
+  const { data: file, error } = z.compile(backupFileSchema).safeParse(json.value, { reportInput: true });
   if (!file) return damaged(error.issues.slice(0, 1).map(fieldFault).join());
 
   file.weeks.sort((a, b) => compareText(a.startDate, b.startDate));

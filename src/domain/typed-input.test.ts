@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import durations from '@dev/cases/durations.json';
 import numbers from '@dev/cases/numbers.json';

@@ -18,7 +18,8 @@ const headSchema = z.union([
   z.tuple([settingsSchema]),
   z.tuple([settingsSchema, goalSchema, z.array(focusAreaSchema)]),
 ]);
-const weeksSchema = z.array(weekRecordSchema);
+// Compiled, since every launch checks every week.
+const weeksSchema = z.compile(z.array(weekRecordSchema));
 
 /** Parts of the document that are written together. A section is unchanged while its parts are the same objects. */
 export type Section = readonly object[];

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { AreaTime } from '@/domain/week-time';
@@ -45,11 +46,13 @@ export function PlanProgress({
   );
 }
 
-const Segment = ({ colour, minutes, wholeMin }: Share & { wholeMin: number }) => (
-  <Eased property="width" style={widthOf(minutes, wholeMin)}>
-    <View className="mx-px flex-1 rounded-mark" style={{ backgroundColor: colour }} />
-  </Eased>
-);
+const Segment = memo(function Segment({ colour, minutes, wholeMin }: Share & { wholeMin: number }) {
+  return (
+    <Eased property="width" style={widthOf(minutes, wholeMin)}>
+      <View className="mx-px flex-1 rounded-mark" style={{ backgroundColor: colour }} />
+    </Eased>
+  );
+});
 
 /** How a whole is split between areas. */
 export const SplitBar = ({ shares, wholeMin }: { shares: Share[]; wholeMin: number }) => (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { G, Svg, Text, type TextProps } from 'react-native-svg';
+import { Svg, Text, type TextProps } from 'react-native-svg';
 
 import type { Span } from '@/domain/calendar';
 import { dayText } from '@/domain/wording';
@@ -8,7 +8,7 @@ import { dayText } from '@/domain/wording';
 import { FONTS } from '../theme/shape';
 import { usePalette } from '../theme/use-palette';
 
-export const LETTER_WIDTH = 7;
+const LETTER_WIDTH = 7;
 
 type Size = { width: number; height: number };
 
@@ -26,10 +26,10 @@ export const Canvas = ({
   </View>
 );
 
-const Group = ({ children }: { children?: ReactNode }) => <G>{children}</G>;
-
-/** Props that make a Victory component draw into a Canvas. */
-export const IN_CANVAS = { standalone: false, groupComponent: <Group /> };
+export function cornersFor(barLength: number) {
+  const radius = Math.min(5, barLength / 2);
+  return { top: radius, bottom: radius };
+}
 
 export function Label({ isStrong, ...text }: TextProps & { isStrong?: boolean }) {
   const { ink, quiet } = usePalette();
@@ -49,7 +49,7 @@ export function columnsOf(width: number, count: number) {
   const step = width / count;
   return {
     step,
-    domain: [-0.5, count - 0.5] as [number, number],
+
     middle: (index: number) => (index + 0.5) * step,
     /** The middle, moved in where a label would cross the edge. */
     labelAt(index: number, label: string) {

@@ -5,12 +5,12 @@ import { briefNumber, counted, numberText, spanText } from '@/domain/wording';
 
 import { useCardWidth } from '../theme/room';
 import { usePalette } from '../theme/use-palette';
-import { Canvas, columnsOf, IN_CANVAS, Label, WeekLabels } from './canvas';
+import { Canvas, columnsOf, Label, WeekLabels } from './canvas';
 import { CHART_HEIGHTS } from './heights';
-import { VictoryArea, VictoryLine } from './victory';
+import { Victory } from './victory';
 
 const height = CHART_HEIGHTS.outcome;
-const padding = { top: 24, bottom: 24, left: 0, right: 0 };
+const padding = { top: 24, bottom: 24 };
 const floor = height - padding.bottom;
 
 export type OutcomeChartProps = {
@@ -57,13 +57,10 @@ export function OutcomeChart(props: OutcomeChartProps) {
   const longestLabel = Math.max(...recorded.map(({ label }) => label.length));
 
   const series = {
-    ...IN_CANVAS,
-    width,
-    height,
-    padding,
-    domain: { x: columns.domain, y: [low, high] as [number, number] },
-    // Null leaves a gap in the line.
-    data: points.map(({ value }, x) => ({ x, y: value ?? null, y0: low })),
+    scale: { x: columns.middle, y: level },
+    interpolation: 'linear',
+    // A week with no value leaves a gap in the line.
+    data: points.map(({ value }, index) => ({ _x: index, _y: value, _y0: low })),
   };
   // The target's name goes at the end that the line is further from.
   const distance = (point?: { value: number }) => Math.abs((point?.value ?? 0) - (target ?? 0));
@@ -90,8 +87,8 @@ export function OutcomeChart(props: OutcomeChartProps) {
           </Label>
         </G>
       )}
-      <VictoryArea {...series} style={{ data: { fill: ember, fillOpacity: 0.12, stroke: 'none' } }} />
-      <VictoryLine {...series} style={{ data: { stroke: ember, strokeWidth: 3, strokeLinejoin: 'round' } }} />
+      <Victory.Area {...series} style={{ fill: ember, fillOpacity: 0.12, stroke: 'none' }} />
+      <Victory.Curve {...series} style={{ stroke: ember, strokeWidth: 3, strokeLinejoin: 'round' }} />
       {recorded.map(({ value, index, label }) => (
         <G key={index}>
           <Circle

@@ -7,12 +7,12 @@ import { numberText, spanText, spokenTime } from '@/domain/wording';
 
 import { useCardWidth } from '../theme/room';
 import { usePalette } from '../theme/use-palette';
-import { Canvas, columnsOf, IN_CANVAS, Label, WeekLabels } from './canvas';
+import { Canvas, columnsOf, cornersFor, Label, WeekLabels } from './canvas';
 import { CHART_HEIGHTS } from './heights';
-import { VictoryBar } from './victory';
+import { Victory } from './victory';
 
 const height = CHART_HEIGHTS.stackedTime;
-const padding = { top: 20, bottom: 24, left: 0, right: 0 };
+const padding = { top: 20, bottom: 24 };
 const floor = height - padding.bottom;
 
 /** A week with no `times` was missed. */
@@ -33,15 +33,18 @@ export function StackedTimeChart({ weeks }: StackedTimeProps) {
   const tallestMin = Math.max(1, ...weeks.map(({ times }) => totalOf(times)));
   const lengthOf = (minutes: number) => (minutes / tallestMin) * (floor - padding.top);
 
-  const blocks = weeks.flatMap(({ times = [] }, x) =>
-    times.flatMap(({ area, loggedMin }, index) => {
-      const y0 = totalOf(times.slice(0, index));
-      return loggedMin > 0
-        ? { x, y0, y: y0 + loggedMin, fill: area.colour, radius: Math.min(4, lengthOf(loggedMin) / 2) }
-        : [];
-    }),
+  const blocks = weeks.flatMap(({ times = [] }, column) =>
+    times.flatMap(({ area, loggedMin }, index) =>
+      loggedMin > 0
+        ? {
+            area,
+            column,
+            foot: floor - lengthOf(totalOf(times.slice(0, index))),
+            length: lengthOf(loggedMin),
+          }
+        : [],
+    ),
   );
-  const radius = ({ datum }: { datum?: { radius: number } }) => datum?.radius ?? 0;
   // Narrow columns have room for whole hours only.
   const labels = weeks.map(
     ({ times }) =>
@@ -56,17 +59,17 @@ export function StackedTimeChart({ weeks }: StackedTimeProps) {
       description={['Time by area and week', ...weeks.map(describe)].join('. ')}
     >
       <Line x1={0} x2={width} y1={floor + 1} y2={floor + 1} stroke={line} />
-      <VictoryBar
-        {...IN_CANVAS}
-        width={width}
-        height={height}
-        padding={padding}
-        domain={{ x: columns.domain, y: [0, tallestMin] }}
-        data={blocks}
-        barWidth={Math.min(40, columns.step * 0.72)}
-        cornerRadius={{ top: radius, bottom: radius }}
-        style={{ data: { fill: ({ datum }) => datum.fill, stroke: card, strokeWidth: 1.5 } }}
-      />
+      {blocks.map(({ area, column, foot, length }) => (
+        <Victory.Bar
+          key={`${column} ${area.id}`}
+          x={columns.middle(column)}
+          y0={foot}
+          y={foot - length}
+          barWidth={Math.min(40, columns.step * 0.72)}
+          cornerRadius={cornersFor(length)}
+          style={{ fill: area.colour, stroke: card, strokeWidth: 1.5 }}
+        />
+      ))}
       {labels.map(
         (label, index) =>
           label !== undefined &&

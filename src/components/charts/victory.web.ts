@@ -1,4 +1,6 @@
-// The same components without victory-native's wrappers, whose native-only props a browser rejects.
-export { VictoryArea } from 'victory-area';
-export { VictoryBar } from 'victory-bar';
-export { VictoryLine } from 'victory-line';
+// The same shapes without victory-native's layer, whose native-only props a browser rejects.
+import { Area } from 'victory-area';
+import { Bar } from 'victory-bar';
+import { Curve } from 'victory-line';
+
+export const Victory = { Area, Bar, Curve };

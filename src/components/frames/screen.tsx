@@ -85,6 +85,7 @@ export function ListScreen<Row>({
         }}
         ListHeaderComponent={<View className="gap-3 pb-2 pt-1">{children}</View>}
         ListEmptyComponent={whenEmpty}
+        tabIndex={0}
         windowSize={5}
         maxToRenderPerBatch={6}
         {...list}

@@ -15,16 +15,20 @@ function whileInFront(navigation: Navigation) {
     },
     read() {
       if (navigation.isFocused()) shown = useApp.getState().records ?? shown;
+      if (!shown) throw new Error('This screen needs a goal.');
       return shown;
     },
   };
 }
 
-/** The records, for a screen that the router only opens once they exist. Behind another screen it does not redraw. */
-export function useRecords(): Records {
+/**
+ * Part of the records, for a screen that the router opens only once they exist. It redraws when that part changes,
+ * and not at all behind another screen. `select` must give the same value for the same records.
+ */
+export function useFromRecords<Part>(select: (records: Records) => Part): Part {
   const navigation = useNavigation();
   const [source] = useState(() => whileInFront(navigation));
-  const records = useSyncExternalStore(source.subscribe, source.read);
-  if (!records) throw new Error('This screen needs a goal.');
-  return records;
+  return useSyncExternalStore(source.subscribe, () => select(source.read()));
 }
+
+export const useRecords = (): Records => useFromRecords((records) => records);

@@ -12,9 +12,9 @@ import { hasRoom } from '@/domain/areas';
 import { AREA_LIMIT_MESSAGE } from '@/domain/forms';
 import { fitNextPlan, nextPlan, resetNextPlan, type PlanRow } from '@/domain/next-plan';
 import { explainRow, remedyFor } from '@/domain/plan-explanation';
-import type { Records } from '@/domain/records';
 
 import { attempt } from '../common/attempt';
+import { useRecords } from '../common/use-records';
 import { NextPlanRow } from './next-plan-row';
 import { PlanBar } from './plan-bar';
 
@@ -81,7 +81,8 @@ function PlanActions({
   );
 }
 
-export function NextPlanEditor({ records }: { records: Records }) {
+export function NextPlanEditor() {
+  const records = useRecords();
   const rows = nextPlan(records);
   const budgetMin = records.goal.weeklyBudgetMin;
   return (

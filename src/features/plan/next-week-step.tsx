@@ -13,12 +13,13 @@ import { totalPlanned } from '@/domain/allocation';
 import { confirmNextWeek, confirmNotes, nextWeekSpan } from '@/domain/close-week';
 import { continuing, nextPlan, previewRows } from '@/domain/next-plan';
 import { movedMinutes } from '@/domain/plan-explanation';
-import type { Records } from '@/domain/records';
+import { progressOf } from '@/domain/review';
 import { spanText, timeText } from '@/domain/wording';
 import { useApp, useToday } from '@/state/store';
 import { useAccess } from '@/state/subscription';
 
 import { attempt } from '../common/attempt';
+import { useRecords } from '../common/use-records';
 import { withPlus } from '../paywall/gate';
 import { acceptsTotal, BudgetLine } from './budget';
 import { ChoosePlanButtons, PlanCompare } from './plan-compare';
@@ -74,24 +75,55 @@ function ViewTabs({
   );
 }
 
-type Props = { records: Records; onBack: () => void };
+function Title({ isComparing }: { isComparing: boolean }) {
+  const records = useRecords();
+  const span = nextWeekSpan(records, useToday());
+  // From the decisions alone: a title that rewrapped with each edit would move the slider under the finger.
+  const movedMin = movedMinutes(previewRows(records));
+  const planTitle = movedMin > 0 ? `${timeText(movedMin)} freed for what works` : 'Next week’s plan';
+  return (
+    <PageTitle
+      eyebrow={`Next week · ${spanText(span)}`}
+      title={isComparing ? 'Same hours, two ways' : planTitle}
+    />
+  );
+}
 
-export function NextWeekStep({ records, onBack }: Props) {
-  const today = useToday();
+function Notices({ onSeeDraft }: { onSeeDraft: () => void }) {
+  const records = useRecords();
+  const notes = confirmNotes(records, useToday());
+  return (
+    <>
+      {progressOf(records).draft?.applied === false && (
+        <Notice
+          tone="clay"
+          icon="zap"
+          message="An AI draft is set aside, and plays no part in this plan."
+          actions={[{ label: 'See it', onPress: onSeeDraft }]}
+        />
+      )}
+      {notes.length > 0 && <Notice icon="calendar" message={notes.join(' ')} />}
+    </>
+  );
+}
+
+function RunningTotal() {
+  const records = useRecords();
+  return <BudgetLine totalMin={totalPlanned(nextPlan(records))} budgetMin={records.goal.weeklyBudgetMin} />;
+}
+
+/** Each part reads the records itself, so that an edit does not redraw the frame around it. */
+export function NextWeekStep({ onBack }: { onBack: () => void }) {
   const isLocked = useAccess() !== 'subscribed';
   const [wantsToCompare, setComparing] = useState(false);
   const isComparing = wantsToCompare && !isLocked;
   useHardwareBack(isComparing ? () => setComparing(false) : onBack);
 
-  const rows = nextPlan(records);
-  // From the decisions alone: a title that rewrapped with each edit would move the slider under the finger.
-  const movedMin = movedMinutes(previewRows(records));
-  const planTitle = movedMin > 0 ? `${timeText(movedMin)} freed for what works` : 'Next week’s plan';
   const footer = isComparing ? (
-    <ChoosePlanButtons records={records} onDone={() => setComparing(false)} />
+    <ChoosePlanButtons onDone={() => setComparing(false)} />
   ) : (
     <>
-      <BudgetLine totalMin={totalPlanned(rows)} budgetMin={records.goal.weeklyBudgetMin} />
+      <RunningTotal />
       <StepButtons onBack={onBack}>
         <ConfirmButton label="Confirm next week" onPress={confirm} />
       </StepButtons>
@@ -100,29 +132,10 @@ export function NextWeekStep({ records, onBack }: Props) {
 
   return (
     <Screen page={isComparing ? 'compare' : 'plan'} footer={footer}>
-      <PageTitle
-        eyebrow={`Next week · ${spanText(nextWeekSpan(records, today))}`}
-        title={isComparing ? 'Same hours, two ways' : planTitle}
-      />
+      <Title isComparing={isComparing} />
       <ViewTabs isComparing={isComparing} isLocked={isLocked} onChange={setComparing} />
-      {isComparing ? (
-        <PlanCompare records={records} />
-      ) : (
-        <>
-          {records.open.review?.progress?.draft?.applied === false && (
-            <Notice
-              tone="clay"
-              icon="zap"
-              message="An AI draft is set aside, and plays no part in this plan."
-              actions={[{ label: 'See it', onPress: onBack }]}
-            />
-          )}
-          {confirmNotes(records, today).map((note) => (
-            <Notice key={note} icon="calendar" message={note} />
-          ))}
-          <NextPlanEditor records={records} />
-        </>
-      )}
+      {!isComparing && <Notices onSeeDraft={onBack} />}
+      {isComparing ? <PlanCompare /> : <NextPlanEditor />}
     </Screen>
   );
 }

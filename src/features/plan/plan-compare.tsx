@@ -15,6 +15,7 @@ import { notesIn } from '@/domain/week-time';
 import { timeText } from '@/domain/wording';
 
 import { attempt } from '../common/attempt';
+import { useFromRecords, useRecords } from '../common/use-records';
 import { ComparedArea } from './compared-area';
 import { addForNextWeek } from './next-plan-editor';
 import { PlanBar } from './plan-bar';
@@ -23,7 +24,8 @@ const PLAN_NAMES = ['A', 'B'] as const;
 
 const canCompare = (records: Records) => continuing(previewRows(records)).length >= MIN_AREAS_TO_COMPARE;
 
-export function PlanCompare({ records }: { records: Records }) {
+export function PlanCompare() {
+  const records = useRecords();
   if (!canCompare(records)) {
     return (
       <NothingYet
@@ -88,8 +90,8 @@ export function PlanCompare({ records }: { records: Records }) {
   );
 }
 
-export function ChoosePlanButtons({ records, onDone }: { records: Records; onDone: () => void }) {
-  if (!canCompare(records)) return <Button label="Back to your plan" onPress={onDone} />;
+export function ChoosePlanButtons({ onDone }: { onDone: () => void }) {
+  if (!useFromRecords(canCompare)) return <Button label="Back to your plan" onPress={onDone} />;
   return (
     <Grid cellWidth={60}>
       {PLAN_NAMES.map((name) => (

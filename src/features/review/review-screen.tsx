@@ -18,7 +18,7 @@ import { timeText } from '@/domain/wording';
 import { DraftButton, DraftNotice } from '../ai/draft-controls';
 import { useDraft } from '../ai/use-draft';
 import { attempt } from '../common/attempt';
-import { useRecords } from '../common/use-records';
+import { useFromRecords, useRecords } from '../common/use-records';
 import { NextWeekStep } from '../plan/next-week-step';
 import { CheckStep } from './check-step';
 import { DecideStep } from './decide-step';
@@ -63,7 +63,8 @@ const Dashes = ({ filled }: { filled: number }) => (
   </View>
 );
 
-function QuestionStep({ records, step }: { records: Records; step: Question }) {
+function QuestionStep({ step }: { step: Question }) {
+  const records = useRecords();
   const { title, lead, Body } = QUESTIONS[step];
   const index = REVIEW_STEPS.indexOf(step);
   const previous = REVIEW_STEPS[index - 1];
@@ -112,14 +113,8 @@ function QuestionStep({ records, step }: { records: Records; step: Question }) {
 }
 
 export function ReviewScreen() {
-  const records = useRecords();
+  const step = useFromRecords((records) => records.open.state === 'in_review' && progressOf(records).step);
   // Confirming has just opened the next week, and the router is taking this screen away.
-  if (records.open.state !== 'in_review') return null;
-
-  const { step } = progressOf(records);
-  return step === 'plan' ? (
-    <NextWeekStep records={records} onBack={() => goTo('decide')} />
-  ) : (
-    <QuestionStep records={records} step={step} />
-  );
+  if (!step) return null;
+  return step === 'plan' ? <NextWeekStep onBack={() => goTo('decide')} /> : <QuestionStep step={step} />;
 }

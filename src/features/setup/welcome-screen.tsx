@@ -35,7 +35,7 @@ export function WelcomeScreen() {
           />
           <Words kind="figure">Weekvane</Words>
         </View>
-        <Words role="heading" kind={useIsCramped() ? 'figure' : 'hero'}>
+        <Words role="heading" aria-level={1} kind={useIsCramped() ? 'figure' : 'hero'}>
           {'Find what works.\nStop the rest.'}
         </Words>
         <Words tone="quiet">

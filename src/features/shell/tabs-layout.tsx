@@ -1,8 +1,8 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
-import { outOfReach } from '@/components/assistive';
+import { useOutOfReach } from '@/components/frames/frame';
 import { Icon } from '@/components/icon';
 import { PageFade } from '@/components/page-fade';
 import { useIsCramped } from '@/components/theme/room';
@@ -34,7 +34,7 @@ function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
       role="navigation"
       className="absolute w-full max-w-column flex-row gap-2.5 self-center px-4"
       style={{ bottom: Math.max(insets.bottom, GUTTER), height: TAB_BAR_HEIGHT }}
-      {...outOfReach(!useIsFocused())}
+      {...useOutOfReach()}
     >
       <View
         role="tablist"

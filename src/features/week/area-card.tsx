@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AreaName } from '@/components/area-name';
@@ -63,7 +64,7 @@ function Undo({ areaId }: { areaId: string }) {
   );
 }
 
-export function AreaCard({ action, ...time }: AreaTime & { action?: string }) {
+export const AreaCard = memo(function AreaCard({ action, ...time }: AreaTime & { action?: string }) {
   const { area, plannedMin, loggedMin, lateMin } = time;
   const isActive = area.status === 'active';
   const status = lateMin > 0 ? `+${timeText(lateMin)} since the week ended` : againstPlanText(time, 'left');
@@ -90,4 +91,4 @@ export function AreaCard({ action, ...time }: AreaTime & { action?: string }) {
       {isActive && <QuickChips area={area} />}
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -49,28 +50,12 @@ const RecordButtons = () => (
   </Grid>
 );
 
-export function ThisWeekScreen() {
+function Overview() {
   const records = useRecords();
   const today = useToday();
-  const { open, areas } = records;
-  const unit = records.goal.measureUnit;
-
+  const { open } = records;
   return (
-    <ListScreen
-      isUnderTabBar
-      data={diaryOf(open)}
-      keyExtractor={(line) => line.key}
-      renderItem={({ item }) => <DiaryLine line={item} areas={areas} unit={unit} today={today} />}
-      initialNumToRender={3}
-      whenEmpty={
-        <NothingYet
-          icon="clock"
-          message="Nothing recorded yet. Each log, note and outcome will appear here."
-          action="Add a time log"
-          onPress={() => router.navigate('/log')}
-        />
-      }
-    >
+    <>
       <Title eyebrow={`${spanText(open)} · ${timingText(open, today)}`} />
       <GoalCard records={records} today={today} />
       {weekTime(records, open).map((time) => (
@@ -79,6 +64,33 @@ export function ThisWeekScreen() {
       <RecordButtons />
       <BackupReminder closed={records.closed} />
       <SectionTitle>This week’s log</SectionTitle>
+    </>
+  );
+}
+
+const NOTHING_RECORDED = (
+  <NothingYet
+    icon="clock"
+    message="Nothing recorded yet. Each log, note and outcome will appear here."
+    action="Add a time log"
+    onPress={() => router.navigate('/log')}
+  />
+);
+
+export function ThisWeekScreen() {
+  // The list is below the fold, so it follows a tap once the cards have been painted.
+  const { goal, areas, open } = useDeferredValue(useRecords());
+  const today = useToday();
+  return (
+    <ListScreen
+      isUnderTabBar
+      data={diaryOf(open)}
+      keyExtractor={(line) => line.key}
+      renderItem={({ item }) => <DiaryLine line={item} areas={areas} unit={goal.measureUnit} today={today} />}
+      initialNumToRender={1}
+      whenEmpty={NOTHING_RECORDED}
+    >
+      <Overview />
     </ListScreen>
   );
 }
