@@ -80,7 +80,7 @@ for (const [reply, chip, pastUnit] of [
     await app.reply(reply);
     await expect(app.text(chip)).toBeVisible();
     await openWeek(app, /^28 Dec/);
-    await expect(app.card(`9 ${pastUnit}`)).toBeVisible();
+    await expect(app.card(`9 ${pastUnit} outcome`)).toBeVisible();
   });
 }
 

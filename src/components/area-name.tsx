@@ -3,16 +3,23 @@ import { View } from 'react-native';
 
 import type { FocusArea } from '@/domain/entities';
 
+import { useTextScale } from './theme/text-scale';
 import { Words } from './words';
 
 export const Dot = ({ colour }: { colour: string }) => (
   <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: colour }} />
 );
 
-/** An area's dot and name. What stands at the right drops to its own line when the name needs the room. */
+// Enough for the dot and a long word.
+const LEAST_NAME_WIDTH = 140;
+
+/** An area's dot and name. What stands at the right drops to its own line rather than squeeze the name. */
 export const AreaName = ({ area, children }: { area: FocusArea; children?: ReactNode }) => (
-  <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-    <View className="max-w-full flex-row items-center gap-2">
+  <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View
+      className="shrink grow flex-row items-center gap-2"
+      style={{ width: LEAST_NAME_WIDTH * useTextScale() }}
+    >
       <Dot colour={area.colour} />
       <Words kind="heading" className="shrink">
         {area.name}

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/button';
-import { Card } from '@/components/card';
+
 import { goBack } from '@/components/frames/leaving';
 import { showMessage } from '@/components/frames/messages';
 import { Screen } from '@/components/frames/screen';
@@ -27,20 +27,20 @@ const PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
 
 const openPage = (url: string) => openURL(url).catch(() => showMessage('That page could not be opened.'));
 
-function Price({ offer: { price, period } }: { offer: Offer }) {
-  const length = period.count === 1 ? period.unit : counted(period.count, period.unit);
-  return (
-    <Card>
-      <Words kind="strong" tone="quiet">
-        <Words kind="title">{price}</Words>
-        {` every ${length}`}
-      </Words>
-      <Words kind="detail">
-        {`Charged to your store account, and renewed every ${length} until you cancel. Cancel in the store at least a day before it renews.`}
-      </Words>
-    </Card>
-  );
-}
+const periodText = ({ period: { count, unit } }: Offer) => (count === 1 ? unit : counted(count, unit));
+
+const Price = ({ offer }: { offer: Offer }) => (
+  <Words kind="strong" tone="quiet" className="text-center">
+    <Words kind="figure">{offer.price}</Words>
+    {` every ${periodText(offer)}`}
+  </Words>
+);
+
+const RenewalTerms = ({ offer }: { offer: Offer }) => (
+  <Aside icon="repeat">
+    {`Charged to your store account, and renewed every ${periodText(offer)} until you cancel. Cancel in the store at least a day before it renews.`}
+  </Aside>
+);
 
 function useOffer() {
   const [offer, setOffer] = useState<Offer | StoreTrouble>();
@@ -88,6 +88,7 @@ export function PaywallScreen() {
       footer={
         <>
           {!!message && <Notice isNews tone="test" icon="info" message={message} />}
+          {typeof offer === 'object' && <Price offer={offer} />}
           {!trouble && (
             <Button
               label="Subscribe"
@@ -112,9 +113,9 @@ export function PaywallScreen() {
       {access === 'stale' && <Notice tone="test" icon="wifi-off" message={STALE_MESSAGE} />}
       <PlusPicture />
       <Benefits records={records} wanted={benefit} />
-      {typeof offer === 'object' && <Price offer={offer} />}
-      <View className="px-1">
+      <View className="gap-2 px-1">
         <Aside icon="check">Logging, the weekly review, planning, your Playbook and backups stay free.</Aside>
+        {typeof offer === 'object' && <RenewalTerms offer={offer} />}
         <View className="flex-row flex-wrap gap-x-5">
           {!!TERMS_URL && (
             <Button

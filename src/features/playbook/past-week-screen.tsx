@@ -19,7 +19,7 @@ import { areaWeek } from '@/domain/playbook';
 import { rowFor, type Records, type WeekRecord } from '@/domain/records';
 import { totalLogged, weekTime } from '@/domain/week-time';
 import { bridgeNote } from '@/domain/week-timing';
-import { dayText, numberText, signed, spanText, timeText } from '@/domain/wording';
+import { amountText, dayText, signed, spanText, timeText } from '@/domain/wording';
 import { useToday } from '@/state/store';
 
 import { AiSummary } from '../ai/ai-summary';
@@ -38,7 +38,7 @@ function Totals({ records, week }: { records: Records; week: WeekRecord }) {
         figures={[
           value === undefined
             ? { ...NO_FIGURE, label: 'not recorded' }
-            : { value: numberText(value), label: measureUnit || 'outcome' },
+            : { value: amountText(value, measureUnit), label: 'outcome' },
           ...(before && change !== undefined
             ? [{ value: signed(change), label: `since ${dayText(before.endDate)}` }]
             : []),

@@ -19,7 +19,7 @@ import { quickLog, undoQuickLog, useUndoableLog } from './quick-log';
 
 const QUICK_MINUTES = [15, 30, 60];
 // Room for the longest total, so that a tap never rewraps the name and moves the chips.
-const TOTAL_WIDTH = 132;
+const totalWidth = (ofPlan: string) => 60 + 6.5 * ofPlan.length;
 
 const QuickChips = ({ area }: { area: FocusArea }) => (
   <Grid cellWidth={62}>
@@ -67,15 +67,16 @@ function Undo({ areaId }: { areaId: string }) {
 export const AreaCard = memo(function AreaCard({ action, ...time }: AreaTime & { action?: string }) {
   const { area, plannedMin, loggedMin, lateMin } = time;
   const isActive = area.status === 'active';
+  const ofPlan = plannedMin > 0 ? ` of ${timeText(plannedMin)}` : '';
   const status = lateMin > 0 ? `+${timeText(lateMin)} since the week ended` : againstPlanText(time, 'left');
   return (
     <Card role="group" aria-label={area.name}>
       <View className="gap-2">
         <AreaName area={area}>
-          <View aria-hidden style={{ minWidth: Math.min(TOTAL_WIDTH * useTextScale(), 240) }}>
+          <View aria-hidden style={{ minWidth: Math.min(totalWidth(ofPlan) * useTextScale(), 240) }}>
             <Words kind="detail" className="text-right">
               <Words kind="amount">{timeText(loggedMin)}</Words>
-              {plannedMin > 0 && ` of ${timeText(plannedMin)}`}
+              {ofPlan}
             </Words>
           </View>
         </AreaName>

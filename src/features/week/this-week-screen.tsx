@@ -78,8 +78,9 @@ const NOTHING_RECORDED = (
 );
 
 export function ThisWeekScreen() {
-  // The list is below the fold, so it follows a tap once the cards have been painted.
+  // The list is below the fold, so at launch and after a tap it waits until the cards have been painted.
   const { goal, areas, open } = useDeferredValue(useRecords());
+  const rowsKeptDrawn = useDeferredValue(10, 1);
   const today = useToday();
   return (
     <ListScreen
@@ -87,7 +88,7 @@ export function ThisWeekScreen() {
       data={diaryOf(open)}
       keyExtractor={(line) => line.key}
       renderItem={({ item }) => <DiaryLine line={item} areas={areas} unit={goal.measureUnit} today={today} />}
-      initialNumToRender={1}
+      initialNumToRender={rowsKeptDrawn}
       whenEmpty={NOTHING_RECORDED}
     >
       <Overview />
