@@ -80,16 +80,15 @@ const NOTHING_RECORDED = (
 export function ThisWeekScreen() {
   // The list is below the fold, so at launch and after a tap it waits until the cards have been painted.
   const { goal, areas, open } = useDeferredValue(useRecords());
-  const rowsKeptDrawn = useDeferredValue(10, 1);
+  const isPainted = useDeferredValue(true, false);
   const today = useToday();
   return (
     <ListScreen
       isUnderTabBar
-      data={diaryOf(open)}
+      data={isPainted ? diaryOf(open) : []}
       keyExtractor={(line) => line.key}
       renderItem={({ item }) => <DiaryLine line={item} areas={areas} unit={goal.measureUnit} today={today} />}
-      initialNumToRender={rowsKeptDrawn}
-      whenEmpty={NOTHING_RECORDED}
+      whenEmpty={isPainted ? NOTHING_RECORDED : undefined}
     >
       <Overview />
     </ListScreen>
