@@ -41,6 +41,13 @@
           stroke-dasharray 400ms ease-out,
           stroke-dashoffset 400ms ease-out;
       }
+      .gives {
+        transition: transform 100ms ease-out;
+      }
+      .gives:active:not([aria-disabled='true']) {
+        opacity: 0.8;
+        transform: scale(0.98);
+      }
       .appear {
         animation: appear 200ms ease-out;
       }

@@ -1,41 +1,23 @@
 import { clsx } from 'clsx';
-import { useState, type ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { onSpaceBar } from './assistive';
-import { Eased } from './motion';
-import { MOTION_MS } from './theme/shape';
+import { PressSurface, type PressSurfaceProps } from './press-surface';
 
-export type TouchProps = Omit<PressableProps, 'children' | 'onPress'> & {
+export type TouchProps = Omit<PressSurfaceProps, 'children' | 'onPress'> & {
   onPress: () => void;
   children?: ReactNode;
-  /** Takes an equal share of its row. */
-  grow?: boolean;
 };
 
-/** Everything that can be tapped: at least 44 points each way, and it gives under the finger. */
-export function Touch({ grow, role = 'button', className, onPress, ...pressable }: TouchProps) {
-  const [isPressed, setPressed] = useState(false);
-  return (
-    <Eased
-      property="transform"
-      ms={MOTION_MS.press}
-      style={{
-        flex: grow ? 1 : undefined,
-        opacity: isPressed ? 0.8 : 1,
-        transform: [{ scale: isPressed ? 0.98 : 1 }],
-      }}
-    >
-      <Pressable
-        // VoiceOver has no word for a tab.
-        role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
-        className={clsx('min-h-11 min-w-11', grow && 'grow', className)}
-        onPress={() => onPress()}
-        onPressIn={() => setPressed(true)}
-        onPressOut={() => setPressed(false)}
-        {...onSpaceBar(onPress)}
-        {...pressable}
-      />
-    </Eased>
-  );
-}
+/** Everything that can be tapped: at least 44 points each way. */
+export const Touch = ({ role = 'button', className, onPress, ...surface }: TouchProps) => (
+  <PressSurface
+    // VoiceOver has no word for a tab.
+    role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+    className={clsx('min-h-11 min-w-11', className)}
+    onPress={() => onPress()}
+    {...onSpaceBar(onPress)}
+    {...surface}
+  />
+);

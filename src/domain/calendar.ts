@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
@@ -20,7 +20,9 @@ export const dayOfInstant = (instant: string): Day => dayOf(new Date(instant));
 export const noonOf = (day: Day): Date => parseISO(`${day}T12:00`);
 
 export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(noonOf(day), days));
-export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(noonOf(to), noonOf(from));
+// A bare date parses as UTC, where every day is the same length.
+export const daysBetween = (from: Day, to: Day): number =>
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 

@@ -1,5 +1,5 @@
 import { exactChange } from './arithmetic';
-import { dayOfInstant, isBridge, shiftDay } from './calendar';
+import { dayOfInstant, daysBetween, isBridge } from './calendar';
 import { pearson } from './correlation';
 import type { FocusArea, Goal } from './entities';
 import { hasCurrentMeasure, outcomeOf } from './outcome';
@@ -21,24 +21,19 @@ export type AreaEvidence = AreaTime & {
   pattern?: Pattern;
 };
 
-const calendarFacts = remember((week: WeekRecord) => ({
-  isBridge: isBridge(week),
-  dayAfter: shiftDay(week.endDate, 1),
-}));
-
 export const comparableWeeks = ({ goal, closed }: Pick<Records, 'goal' | 'closed'>): WeekRecord[] =>
   closed.filter((week) => hasCurrentMeasure(goal, week));
 
 function startingValue(goal: Goal, week: WeekRecord, previous: WeekRecord | undefined): number | undefined {
   if (goal.resetsWeekly) return 0;
   if (!previous) return goal.baseline;
-  return calendarFacts(previous).dayAfter === week.startDate ? outcomeOf(previous)?.value : undefined;
+  return daysBetween(previous.endDate, week.startDate) === 1 ? outcomeOf(previous)?.value : undefined;
 }
 
 const weeklyChanges = (goal: Goal, weeks: WeekRecord[]) =>
   weeks.flatMap((week, index) => {
     const [from, to] = [startingValue(goal, week, weeks[index - 1]), outcomeOf(week)?.value];
-    return from === undefined || to === undefined || calendarFacts(week).isBridge
+    return from === undefined || to === undefined || isBridge(week)
       ? []
       : { week, change: exactChange(from, to) };
   });

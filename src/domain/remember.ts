@@ -2,8 +2,7 @@
 export function remember<Source extends object, Figure>(work: (source: Source) => Figure) {
   const known = new WeakMap<Source, Figure>();
   return (source: Source): Figure => {
-    const figure = known.get(source) ?? work(source);
-    known.set(source, figure);
-    return figure;
+    if (!known.has(source)) known.set(source, work(source));
+    return known.get(source) as Figure;
   };
 }

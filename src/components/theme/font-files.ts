@@ -3,6 +3,7 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import Feather from '@expo/vector-icons/Feather';
+import { loadAsync } from 'expo-font';
 
 import { FONTS } from './shape';
 
@@ -13,3 +14,6 @@ export const FONT_FILES = {
   [FONTS.display]: SpaceGrotesk_700Bold,
   ...Feather.font,
 };
+
+/** The system's font stands in for one that fails. */
+export const startLoadingFonts = (): void => void loadAsync(FONT_FILES).catch(() => undefined);

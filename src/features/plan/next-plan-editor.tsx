@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -10,8 +10,9 @@ import { MOTION_MS } from '@/components/theme/shape';
 import { totalPlanned } from '@/domain/allocation';
 import { hasRoom } from '@/domain/areas';
 import { AREA_LIMIT_MESSAGE } from '@/domain/forms';
-import { fitNextPlan, nextPlan, resetNextPlan, type PlanRow } from '@/domain/next-plan';
+import { fitNextPlan, nextPlan, resetNextPlan } from '@/domain/next-plan';
 import { explainRow, remedyFor } from '@/domain/plan-explanation';
+import type { Records } from '@/domain/records';
 
 import { attempt } from '../common/attempt';
 import { useRecords } from '../common/use-records';
@@ -22,15 +23,16 @@ export const addForNextWeek = (): void =>
   router.navigate({ pathname: '/area', params: { starting: 'nextWeek' } });
 
 /** Next week's bar begins as this week's, so that the freed time is seen to move. */
-function BeforeAndAfter({ rows, budgetMin }: { rows: PlanRow[]; budgetMin: number }) {
+function BeforeAndAfter({ records }: { records: Records }) {
   const [hasMoved, setMoved] = useState(false);
   useEffect(() => {
     const moving = setTimeout(() => setMoved(true), MOTION_MS.step);
     return () => clearTimeout(moving);
   }, []);
 
+  const rows = nextPlan(records);
   const before = rows.map(({ area, preview }) => ({ area, plannedMin: preview.previousMin }));
-  const wholeMin = Math.max(budgetMin, totalPlanned(before), totalPlanned(rows));
+  const wholeMin = Math.max(records.goal.weeklyBudgetMin, totalPlanned(before), totalPlanned(rows));
   return (
     <Card>
       <PlanBar label="This week" rows={before} wholeMin={wholeMin} />
@@ -39,11 +41,11 @@ function BeforeAndAfter({ rows, budgetMin }: { rows: PlanRow[]; budgetMin: numbe
   );
 }
 
-function PlanActions({
-  isOffBudget,
-  isEdited,
-  canAdd,
-}: Record<'isOffBudget' | 'isEdited' | 'canAdd', boolean>) {
+function PlanActions({ records }: { records: Records }) {
+  const rows = nextPlan(records);
+  const isOffBudget = totalPlanned(rows) !== records.goal.weeklyBudgetMin;
+  const isEdited = rows.some((row) => row.source !== 'review');
+  const canAdd = hasRoom(records, 'nextWeek');
   return (
     <>
       {isEdited && (
@@ -83,30 +85,26 @@ function PlanActions({
 
 export function NextPlanEditor() {
   const records = useRecords();
-  const rows = nextPlan(records);
-  const budgetMin = records.goal.weeklyBudgetMin;
+  // The row under the finger is painted first. The bars and buttons around it follow.
+  const settled = useDeferredValue(records);
   return (
     <>
-      <BeforeAndAfter rows={rows} budgetMin={budgetMin} />
+      <BeforeAndAfter records={settled} />
       <RowCard>
-        {rows.map((row) => (
+        {nextPlan(records).map((row) => (
           <NextPlanRow
             key={row.areaId}
             area={row.area}
             decision={row.preview.decision}
             plannedMin={row.plannedMin}
-            budgetMin={budgetMin}
+            budgetMin={records.goal.weeklyBudgetMin}
             explanation={explainRow(records, row)}
             isJoining={row.isJoining}
             remedy={remedyFor(records, row)}
           />
         ))}
       </RowCard>
-      <PlanActions
-        isOffBudget={totalPlanned(rows) !== budgetMin}
-        isEdited={rows.some((row) => row.source !== 'review')}
-        canAdd={hasRoom(records, 'nextWeek')}
-      />
+      <PlanActions records={settled} />
     </>
   );
 }

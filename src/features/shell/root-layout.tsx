@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 
 import { StandingNotice } from '@/components/frames/screen';
 import { SwipeRoot } from '@/components/swipe-row';
+import { startLoadingFonts } from '@/components/theme/font-files';
 import { useAreFontsReady } from '@/components/theme/use-fonts';
 import { loadRecords } from '@/state/launch';
 import { useApp } from '@/state/store';
@@ -15,6 +16,8 @@ import { RecoveryScreen } from './recovery-screen';
 import { StorageNotice } from './storage-notice';
 
 void preventAutoHideAsync();
+// They load while the router sets itself up.
+startLoadingFonts();
 
 const STORAGE_NOTICE = <StorageNotice />;
 

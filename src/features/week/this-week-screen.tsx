@@ -54,10 +54,12 @@ function Overview() {
   const records = useRecords();
   const today = useToday();
   const { open } = records;
+  // The card under the finger is painted first. The ring follows.
+  const settled = useDeferredValue(records);
   return (
     <>
       <Title eyebrow={`${spanText(open)} · ${timingText(open, today)}`} />
-      <GoalCard records={records} today={today} />
+      <GoalCard records={settled} today={today} />
       {weekTime(records, open).map((time) => (
         <AreaCard key={time.area.id} {...time} action={lastVerdict(records, time.area.id)?.action} />
       ))}

@@ -1,0 +1,9 @@
+import { clsx } from 'clsx';
+import { Pressable } from 'react-native';
+
+import type { PressSurfaceProps } from './press-surface';
+
+// The browser tracks the press itself, with the rule in public/index.html, so nothing is redrawn for it.
+export const PressSurface = ({ grow, className, ...pressable }: PressSurfaceProps) => (
+  <Pressable className={clsx('gives', grow && 'flex-1', className)} {...pressable} />
+);
