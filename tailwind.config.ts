@@ -22,6 +22,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours placeholders with this.
+      gray: { 400: 'var(--quiet)' },
       ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
     },
     spacing: { px: '1px', ...Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])) },

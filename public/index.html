@@ -33,9 +33,6 @@
       body textarea:focus-visible {
         outline-offset: -2px;
       }
-      #root ::placeholder {
-        color: var(--quiet);
-      }
       circle[stroke-dasharray] {
         transition:
           stroke-dasharray 400ms ease-out,

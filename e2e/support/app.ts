@@ -51,6 +51,8 @@ export class App {
   async visit(path) {
     await this.page.goto(this.url + path);
     await expect(this.page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+    // Text rewraps as the fonts arrive, which could move a control from under a click.
+    await this.page.evaluate(() => document.fonts.ready);
   }
 
   setClock = (now) => this.page.clock.setSystemTime(new Date(now));
