@@ -59,7 +59,7 @@ function liveDay(story: Story, random: Random, logsPerWeek: number) {
 }
 
 /** Answers every question of the open week's review, without confirming it. */
-export function answerReview(story: Story, random: Random): void {
+function answerReview(story: Story, random: Random): void {
   story.do(startReview, undefined);
   for (const { id } of activeAreas(story.records)) {
     const given = {

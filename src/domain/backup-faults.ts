@@ -8,6 +8,7 @@ import { activeAreas } from './records';
 import { counted, fullDayText } from './wording';
 
 const WEEK_DAYS = { min: 4, max: 10 };
+const WRONG_KIND = 'is the wrong kind of value';
 
 function problemText(issue: z.core.$ZodIssue): string {
   if (issue.input === undefined) return 'is missing';
@@ -19,13 +20,14 @@ function problemText(issue: z.core.$ZodIssue): string {
     case 'too_small':
       return issue.origin === 'string' ? 'is empty' : `is under ${issue.minimum}`;
     case 'invalid_format':
-      return issue.format === 'regex' ? 'is empty' : 'is not a real date';
+      if (issue.format === 'regex') return 'is empty';
+      return `is not a real date, written like 2027-01-31${issue.format === 'date' ? '' : 'T09:00:00Z'}`;
     case 'invalid_value':
-      return `is not one of ${issue.values.join(', ')}`;
+      return typeof issue.input === typeof issue.values[0]
+        ? `is not one of ${issue.values.join(', ')}`
+        : WRONG_KIND;
     default:
-      return issue.code === 'invalid_type' && issue.expected === 'int'
-        ? 'is not a whole number'
-        : 'is the wrong kind of value';
+      return issue.code === 'invalid_type' && issue.expected === 'int' ? 'is not a whole number' : WRONG_KIND;
   }
 }
 

@@ -76,6 +76,8 @@ test.each([
 test.each([
   ['update the app', (file) => (file.schemaVersion = 2)],
   ['not a Weekvane backup', (file) => delete file.schemaVersion],
+  ['“schemaVersion” is the wrong kind of value', (file) => (file.schemaVersion = '1')],
+  ['written like 2027-01-31T09:00:00Z', (file) => (file.exportedAt = '2027-01-07 09:00')],
   ['“timeLogs” is missing', (file) => delete file.timeLogs],
   ['in time log 3, “minutes” is over 960', (file) => (file.timeLogs[2].minutes = 961)],
   ['in time log 3, “minutes” is not a whole number', (file) => (file.timeLogs[2].minutes = 1.5)],
@@ -108,6 +110,7 @@ test.each([
   ['not a Weekvane backup', 'date,minutes'],
   ['not a Weekvane backup', 'null'],
   ['cut short', SALES.slice(0, 5000)],
+  ['no longer valid JSON', `My backup:\n${SALES}`],
   ['over 50 MB', ' '.repeat(51e6)],
 ])('another kind of file %s', (cause, text) => {
   expect(readBackup(text).reason).toMatch(cause);

@@ -46,7 +46,8 @@ function parseJson(text: string): Result<unknown> {
   try {
     return accept(JSON.parse(text));
   } catch {
-    return text.startsWith('{') ? damaged('it is cut short or no longer valid JSON') : NOT_A_BACKUP;
+    const looksLikeOne = text.startsWith('{') || text.includes('"schemaVersion"');
+    return looksLikeOne ? damaged('it is cut short or no longer valid JSON') : NOT_A_BACKUP;
   }
 }
 
@@ -94,9 +95,9 @@ export function readBackup(text: string): Result<Backup> {
   const json = parseJson(text.trim());
   if (!json.ok) return json;
 
-  const version = z.object({ schemaVersion: z.int() }).safeParse(json.value).data?.schemaVersion;
+  const version = z.object({ schemaVersion: z.unknown() }).safeParse(json.value).data?.schemaVersion;
   if (version === undefined) return NOT_A_BACKUP;
-  if (version > BACKUP_VERSION)
+  if (typeof version === 'number' && version > BACKUP_VERSION)
     return refuse('This backup is from a newer Weekvane. Please update the app to restore it.');
 
   const { data: file, error } = z.compile(backupFileSchema).safeParse(json.value, { reportInput: true });

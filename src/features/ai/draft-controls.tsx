@@ -1,11 +1,12 @@
 import { Button, IconButton } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { useIsCramped } from '@/components/theme/room';
-import { DRAFT_UNAVAILABLE, setDraftApplied } from '@/domain/draft';
+import { setDraftApplied } from '@/domain/draft';
 import type { Review } from '@/domain/entities';
 import { cancelDraft } from '@/state/ai';
 
 import { attemptDecision } from '../common/attempt';
+import { FailureNotice, WaitingNotice } from './request-notices';
 import type { DraftAccess } from './use-draft';
 
 type Props = { review?: Review; access: DraftAccess; onStart: () => void };
@@ -28,30 +29,14 @@ export function DraftButton({ review, access, onStart }: Props) {
 /** Where the draft stands, and the one thing to do about it. */
 export function DraftNotice({ review, access, onStart }: Props) {
   if (review?.aiDraftStatus === 'pending') {
-    return (
-      <Notice
-        isNews
-        tone="clay"
-        icon="spinner"
-        message="Drafting. You can keep answering."
-        actions={[{ label: 'Cancel', onPress: cancelDraft }]}
-      />
-    );
+    return <WaitingNotice message="Drafting. You can keep answering." onCancel={cancelDraft} />;
   }
 
   const draft = review?.progress?.draft;
   const hasFailed = review?.aiDraftStatus === 'failed';
   return (
     <>
-      {hasFailed && (
-        <Notice
-          isNews
-          tone="test"
-          icon="cloud-off"
-          message={DRAFT_UNAVAILABLE}
-          actions={[{ label: 'Retry', onPress: onStart }]}
-        />
-      )}
+      {hasFailed && <FailureNotice onRetry={onStart} />}
       {draft && (
         <Notice
           tone="clay"

@@ -8,7 +8,6 @@ import { Segments } from '@/components/choices';
 import { showMessage } from '@/components/frames/messages';
 import { ListScreen } from '@/components/frames/screen';
 import { LinkRow } from '@/components/list-row';
-import { NothingYet } from '@/components/nothing-yet';
 import { PageTitle, SectionTitle } from '@/components/page-title';
 import { hasRoom } from '@/domain/areas';
 import type { FocusArea } from '@/domain/entities';
@@ -21,12 +20,18 @@ import { useAccess } from '@/state/subscription';
 import { useRecords } from '../common/use-records';
 import { withPlus } from '../paywall/gate';
 import { AreaSummaryCard } from './area-summary-card';
+import { NoReviewsYet } from './no-reviews-yet';
 import { WeekSummaryCard } from './week-summary-card';
 
 const VIEWS = [
   { value: 'areas', label: 'By area' },
   { value: 'weeks', label: 'By week' },
 ] as const;
+
+const TO_COME = {
+  areas: 'Each review adds a decision to every area, until you can see what works.',
+  weeks: 'Each week you review is kept here, whole.',
+};
 
 function TrendsLink() {
   const isLocked = useAccess() !== 'subscribed';
@@ -82,16 +87,7 @@ export function PlaybookScreen() {
           )}
         </View>
       )}
-      whenEmpty={
-        view === 'weeks' ? (
-          <NothingYet
-            icon="calendar"
-            message="Each week you review is kept here, whole."
-            action="Go to This Week"
-            onPress={() => router.navigate('/')}
-          />
-        ) : undefined
-      }
+      whenEmpty={reviewCount === 0 ? <NoReviewsYet message={TO_COME[view]} /> : undefined}
     >
       <PageTitle
         eyebrow={

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { useIsCramped } from '@/components/theme/room';
 import { Words } from '@/components/words';
 import type { Pattern } from '@/domain/evidence';
 import { counted, signed, spanText, timeText } from '@/domain/wording';
@@ -10,9 +11,10 @@ import { useToday } from '@/state/store';
 const WEEKS_AT_A_TIME = 12;
 
 function Line({ cells: [week, time, change], kind }: { cells: string[]; kind: 'caption' | 'detail' }) {
+  const isCramped = useIsCramped();
   return (
-    <View accessible className="flex-row gap-2">
-      <Words kind={kind} className="flex-[2]">
+    <View accessible className="flex-row flex-wrap gap-x-2">
+      <Words kind={kind} className={isCramped ? 'w-full' : 'flex-[2]'}>
         {week}
       </Words>
       <Words kind={kind} tone="ink" className="flex-1 text-right">

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
-import { DRAFT_UNAVAILABLE } from '@/domain/draft';
 import type { Records, WeekRecord } from '@/domain/records';
 import { requestSummary } from '@/state/ai';
 
 import { AiSummary } from '../ai/ai-summary';
 import { useAiConsent } from '../ai/consent';
+import { FailureNotice, WaitingNotice } from '../ai/request-notices';
 
 type State = { request?: AbortController; hasFailed?: boolean; text?: string };
 
@@ -32,24 +31,8 @@ export function RangeSummary({ records, weeks }: { records: Records; weeks: Week
   return (
     <>
       {!!text && <AiSummary text={text} />}
-      {request && (
-        <Notice
-          isNews
-          tone="clay"
-          icon="spinner"
-          message="Summarising these weeks."
-          actions={[{ label: 'Cancel', onPress: () => setState({}) }]}
-        />
-      )}
-      {hasFailed && (
-        <Notice
-          isNews
-          tone="test"
-          icon="cloud-off"
-          message={DRAFT_UNAVAILABLE}
-          actions={[{ label: 'Retry', onPress: start }]}
-        />
-      )}
+      {request && <WaitingNotice message="Summarising these weeks." onCancel={() => setState({})} />}
+      {hasFailed && <FailureNotice onRetry={start} />}
       {!text && !request && !hasFailed && (
         <Button look="wash" size="small" icon="zap" label="Get an AI summary" onPress={start} />
       )}

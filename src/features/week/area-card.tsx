@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Card } from '@/components/card';
 import { PlanProgress } from '@/components/charts/bars';
 import { Grid } from '@/components/grid';
 import { Aside } from '@/components/notice';
+import { useIsCramped } from '@/components/theme/room';
 import { useTextScale } from '@/components/theme/text-scale';
 import { Touch } from '@/components/touch';
 import { Words } from '@/components/words';
@@ -48,15 +50,17 @@ const QuickChips = ({ area }: { area: FocusArea }) => (
 /** It lies over the bar's corner, where it covers no chip and moves nothing. */
 function Undo({ areaId }: { areaId: string }) {
   const log = useUndoableLog(areaId);
+  // Large text leaves no room beside the status, so it covers that whole.
+  const isCramped = useIsCramped();
   if (!log) return null;
   return (
-    <View className="absolute bottom-0 right-0">
+    <View className={clsx('absolute bottom-0 right-0', isCramped && 'left-0')}>
       <Touch
         aria-label={`Undo ${spokenTime(log.minutes)}`}
         onPress={() => undoQuickLog(log)}
         className="justify-end"
       >
-        <Words kind="control" tone="clay" className="bg-card pl-3">
+        <Words kind="control" tone="clay" className="bg-card pl-3 text-right">
           {`Undo +${log.minutes}`}
         </Words>
       </Touch>

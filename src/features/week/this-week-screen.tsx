@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ListScreen } from '@/components/frames/screen';
@@ -21,12 +20,9 @@ import { DiaryLine } from './diary-line';
 import { GoalCard } from './goal-card';
 
 const Title = ({ eyebrow }: { eyebrow: string }) => (
-  <View className="flex-row flex-wrap items-end gap-2">
-    <View className="max-w-full grow">
-      <PageTitle eyebrow={eyebrow} title="This Week" takesFocus={false} />
-    </View>
+  <PageTitle eyebrow={eyebrow} title="This Week" takesFocus={false}>
     <Button look="chip" size="small" label="Edit plan" onPress={() => router.navigate('/plan')} />
-  </View>
+  </PageTitle>
 );
 
 const RecordButtons = () => (

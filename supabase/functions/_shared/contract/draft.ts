@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 
 export const MAX_WEEKS_SENT = 12;
 export const MAX_NOTES_SENT = 60;
-export const MAX_ACTION_LENGTH = 280;
-export const MAX_SUMMARY_LENGTH = 2000;
+const MAX_ACTION_LENGTH = 280;
+const MAX_SUMMARY_LENGTH = 2000;
 export const MAX_DRAFT_BODY_BYTES = 256 * 1024;
 
 // Five areas can be replaced in each of the twelve weeks, and late minutes can name five more.

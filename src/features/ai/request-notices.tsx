@@ -1,0 +1,22 @@
+import { Notice } from '@/components/notice';
+import { DRAFT_UNAVAILABLE } from '@/domain/draft';
+
+export const WaitingNotice = ({ message, onCancel }: { message: string; onCancel: () => void }) => (
+  <Notice
+    isNews
+    tone="clay"
+    icon="spinner"
+    message={message}
+    actions={[{ label: 'Cancel', onPress: onCancel }]}
+  />
+);
+
+export const FailureNotice = ({ onRetry }: { onRetry: () => void }) => (
+  <Notice
+    isNews
+    tone="test"
+    icon="cloud-off"
+    message={DRAFT_UNAVAILABLE}
+    actions={[{ label: 'Retry', onPress: onRetry }]}
+  />
+);
