@@ -91,3 +91,24 @@ test('reaching the target is acknowledged', async ({ release: app }) => {
   await app.tap('Save');
   await expect(app.text('Target reached')).toBeVisible();
 });
+
+test('a different number keeps the figures typed for it and the saved direction', async ({
+  release: app,
+}) => {
+  await app.launch({ records: salesWeeks().changeGoal({ baseline: 4000 }).records, path: '/goal' });
+  await app.field('Unit').fill('customers');
+  for (const text of ['', '15']) await app.field('Target').fill(text);
+  await app.tap('Save');
+  await app.reply('A different number');
+  await expect(app.text('No outcome yet')).toBeVisible();
+  const { baseline, target, lowerIsBetter } = (await app.saved()).records.goal;
+  expect([baseline, target, lowerIsBetter]).toEqual([undefined, 15, false]);
+});
+
+test('an area brought back does not carry the action for stopping it', async ({ release: app }) => {
+  await app.launch({ records: answered().confirm().records, path: '/playbook' });
+  await app.tap(/^Cold outreach/, 'Reactivate');
+  await app.visit('/');
+  await expect(app.card('Referral asks')).toContainText('Ask after every onboarding call');
+  await expect(app.card('Cold outreach')).not.toContainText('Close the open sequences');
+});

@@ -1,4 +1,4 @@
-import { answered, atStep, firstWeek, salesWeeks } from './support/samples';
+import { answered, atStep, drafted, firstWeek, salesWeeks } from './support/samples';
 import { expect, test } from './support/test';
 
 const onPlan = (app, story?) => app.launch({ records: atStep('plan', story).records, path: '/review' });
@@ -48,6 +48,40 @@ test('in Tuesday’s review, new records belong to the week reviewed and Monday�
   await app.tap('Confirm next week');
   await expect(app.card('Cold outreach')).toContainText(/1h.*Stopped · Unplanned/);
   expect((await app.saved()).records.closed[0].outcomeEntries).toMatchObject([{ value: 8 }]);
+});
+
+test('a total entered on Monday can be counted for the week reviewed', async ({ release: app }) => {
+  await app.launch({
+    records: firstWeek().changeGoal({ resetsWeekly: true }).records,
+    now: '2027-01-11T09:00Z',
+  });
+  await app.tap('Record outcome');
+  await expect(app.text('the total so far this week, 11–17 Jan')).toBeVisible();
+  await app.field('Meetings booked so far').fill('12');
+  await app.tap('Save', 'Start review');
+  await expect(app.text('12 meetings on 11 Jan is after this week')).toBeVisible();
+  await app.tap('Date it 10 Jan');
+  await expect(app.button('Correct the outcome')).toBeVisible();
+  expect((await app.saved()).records.open.outcomeEntries).toMatchObject([{ value: 12, date: '2027-01-10' }]);
+});
+
+test('an older value shows its date, and a newer one does not overwrite it', async ({ release: app }) => {
+  await app.launch(firstWeek().outcome(6, '2027-01-04'));
+  await app.tap('Start review');
+  await expect(app.text('As of Monday 4 Jan')).toBeVisible();
+  await app.tap('Record a newer value');
+  await app.field('Meetings booked so far').fill('14');
+  await app.tap('Save');
+  await expect(app.text('As of')).toHaveCount(0);
+  expect((await app.saved()).records.open.outcomeEntries).toMatchObject([{ value: 6 }, { value: 14 }]);
+});
+
+test('a drafted decision stays marked after an earlier answer is changed', async ({ release: app }) => {
+  await app.launch({ records: atStep('impact', drafted()).records, path: '/review' });
+  await app.choose(5);
+  await expect(app.card('Cold outreach')).not.toContainText('Suggested');
+  await app.tap('Next', 'Next', 'Next');
+  await expect(app.card('Cold outreach')).toContainText('Suggested');
 });
 
 test('an early review says where records go, and a second one is warned against', async ({

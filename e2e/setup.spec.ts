@@ -37,6 +37,7 @@ test('a setup killed at its first plan resumes there, and can still go back', as
   await app.visit('/');
   await app.tap('Back', 'Plan the week');
   await expect(app.field('Time for Code review')).toHaveValue('2h 15m');
+  await expect(app.text('15m over budget')).toBeVisible();
   await app.tap('Back', 'Back');
   await expect(app.field('Goal')).toHaveValue('Bring open bugs down');
 

@@ -64,6 +64,9 @@ export const SCENES = {
 
   'review-outcome': review('outcome'),
   'review-outcome-first': review('outcome', firstWeek),
+  'review-outcome-late': review('outcome', () => salesWeeks().on('2027-01-11').outcome(12), undefined, {
+    now: '2027-01-11T15:00Z',
+  }),
   'review-outcome-crowded': review('outcome', crowdedWeeks),
   'review-time': review('time'),
   'review-time-empty': review('time', firstWeek),

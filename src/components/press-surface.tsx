@@ -19,6 +19,7 @@ export function PressSurface({ grow, className, ...pressable }: PressSurfaceProp
       ms={MOTION_MS.press}
       style={{
         flex: grow ? 1 : undefined,
+        maxWidth: '100%',
         opacity: isPressed ? 0.8 : 1,
         transform: [{ scale: isPressed ? 0.98 : 1 }],
       }}

@@ -5,5 +5,5 @@ import type { PressSurfaceProps } from './press-surface';
 
 // The browser tracks the press itself, with the rule in public/index.html, so nothing is redrawn for it.
 export const PressSurface = ({ grow, className, ...pressable }: PressSurfaceProps) => (
-  <Pressable className={clsx('gives', grow && 'flex-1', className)} {...pressable} />
+  <Pressable className={clsx('gives max-w-full', grow && 'flex-1', className)} {...pressable} />
 );

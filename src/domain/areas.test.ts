@@ -65,7 +65,7 @@ describe('editing the goal', () => {
     const story = twoWeeks()
       .changeGoal({ measureUnit: 'calls' })
       .changeGoal({ measureName: 'Revenue', measureUnit: '$', target: 5000 }, true);
-    expect(story.records.goal).toMatchObject({ baseline: undefined, target: 5000 });
+    expect(story.records.goal).toMatchObject({ measureSince: story.records.open.startDate, target: 5000 });
     expect([newestOutcome(story.records), units(story)]).toEqual([undefined, ['calls', '$']]);
     expect(story.records.open.outcomeEntries).toMatchObject([
       { value: 8, formerMeasure: { measureUnit: 'calls' } },
@@ -74,5 +74,15 @@ describe('editing the goal', () => {
       value: 900,
       isFirstWeek: true,
     });
+  });
+
+  test('weeks of a replaced measure are still compared with each other, and with no other', () => {
+    const story = twoWeeks().review().changeGoal({ measureName: 'Revenue' }, true).outcome(900).review();
+    const { records } = story.changeGoal({ measureName: 'Customers' }, true);
+    expect(records.closed.map((week) => readOutcome(records, week).before?.endDate)).toEqual([
+      undefined,
+      records.closed[0].endDate,
+      undefined,
+    ]);
   });
 });

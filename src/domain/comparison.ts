@@ -1,5 +1,5 @@
 import { fitToBudget, stepOnGrid } from './allocation';
-import type { PlanName, Progress } from './entities';
+import type { PlanLine, PlanName, Progress } from './entities';
 import { atBudget, nextPlan } from './next-plan';
 import { rowFor, type Command, type Records } from './records';
 import { changeProgress, progressOf } from './review';
@@ -41,6 +41,22 @@ export const stepComparedPlan: Command<{ name: PlanName; areaId: string; directi
 export const choosePlan: Command<PlanName> = (records, chosen, now) =>
   changeProgress(records, { comparison: { ...comparedPlans(records), chosen } }, now);
 
-/** Forgets both plans, so that they start again from the user's own. */
-export const restartComparison: Command = (records, _, now) =>
-  changeProgress(records, { comparison: undefined }, now);
+/** Whether the plan on screen has hand edits that neither A nor B holds. */
+export function hasUncomparedEdits(records: Records): boolean {
+  const { A, B } = comparedPlans(records);
+  const own = atBudget(records, nextPlan(records));
+  const holdsOwn = (plan: PlanLine[]) =>
+    own.every(({ areaId, plannedMin }) => rowFor(plan, areaId)?.plannedMin === plannedMin);
+  return nextPlan(records).some((row) => row.source === 'manual') && ![A, B].some(holdsOwn);
+}
+
+/** Both plans start again from the one on screen, which does not change. */
+export const restartComparison: Command = (records, _, now) => {
+  const plans = comparedPlans(records);
+  const { chosen } = plans;
+  return changeProgress(
+    records,
+    { comparison: chosen && { A: plans[chosen], B: plans[chosen], chosen } },
+    now,
+  );
+};

@@ -3,7 +3,7 @@ import type { Goal } from './entities';
 import { evidenceFor, type AreaEvidence, type Pattern } from './evidence';
 import { comparisonText, readOutcome } from './outcome';
 import type { Records } from './records';
-import { amountText, counted, percentText, signed, timeText } from './wording';
+import { amountText, counted, inSentence, percentText, signed, timeText } from './wording';
 
 export const DISCLAIMER =
   'This only organises what you entered. It shows no cause and effect and guarantees no result.';
@@ -38,7 +38,7 @@ export function patternSentence(goal: Goal, pattern: Pattern): string {
   const finding =
     label === 'unclear'
       ? 'Time here and the change in the outcome did not line up'
-      : `${goal.measureName} ${movement(goal, pattern)} in weeks with more time here`;
+      : `${inSentence(goal.measureName)} ${movement(goal, pattern)} in weeks with more time here`;
   return `${finding}. This rests on ${weeks}, and chance can do this.`;
 }
 
@@ -57,7 +57,7 @@ function outcomeSentence(records: Records): string {
   const value = reading.value === undefined ? 'not recorded' : amountText(reading.value, measureUnit);
   const change =
     reading.change !== undefined && reading.before?.weeksAgo === 1 ? ` (${signed(reading.change)})` : '';
-  return `${measureName}: ${value}${change}. ${comparisonText(reading)}.`;
+  return `${inSentence(measureName)}: ${value}${change}. ${comparisonText(reading)}.`;
 }
 
 export function evidenceSentence(goal: Goal, evidence: AreaEvidence): string {
@@ -71,7 +71,7 @@ export const evidenceText = (records: Records): string =>
   [
     outcomeSentence(records),
     ...evidenceFor(records).map(
-      (evidence) => `${evidence.area.name}: ${evidenceSentence(records.goal, evidence)}`,
+      (evidence) => `${inSentence(evidence.area.name)}: ${evidenceSentence(records.goal, evidence)}`,
     ),
     DISCLAIMER,
   ].join('\n');

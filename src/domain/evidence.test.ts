@@ -146,3 +146,8 @@ describe('the outcome', () => {
     ]);
   });
 });
+
+test('a right-to-left name does not turn its sentence round', () => {
+  const story = Story.setUp('2027-01-10', { areas: [{ name: 'مكالمات', hypothesis: '' }] }).log(0, 60);
+  expect(evidenceText(story.records)).toContain('\n\u200e\u2068مكالمات\u2069\u200e: 1h of 10h planned');
+});

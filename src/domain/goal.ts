@@ -22,17 +22,10 @@ function pinned(records: Records, week: WeekRecord): WeekRecord {
   return isPinned ? week : { ...week, ...shown };
 }
 
-/** A baseline or target left as it was belongs to the old number, and would make nonsense of the new one. */
-const freshMeasure = ({ goal, open }: Records, { baseline, target }: GoalInput) => ({
-  measureSince: open.startDate,
-  baseline: baseline === goal.baseline ? undefined : baseline,
-  target: target === goal.target ? undefined : target,
-});
-
 export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (records, edit) => {
   const { open } = records;
   const formerMeasure = measureOf(records.goal, open);
-  const goal = { ...records.goal, ...edit.goal, ...(edit.isNewMeasure && freshMeasure(records, edit.goal)) };
+  const goal = { ...records.goal, ...edit.goal, ...(edit.isNewMeasure && { measureSince: open.startDate }) };
   return accept({
     ...records,
     goal,

@@ -3,7 +3,13 @@ import { Story } from '@dev/story';
 
 import { totalPlanned } from './allocation';
 import { addArea } from './areas';
-import { choosePlan, comparedPlans, stepComparedPlan } from './comparison';
+import {
+  choosePlan,
+  comparedPlans,
+  hasUncomparedEdits,
+  restartComparison,
+  stepComparedPlan,
+} from './comparison';
 import {
   editNextPlan,
   fitNextPlan,
@@ -108,6 +114,21 @@ describe('compared plans', () => {
     for (const direction of [...Array(8).fill(1), ...Array(8).fill(-1)])
       story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction });
     expect(minutesOf(comparedPlans(story.records).B)).toEqual([240, 240, 120]);
+  });
+
+  test('start again from the chosen plan, without changing it', () => {
+    const story = decided();
+    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 }).do(choosePlan, 'B');
+    const chosen = minutesOf(nextPlan(story.records));
+    const { records } = story.do(restartComparison);
+    expect([nextPlan(records), comparedPlans(records).A].map(minutesOf)).toEqual([chosen, chosen]);
+  });
+
+  test('know when choosing one would lose hand edits made since', () => {
+    const story = edit(decided(), 0, 60);
+    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 });
+    expect(hasUncomparedEdits(story.records)).toBe(false);
+    expect(hasUncomparedEdits(edit(story, 0, 300).records)).toBe(true);
   });
 
   test('are no longer the chosen plan once it is edited by hand', () => {

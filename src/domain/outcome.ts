@@ -34,9 +34,18 @@ export type OutcomeReading = {
   change?: number;
 };
 
+function earlierWithSameMeasure({ goal, closed }: Records, week: WeekRecord): WeekRecord[] {
+  const earlier = closed.filter(({ startDate }) => startDate < week.startDate);
+  const differs = (other: WeekRecord) =>
+    hasCurrentMeasure(goal, week)
+      ? !hasCurrentMeasure(goal, other)
+      : other.measureName !== week.measureName || other.measureUnit !== week.measureUnit;
+  return earlier.slice(earlier.findLastIndex(differs) + 1);
+}
+
 export function readOutcome(records: Records, week: WeekRecord): OutcomeReading {
   const value = outcomeOf(week)?.value;
-  const earlier = measuredWeeks(records).filter(({ startDate }) => startDate < week.startDate);
+  const earlier = earlierWithSameMeasure(records, week);
   const lastRecorded = earlier.findLast(outcomeOf);
   const last = lastRecorded && outcomeOf(lastRecorded);
   if (!last) return { value, isFirstWeek: earlier.length === 0 };

@@ -22,7 +22,8 @@ export function firstRecords(input: SetupInput, earlier: Records | null, now: No
     plannedMin: kept[place]?.plannedMin ?? startingWeight(findTemplate(roleTemplateId), name),
     source: 'manual' as const,
   }));
-  const plan = fitToBudget(weights, goal.weeklyBudgetMin);
+  const isUnchanged = kept.length > 0 && earlier?.goal.weeklyBudgetMin === goal.weeklyBudgetMin;
+  const plan = isUnchanged ? weights : fitToBudget(weights, goal.weeklyBudgetMin);
   const span = weekContaining(now.today, goal.weekStartDay);
   return { goal, areas, closed: [], open: newWeek({ goal, span, state: 'planning', plan }, now) };
 }

@@ -73,6 +73,10 @@ export function signed(value: number, write: (size: number) => string = numberTe
 
 export const percentText = (fraction: number): string => `${Math.round(fraction * 100)}%`;
 
+/** The user's words, fenced off if they run right to left, which would reorder the sentence around them. */
+export const inSentence = (words: string): string =>
+  /[\u0590-\u08ff]/.test(words) ? `\u200e\u2068${words}\u2069\u200e` : words;
+
 /** A value in the user's own unit: "9 meetings", "$1,200", "12%". */
 export function amountText(value: number, unit: string): string {
   if (/^[$€£¥₹₩]$/.test(unit)) {
@@ -83,7 +87,7 @@ export function amountText(value: number, unit: string): string {
   if (unit === '' || unit === '%') return `${numberText(value)}${unit}`;
   // Short units such as "ms" or "fps" only look like plurals.
   const isPluralWord = /^[a-z -]{3,}s$/.test(unit) && /[aeiou]/.test(unit);
-  return `${numberText(value)} ${value === 1 && isPluralWord ? pluralize.singular(unit) : unit}`;
+  return `${numberText(value)} ${value === 1 && isPluralWord ? pluralize.singular(unit) : inSentence(unit)}`;
 }
 
 function hoursAndMinutes(total: number, hoursText: (n: number) => string, restText: (n: number) => string) {

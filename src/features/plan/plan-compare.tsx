@@ -2,10 +2,18 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { agreesTo } from '@/components/frames/questions';
 import { Grid } from '@/components/grid';
 import { NothingYet } from '@/components/nothing-yet';
 import { Aside } from '@/components/notice';
-import { choosePlan, comparedPlans, MIN_AREAS_TO_COMPARE, restartComparison } from '@/domain/comparison';
+import {
+  choosePlan,
+  comparedPlans,
+  hasUncomparedEdits,
+  MIN_AREAS_TO_COMPARE,
+  restartComparison,
+} from '@/domain/comparison';
+import type { PlanName } from '@/domain/entities';
 import { evidenceFor } from '@/domain/evidence';
 import { DISCLAIMER, evidenceSentence } from '@/domain/evidence-wording';
 import { continuing, previewRows } from '@/domain/next-plan';
@@ -13,6 +21,7 @@ import { rowFor, type Records } from '@/domain/records';
 import { answerFor, progressOf } from '@/domain/review';
 import { notesIn } from '@/domain/week-time';
 import { timeText } from '@/domain/wording';
+import { useApp } from '@/state/store';
 
 import { attempt } from '../common/attempt';
 import { useFromRecords, useRecords } from '../common/use-records';
@@ -59,6 +68,12 @@ export function PlanCompare() {
           />
         ))}
         <Aside icon="lock">{`Both stay at ${timeText(goal.weeklyBudgetMin)}. More for one area comes from the others.`}</Aside>
+        {plans.chosen && (
+          <Aside
+            icon="check-circle"
+            tone="clay"
+          >{`Plan ${plans.chosen} is in use, so changing it changes your plan.`}</Aside>
+        )}
       </Card>
       {rows.map((row) => {
         const found = evidence.find(({ area }) => area.id === row.area.id);
@@ -90,6 +105,18 @@ export function PlanCompare() {
   );
 }
 
+async function choose(name: PlanName): Promise<boolean> {
+  const { records } = useApp.getState();
+  const question = {
+    title: 'Replace your own edits?',
+    message: `Your plan has hours that are in neither A nor B. Plan ${name} will take their place.`,
+    dismiss: 'Keep my edits',
+  };
+  if (records && hasUncomparedEdits(records) && !(await agreesTo(question, { label: 'Replace them' })))
+    return false;
+  return attempt(choosePlan, name, 'choose_plan');
+}
+
 export function ChoosePlanButtons({ onDone }: { onDone: () => void }) {
   if (!useFromRecords(canCompare)) return <Button label="Back to your plan" onPress={onDone} />;
   return (
@@ -99,7 +126,7 @@ export function ChoosePlanButtons({ onDone }: { onDone: () => void }) {
           key={name}
           grow
           label={`Use plan ${name}`}
-          onPress={() => attempt(choosePlan, name, 'choose_plan') && onDone()}
+          onPress={async () => (await choose(name)) && onDone()}
         />
       ))}
     </Grid>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
 import { showMessage } from '@/components/frames/messages';
+import { inSentence } from '@/domain/wording';
 
 export const offerTime = (areaName: string): void =>
-  showMessage(`${areaName} has no time planned this week.`, {
+  showMessage(`${inSentence(areaName)} has no time planned this week.`, {
     label: 'Move time',
     onPress: () => router.navigate('/plan'),
   });

@@ -8,7 +8,7 @@ import { Touch } from '@/components/touch';
 import { Words } from '@/components/words';
 import { totalPlanned } from '@/domain/allocation';
 import { DECISIONS } from '@/domain/entities';
-import { chipText, measureOf, readOutcome } from '@/domain/outcome';
+import { chipText, hasCurrentMeasure, measureOf, readOutcome } from '@/domain/outcome';
 import type { Records, WeekRecord } from '@/domain/records';
 import { totalLogged, weekTime } from '@/domain/week-time';
 import { DECISION_WORDS, spanText, timeText } from '@/domain/wording';
@@ -42,7 +42,8 @@ export function WeekSummaryCard({ records, week }: { records: Records; week: Wee
             {value !== undefined && (
               <OutcomeBadge
                 goal={records.goal}
-                change={change}
+                // Which way was better is not kept for a replaced measure, so its change gets no colour.
+                change={hasCurrentMeasure(records.goal, week) ? change : undefined}
                 label={chipText(value, measureOf(records.goal, week).measureUnit, reading)}
               />
             )}

@@ -27,14 +27,13 @@ export function AnswerCard({
   beside,
   children,
 }: Props) {
+  const isDrafted = fields.map((field) => suggestion !== undefined && own[field] === undefined);
+  // After an edit elsewhere on the area, the mark stays for as long as this step's main answer is the draft's.
+  const isMarked = aiSuggested ? isDrafted.includes(true) : isDrafted[0];
   return (
     <Card role="group" aria-label={area.name}>
       <AreaName area={area}>
-        {aiSuggested && fields.some((field) => own[field] === undefined) ? (
-          <Badge tone="clay" icon="zap" label="Suggested" />
-        ) : (
-          beside
-        )}
+        {isMarked ? <Badge tone="clay" icon="zap" label="Suggested" /> : beside}
       </AreaName>
       {children}
       {suggestion &&

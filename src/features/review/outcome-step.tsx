@@ -2,94 +2,36 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Dot } from '@/components/area-name';
-import { Badge } from '@/components/badge';
-import { Button, IconButton } from '@/components/button';
+import { Button } from '@/components/button';
 import { Card, Rule } from '@/components/card';
-import { OutcomeChart } from '@/components/charts/lazy-charts';
-import { useIsCramped } from '@/components/theme/room';
+import { Notice } from '@/components/notice';
 import { Words } from '@/components/words';
-import { exactChange } from '@/domain/arithmetic';
-import type { Goal } from '@/domain/entities';
-import {
-  comparisonText,
-  measuredWeeks,
-  outcomeOf,
-  reachesTarget,
-  readOutcome,
-  trendOf,
-} from '@/domain/outcome';
+import { saveOutcome } from '@/domain/entries';
 import { findArea, type Records } from '@/domain/records';
 import { lastVerdict } from '@/domain/review';
-import { outcomePoints, recentSlots } from '@/domain/timeline';
-import { notesIn } from '@/domain/week-time';
-import { amountText, numberText, signed, spanText, weekdayText } from '@/domain/wording';
+import { isLate, notesIn } from '@/domain/week-time';
+import { amountText, dayText, weekdayText } from '@/domain/wording';
 
-import { OutcomeBadge } from '../common/outcome-badge';
+import { attempt } from '../common/attempt';
+import { OutcomeCard } from './outcome-card';
 
-const WEEKS_CHARTED = 6;
-
-function changeLabel(goal: Goal, change: number): string {
-  const trend = trendOf(goal, change);
-  if (trend === 'level') return 'No change';
-  return `${signed(change)} ${trend === 'better' ? 'toward your goal' : 'away from your goal'}`;
-}
-
-function baselineText(baseline: number, value: number | undefined): string {
-  const change = value === undefined ? 0 : exactChange(baseline, value);
-  return change === 0
-    ? `Your baseline is ${numberText(baseline)}`
-    : `${signed(change)} from your baseline of ${numberText(baseline)}`;
-}
-
-function OutcomeCard({ records }: { records: Records }) {
-  const { goal, open } = records;
-  const isCramped = useIsCramped();
-  const reading = readOutcome(records, open);
-  const { value, change, before } = reading;
-  const points = outcomePoints(goal, recentSlots(measuredWeeks(records), WEEKS_CHARTED));
-  const record = () =>
-    router.navigate({ pathname: '/outcome', params: { within: 'review', id: outcomeOf(open)?.id } });
-
+/** A value entered on Monday is often meant for the week just ended. */
+function LateOutcome({ records: { goal, open } }: { records: Records }) {
+  const late = open.outcomeEntries.find((entry) => !entry.formerMeasure && isLate(open, entry));
+  if (!late) return null;
+  const { id, value, date } = late;
   return (
-    <Card>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 gap-1">
-          <Words kind="eyebrow">{goal.measureName}</Words>
-          {value === undefined ? (
-            <Words kind="figure" tone="quiet">
-              Not recorded
-            </Words>
-          ) : (
-            <Words kind={isCramped ? 'figure' : 'headline'}>{amountText(value, goal.measureUnit)}</Words>
-          )}
-        </View>
-        {value !== undefined && <IconButton icon="edit-2" label="Correct the outcome" onPress={record} />}
-      </View>
-      <View className="flex-row flex-wrap items-center gap-2">
-        {change !== undefined && (
-          <OutcomeBadge goal={goal} change={change} label={changeLabel(goal, change)} />
-        )}
-        {reachesTarget(goal, value) && <Badge tone="grow" icon="award" label="Target reached" />}
-        <View className="shrink">
-          <Words kind="detail">{comparisonText(reading)}</Words>
-          {!before && goal.baseline !== undefined && (
-            <Words kind="detail">{baselineText(goal.baseline, value)}</Words>
-          )}
-        </View>
-      </View>
-      {value === undefined && (
-        <Button
-          look="wash"
-          size="small"
-          icon="activity"
-          label={`Record the outcome for ${spanText(open)}`}
-          onPress={record}
-        />
-      )}
-      {points.length > 1 && points.some((point) => point.value !== undefined) && (
-        <OutcomeChart measureName={goal.measureName} points={points} target={goal.target} />
-      )}
-    </Card>
+    <Notice
+      tone="test"
+      icon="corner-down-right"
+      message={`${amountText(value, goal.measureUnit)} on ${dayText(date)} is after this week, so it is not part of this review.`}
+      actions={[
+        {
+          label: `Date it ${dayText(open.endDate)}`,
+          onPress: () => attempt(saveOutcome, { id, value, date: open.endDate }),
+        },
+      ]}
+    />
   );
 }
 
@@ -143,6 +85,7 @@ function ContextCard({ records }: { records: Records }) {
 export const OutcomeStep = ({ records }: { records: Records }) => (
   <>
     <OutcomeCard records={records} />
+    <LateOutcome records={records} />
     <ContextCard records={records} />
   </>
 );

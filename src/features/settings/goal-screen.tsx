@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/button';
@@ -11,7 +12,7 @@ import { changesMeasure, editGoal } from '@/domain/goal';
 
 import { attempt } from '../common/attempt';
 import { useRecords } from '../common/use-records';
-import { GoalFields } from '../setup/goal-fields';
+import { GoalFields, type FigureName } from '../setup/goal-fields';
 
 const RENAMED = { label: 'The same number, renamed', isNewMeasure: false };
 const DIFFERENT = { label: 'A different number', look: 'outline', isNewMeasure: true } as const;
@@ -24,12 +25,17 @@ const MEASURE_QUESTION = {
 export function GoalScreen() {
   const { goal } = useRecords();
   const form = useForm({ resolver: zodResolver(goalForm), defaultValues: asTypedGoal(goal) });
+  const [typedFigures] = useState(() => new Set<FigureName>());
   const saveAndLeave = useSaveAndLeave(useFormState({ control: form.control }).isDirty);
 
   const save = form.handleSubmit(async (edited) => {
     const reply = changesMeasure(goal, edited) ? await ask(MEASURE_QUESTION, [RENAMED, DIFFERENT]) : RENAMED;
-    if (reply)
-      saveAndLeave(() => attempt(editGoal, { goal: edited, isNewMeasure: reply.isNewMeasure }, 'edit_goal'));
+    if (!reply) return;
+    const { isNewMeasure } = reply;
+    // A figure left untouched belongs to the old number, and would make nonsense of a new one.
+    const figure = (name: FigureName) => (isNewMeasure && !typedFigures.has(name) ? undefined : edited[name]);
+    const changed = { ...edited, baseline: figure('baseline'), target: figure('target') };
+    saveAndLeave(() => attempt(editGoal, { goal: changed, isNewMeasure }, 'edit_goal'));
   });
 
   return (
@@ -39,7 +45,7 @@ export function GoalScreen() {
         title="Your goal"
         lead="Past weeks stay as they were. A new budget or start day applies from your next plan."
       />
-      <GoalFields form={form} />
+      <GoalFields form={form} onFigureTyped={(name) => typedFigures.add(name)} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Controller, useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -10,7 +9,7 @@ import { FieldNote, Input, KEYPADS, Labelled } from '@/components/fields/text-fi
 import { Grid } from '@/components/grid';
 import { clamp } from '@/domain/arithmetic';
 import { BUDGET_FIELD } from '@/domain/duration-reader';
-import { readOptionalNumber, type GoalInput, type TypedGoal } from '@/domain/forms';
+import { type GoalInput, type TypedGoal } from '@/domain/forms';
 import { readDuration } from '@/domain/typed-input';
 import { timeText, WEEKDAY_NAMES } from '@/domain/wording';
 
@@ -32,26 +31,19 @@ const START_DAYS = ([1, 2, 3, 4, 5, 6, 0] as const).map((value) => ({
   spoken: WEEKDAY_NAMES[value],
 }));
 
-function MeasureCard({ form: { control, getValues, getFieldState, setValue } }: Props) {
-  const [startedLower] = useState(() => getValues('lowerIsBetter'));
+export type FigureName = 'baseline' | 'target';
+type MeasureProps = Props & { onFigureTyped: (name: FigureName) => void };
+
+function MeasureCard({ form: { control, setValue }, onFigureTyped }: MeasureProps) {
   const unit = useWatch({ control, name: 'measureUnit' });
-
-  // The figures suggest the direction, until the user has chosen one.
-  function suggestDirection() {
-    const [baseline, target] = getValues(['baseline', 'target']).map((text) =>
-      readOptionalNumber(text, unit),
-    );
-    const gap = baseline?.ok && target?.ok ? (target.value ?? NaN) - (baseline.value ?? NaN) : NaN;
-    if (!getFieldState('lowerIsBetter').isTouched) setValue('lowerIsBetter', gap ? gap < 0 : startedLower);
-  }
-
-  const figure = {
+  const figure = (name: FigureName) => ({
     control,
+    name,
     placeholder: 'Optional',
     echo: echoAmount(unit),
-    onChangeText: suggestDirection,
+    onChangeText: () => onFigureTyped(name),
     ...KEYPADS.number,
-  };
+  });
   return (
     <Card>
       <FormField control={control} name="title" label="Goal" placeholder="What you want to achieve" />
@@ -69,8 +61,8 @@ function MeasureCard({ form: { control, getValues, getFieldState, setValue } }: 
           placeholder="Optional"
           autoCapitalize="none"
         />
-        <FormField {...figure} name="baseline" label="Baseline" />
-        <FormField {...figure} name="target" label="Target" />
+        <FormField {...figure('baseline')} label="Baseline" />
+        <FormField {...figure('target')} label="Target" />
       </Grid>
       <Controller
         control={control}
@@ -141,9 +133,9 @@ function BudgetField({ form: { control } }: Props) {
   );
 }
 
-export const GoalFields = ({ form }: Props) => (
+export const GoalFields = ({ form, onFigureTyped }: MeasureProps) => (
   <>
-    <MeasureCard form={form} />
+    <MeasureCard form={form} onFigureTyped={onFigureTyped} />
     <Card>
       <BudgetField form={form} />
       <Rule />

@@ -16,6 +16,7 @@ import { setSetup } from '@/state/setup';
 import { useApp } from '@/state/store';
 
 import { AreaListFields } from './area-list-fields';
+import { suggestDirection } from './direction';
 import { FirstPlanStep } from './first-plan-step';
 import { GoalFields } from './goal-fields';
 
@@ -87,7 +88,7 @@ export function SetupScreen() {
                 : 'One goal, and one number that shows how it is going.'
             }
           />
-          <GoalFields form={goal} />
+          <GoalFields form={goal} onFigureTyped={() => !isResumed && suggestDirection(goal)} />
         </>
       ) : (
         <>

@@ -13,7 +13,7 @@ import { useIsCramped } from '@/components/theme/room';
 import { useTextScale } from '@/components/theme/text-scale';
 import { Touch } from '@/components/touch';
 import { Words } from '@/components/words';
-import type { FocusArea } from '@/domain/entities';
+import type { FocusArea, ReviewArea } from '@/domain/entities';
 import { againstPlanText, type AreaTime } from '@/domain/week-time';
 import { spokenTime, timeText } from '@/domain/wording';
 
@@ -68,9 +68,11 @@ function Undo({ areaId }: { areaId: string }) {
   );
 }
 
-export const AreaCard = memo(function AreaCard({ action, ...time }: AreaTime & { action?: string }) {
+export const AreaCard = memo(function AreaCard({ verdict, ...time }: AreaTime & { verdict?: ReviewArea }) {
   const { area, plannedMin, loggedMin, lateMin } = time;
   const isActive = area.status === 'active';
+  // An action for stopping means nothing to an area that has been brought back.
+  const action = verdict?.decision !== 'stop' && verdict?.action.replace(/\s+/g, ' ');
   const ofPlan = plannedMin > 0 ? ` of ${timeText(plannedMin)}` : '';
   const status = lateMin > 0 ? `+${timeText(lateMin)} since the week ended` : againstPlanText(time, 'left');
   return (

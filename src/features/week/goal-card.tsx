@@ -13,35 +13,21 @@ import { Words } from '@/components/words';
 import { totalPlanned } from '@/domain/allocation';
 import type { Day } from '@/domain/calendar';
 import type { Goal } from '@/domain/entities';
-import { chipText, newestOutcome, outcomeOf, reachesTarget, readOutcome } from '@/domain/outcome';
+import { latestOutcome, type LatestOutcome } from '@/domain/latest-outcome';
 import type { Records } from '@/domain/records';
 import { weekTime } from '@/domain/week-time';
 import { calendarNote, hasBegun, isReviewDue } from '@/domain/week-timing';
-import { amountText, dayText, numberText } from '@/domain/wording';
+import { numberText } from '@/domain/wording';
 
 import { OutcomeBadge } from '../common/outcome-badge';
 import { ReviewButton } from './review-button';
 
-type Latest = { label: string; value?: number; change?: number };
-
-/** This week's value comes with its change, and any other with its date. */
-function latestOf(records: Records): Latest {
-  const entry = newestOutcome(records);
-  if (!entry) return { label: 'No outcome yet' };
-  const { value, date } = entry;
-  const unit = records.goal.measureUnit;
-  if (entry !== outcomeOf(records.open))
-    return { label: `${amountText(value, unit)} · ${dayText(date)}`, value };
-  const reading = readOutcome(records, records.open);
-  return { label: chipText(value, unit, reading), value, change: reading.change };
-}
-
-const GoalAndOutcome = ({ goal, label, value, change }: Latest & { goal: Goal }) => (
+const GoalAndOutcome = ({ goal, label, change, isTargetReached }: LatestOutcome & { goal: Goal }) => (
   <Touch accessibilityHint="Records an outcome" onPress={() => router.navigate('/outcome')} className="gap-2">
     <Words kind="heading">{goal.title}</Words>
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <OutcomeBadge goal={goal} change={change} label={label} />
-      {reachesTarget(goal, value) ? (
+      {isTargetReached ? (
         <Badge tone="grow" icon="award" label="Target reached" />
       ) : (
         goal.target !== undefined && <Words kind="detail">{`target ${numberText(goal.target)}`}</Words>
@@ -62,7 +48,7 @@ export function GoalCard({ records, today }: { records: Records; today: Day }) {
           plannedMin={totalPlanned(open.allocations)}
         />
         <View className={isCramped ? 'w-full' : 'flex-1'}>
-          <GoalAndOutcome goal={goal} {...latestOf(records)} />
+          <GoalAndOutcome goal={goal} {...latestOutcome(records, today)} />
         </View>
       </View>
       {!!note && <Aside icon="calendar">{note}</Aside>}

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { FormField } from '@/components/fields/form-field';
 import { KEYPADS } from '@/components/fields/text-field';
+import { earlierDay } from '@/domain/calendar';
+import { nextWeekSpan } from '@/domain/close-week';
 import { saveOutcome } from '@/domain/entries';
 import { outcomeForm } from '@/domain/forms';
 import { newestOutcome } from '@/domain/outcome';
-import { amountText, dayText, editableNumber } from '@/domain/wording';
+import { amountText, dayText, editableNumber, spanText } from '@/domain/wording';
 
 import { echoAmount } from '../common/echo';
 import { EntrySheet, useOpening } from './entry-sheet';
@@ -20,12 +22,15 @@ export function OutcomeSheet() {
     defaultValues: { value: editableNumber(entry?.value), date },
   });
 
+  const day = earlierDay(useWatch({ control: form.control, name: 'date' }), opening.today);
+  const week = day > records.open.endDate ? nextWeekSpan(records, day) : records.open;
+
   return (
     <EntrySheet
       title={entry ? 'Edit outcome' : 'Record outcome'}
       lead={
         records.goal.resetsWeekly
-          ? 'Enter the total so far this week.'
+          ? `Enter the total so far this week, ${spanText(week)}.`
           : 'Enter where the number stands, not how much it changed.'
       }
       opening={opening}

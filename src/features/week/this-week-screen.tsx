@@ -57,7 +57,7 @@ function Overview() {
       <Title eyebrow={`${spanText(open)} · ${timingText(open, today)}`} />
       <GoalCard records={settled} today={today} />
       {weekTime(records, open).map((time) => (
-        <AreaCard key={time.area.id} {...time} action={lastVerdict(records, time.area.id)?.action} />
+        <AreaCard key={time.area.id} {...time} verdict={lastVerdict(records, time.area.id)} />
       ))}
       <RecordButtons />
       <BackupReminder closed={records.closed} />

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { Button, IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { OutcomeChart } from '@/components/charts/lazy-charts';
+import { useIsCramped } from '@/components/theme/room';
+import { Words } from '@/components/words';
+import { exactChange } from '@/domain/arithmetic';
+import type { Goal } from '@/domain/entities';
+import {
+  comparisonText,
+  measuredWeeks,
+  outcomeOf,
+  reachesTarget,
+  readOutcome,
+  trendOf,
+} from '@/domain/outcome';
+import type { Records } from '@/domain/records';
+import { outcomePoints, recentSlots } from '@/domain/timeline';
+import { reviewableDays } from '@/domain/week-timing';
+import { amountText, namedDayText, numberText, signed, spanText } from '@/domain/wording';
+import { useToday } from '@/state/store';
+
+import { OutcomeBadge } from '../common/outcome-badge';
+
+const WEEKS_CHARTED = 6;
+
+const openSheet = (id?: string) =>
+  router.navigate({ pathname: '/outcome', params: { within: 'review', id } });
+
+function changeLabel(goal: Goal, change: number): string {
+  const trend = trendOf(goal, change);
+  if (trend === 'level') return 'No change';
+  return `${signed(change)} ${trend === 'better' ? 'toward your goal' : 'away from your goal'}`;
+}
+
+function baselineText(baseline: number, value: number | undefined): string {
+  const change = value === undefined ? 0 : exactChange(baseline, value);
+  return change === 0
+    ? `Your baseline is ${numberText(baseline)}`
+    : `${signed(change)} from your baseline of ${numberText(baseline)}`;
+}
+
+export function OutcomeCard({ records }: { records: Records }) {
+  const { goal, open } = records;
+  const isCramped = useIsCramped();
+  const reading = readOutcome(records, open);
+  const { value, change, before } = reading;
+  const points = outcomePoints(goal, recentSlots(measuredWeeks(records), WEEKS_CHARTED));
+  const entry = outcomeOf(open);
+  const lastDay = reviewableDays(open, useToday()).max;
+  const isAtTarget = reachesTarget(goal, value);
+
+  return (
+    <Card>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 gap-1">
+          <Words kind="eyebrow">{goal.measureName}</Words>
+          {value === undefined ? (
+            <Words kind="figure" tone="quiet">
+              Not recorded
+            </Words>
+          ) : (
+            <Words kind={isCramped ? 'figure' : 'headline'}>{amountText(value, goal.measureUnit)}</Words>
+          )}
+        </View>
+        {entry && (
+          <IconButton icon="edit-2" label="Correct the outcome" onPress={() => openSheet(entry.id)} />
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        {change !== undefined && (
+          <OutcomeBadge
+            goal={goal}
+            change={change}
+            label={isAtTarget && change !== 0 ? signed(change) : changeLabel(goal, change)}
+          />
+        )}
+        {isAtTarget && <Badge tone="grow" icon="award" label="Target reached" />}
+        <View className="shrink">
+          <Words kind="detail">{comparisonText(reading)}</Words>
+          {!before && goal.baseline !== undefined && (
+            <Words kind="detail">{baselineText(goal.baseline, value)}</Words>
+          )}
+        </View>
+      </View>
+      {value === undefined && (
+        <Button
+          look="wash"
+          size="small"
+          icon="activity"
+          label={`Record the outcome for ${spanText(open)}`}
+          onPress={openSheet}
+        />
+      )}
+      {entry && entry.date < lastDay && (
+        <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Words kind="detail">{`As of ${namedDayText(entry.date)}`}</Words>
+          <Button look="link" size="snug" label="Record a newer value" onPress={openSheet} />
+        </View>
+      )}
+      {points.length > 1 && points.some((point) => point.value !== undefined) && (
+        <OutcomeChart measureName={goal.measureName} points={points} target={goal.target} />
+      )}
+    </Card>
+  );
+}
