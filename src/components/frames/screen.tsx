@@ -59,7 +59,7 @@ export function Screen({ page, children, ...frame }: FrameProps & { page?: strin
 }
 
 type ListProps<Row> = FrameProps &
-  Pick<FlatListProps<Row>, 'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender'> & {
+  Pick<FlatListProps<Row>, 'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender' | 'windowSize'> & {
     whenEmpty?: ReactElement;
   };
 

@@ -86,6 +86,8 @@ export function ThisWeekScreen() {
       data={isPainted ? diaryOf(open) : []}
       keyExtractor={(line) => line.key}
       renderItem={({ item }) => <DiaryLine line={item} areas={areas} unit={goal.measureUnit} today={today} />}
+      // Rows further down would still be drawing when the first tap lands.
+      windowSize={2}
       whenEmpty={isPainted ? NOTHING_RECORDED : undefined}
     >
       <Overview />
