@@ -13,7 +13,7 @@ test('a killed review resumes on its step, with its answers and plan edits', asy
   await app.visit('/');
   await app.tap('Continue review');
   await expect(app.page.getByRole('radio', { checked: true })).toHaveText(['2', '5']);
-  await app.page.getByRole('slider', { name: 'Impact of Social posts' }).click();
+  await app.tapMiddleOfSlider('Impact of Social posts');
   await app.tap('Next');
   await app.choose('Not held', 'Held', 'Too early');
   await app.tap('Next', 'Next');
@@ -111,7 +111,7 @@ test('a double tap on the last step does not confirm the plan unseen', async ({ 
 test('the plan is edited by slider and typing, and off the budget it warns', async ({ release: app }) => {
   await onPlan(app);
   const social = app.field('Time for Social posts');
-  await app.page.getByRole('slider', { name: /Social posts/ }).click();
+  await app.tapMiddleOfSlider(/Social posts/);
   await expect(social).toHaveValue('5h');
   await app.tap('Fit to budget');
   await expect(social).toHaveValue('3h 45m');

@@ -112,6 +112,14 @@ export class App {
     for (const name of names) await this.button(name).click();
   }
 
+  /** A slider's track has no width until it has measured itself, which takes a few frames. */
+  async tapMiddleOfSlider(name) {
+    const slider = this.page.getByRole('slider', { name });
+    await expect(slider.getByRole('slider', { includeHidden: true })).toBeVisible();
+    await this.settle();
+    await slider.click();
+  }
+
   /** Answers the question in front, and waits for it to go. */
   async reply(name) {
     const button = await this.button(name, this.page.getByRole('dialog').last()).elementHandle();
