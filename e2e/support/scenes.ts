@@ -24,6 +24,10 @@ const oneArea = () => Story.setUp('2027-01-04', { areas: [{ name: 'Writing', hyp
 const afterReview = () => answered().confirm();
 const crowdedReview = () => answered(crowdedWeeks());
 const compare = (app) => app.tab(/^Compare plans/).click();
+const choosePlanB = async (app) => {
+  await compare(app);
+  await app.tap('More time for Social posts in plan B', 'Use plan B');
+};
 const openWeek = async (app) => {
   await app.tab('By week').click();
   await app.tap(/^28 Dec/);
@@ -61,6 +65,7 @@ export const SCENES = {
   'log-sheet-errors': on(crowdedWeeks, '/log', (app) => app.tap('Save')),
   'note-sheet': on(salesWeeks, '/note'),
   'outcome-sheet': on(salesWeeks, '/outcome'),
+  'outcome-sheet-weekly': on(() => salesWeeks().changeGoal({ resetsWeekly: true }), '/outcome'),
 
   'review-outcome': review('outcome'),
   'review-outcome-first': review('outcome', firstWeek),
@@ -100,6 +105,19 @@ export const SCENES = {
     async (app) => {
       await compare(app);
       await app.tap(...Array(4).fill('More time for Social posts in plan B'));
+    },
+    PLUS,
+  ),
+  'compare-in-use': review('plan', answered, (app) => choosePlanB(app).then(() => compare(app)), PLUS),
+  'compare-over-edits': review(
+    'plan',
+    answered,
+    async (app) => {
+      await choosePlanB(app);
+      await app.field('Time for Social posts').fill('6h');
+      await compare(app);
+      await app.tap('Use plan A');
+      await app.heading('Replace your own edits?').waitFor();
     },
     PLUS,
   ),

@@ -55,6 +55,7 @@ export function PlanCompare() {
     A: rowFor(plans.A, area.id)?.plannedMin ?? 0,
     B: rowFor(plans.B, area.id)?.plannedMin ?? 0,
   }));
+  const canRestart = plans.chosen ? rows.some(({ A, B }) => A !== B) : !!progressOf(records).comparison;
 
   return (
     <>
@@ -91,7 +92,7 @@ export function PlanCompare() {
       })}
       <View className="items-start gap-1 px-1">
         <Aside icon="info">{`Neither plan predicts a result. ${DISCLAIMER}`}</Aside>
-        {progressOf(records).comparison && (
+        {canRestart && (
           <Button
             look="link"
             size="snug"
