@@ -156,13 +156,15 @@ export class App {
     return download;
   }
 
-  async pickBackup(file) {
+  async openBackupPicker() {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.tap(/^Restore a backup/),
     ]);
-    await chooser.setFiles(file);
+    return chooser;
   }
+
+  pickBackup = async (file) => (await this.openBackupPicker()).setFiles(file);
 
   async deleteAll(button = /^Delete all data/) {
     await this.tap(button);

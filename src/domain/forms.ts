@@ -3,14 +3,13 @@ import * as z from 'zod/mini';
 import { BUDGET_FIELD, LOG_FIELD } from './duration-reader';
 import { WEEKDAYS, type Goal } from './entities';
 import { MAX_ACTIVE_AREAS, MAX_LENGTH } from './limits';
+import { tidyLine } from './plain-text';
 import type { Result } from './result';
 import { readDuration, readNumber } from './typed-input';
 import { editableNumber, NUMBER_LOCALE, timeText } from './wording';
 
 export const AREA_LIMIT_MESSAGE = `You can have up to ${MAX_ACTIVE_AREAS} active focus areas. Stopping one in a review makes room.`;
 export const REPEATED_NAME_MESSAGE = 'You already have an area with this name.';
-
-const tidyLine = (text: string) => text.replace(/[\s\u200b]+/g, ' ').trim();
 
 /** Names that differ only in case, spacing or how an accent is encoded are the same name. */
 export const isSameName = (a: string, b: string): boolean =>

@@ -23,3 +23,5 @@ export const plainText = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
+
+export const tidyLine = (text: string): string => text.replace(/[\s\u200b]+/g, ' ').trim();

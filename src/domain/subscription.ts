@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Settings } from './entities';
 
 /** `unknown` is no answer at all: the store could not be reached, or there is no store here. */
@@ -13,13 +15,12 @@ export type Offer = { price: string; period: { count: number; unit: 'day' | 'wee
 /** `stale` is a subscription that the store has not confirmed lately. It is locked until the store answers. */
 export type Access = 'subscribed' | 'stale' | 'free';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CACHE_DAYS = 7;
 
 export function accessAt({ entitlementActive, entitlementCheckedAt }: Settings, instant: string): Access {
   if (!entitlementActive || !entitlementCheckedAt) return 'free';
   const ageMs = Date.parse(instant) - Date.parse(entitlementCheckedAt);
-  return ageMs <= CACHE_DAYS * DAY_MS && ageMs >= -DAY_MS ? 'subscribed' : 'stale';
+  return ageMs <= CACHE_DAYS * millisecondsInDay && ageMs >= -millisecondsInDay ? 'subscribed' : 'stale';
 }
 
 /** Only a real answer from the store may change the cache. */

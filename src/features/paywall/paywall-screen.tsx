@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/button';
-
 import { goBack } from '@/components/frames/leaving';
 import { showMessage } from '@/components/frames/messages';
 import { Screen } from '@/components/frames/screen';

@@ -8,6 +8,7 @@ import { Segments } from '@/components/choices';
 import { showMessage } from '@/components/frames/messages';
 import { ListScreen } from '@/components/frames/screen';
 import { LinkRow } from '@/components/list-row';
+import { NothingYet } from '@/components/nothing-yet';
 import { PageTitle, SectionTitle } from '@/components/page-title';
 import { hasRoom } from '@/domain/areas';
 import type { FocusArea } from '@/domain/entities';
@@ -20,7 +21,6 @@ import { useAccess } from '@/state/subscription';
 import { useRecords } from '../common/use-records';
 import { withPlus } from '../paywall/gate';
 import { AreaSummaryCard } from './area-summary-card';
-import { NoReviewsYet } from './no-reviews-yet';
 import { WeekSummaryCard } from './week-summary-card';
 
 const VIEWS = [
@@ -87,7 +87,16 @@ export function PlaybookScreen() {
           )}
         </View>
       )}
-      whenEmpty={reviewCount === 0 ? <NoReviewsYet message={TO_COME[view]} /> : undefined}
+      whenEmpty={
+        reviewCount === 0 ? (
+          <NothingYet
+            icon="book-open"
+            message={TO_COME[view]}
+            action="Go to This Week"
+            onPress={() => router.navigate('/')}
+          />
+        ) : undefined
+      }
     >
       <PageTitle
         eyebrow={

@@ -14,6 +14,7 @@ import { useTextScale } from '@/components/theme/text-scale';
 import { Touch } from '@/components/touch';
 import { Words } from '@/components/words';
 import type { FocusArea, ReviewArea } from '@/domain/entities';
+import { tidyLine } from '@/domain/plain-text';
 import { againstPlanText, type AreaTime } from '@/domain/week-time';
 import { spokenTime, timeText } from '@/domain/wording';
 
@@ -72,7 +73,7 @@ export const AreaCard = memo(function AreaCard({ verdict, ...time }: AreaTime & 
   const { area, plannedMin, loggedMin, lateMin } = time;
   const isActive = area.status === 'active';
   // An action for stopping means nothing to an area that has been brought back.
-  const action = verdict?.decision !== 'stop' && verdict?.action.replace(/\s+/g, ' ');
+  const action = verdict && verdict.decision !== 'stop' && tidyLine(verdict.action);
   const ofPlan = plannedMin > 0 ? ` of ${timeText(plannedMin)}` : '';
   const status = lateMin > 0 ? `+${timeText(lateMin)} since the week ended` : againstPlanText(time, 'left');
   return (
