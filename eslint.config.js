@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -21,6 +23,25 @@ const zones = Object.entries(mayImport).map(([target, allowed]) => ({
   from: folders.filter((folder) => folder !== target && !allowed.includes(folder)),
   message: 'See "Layers" in docs/architecture.md.',
 }));
+
+// Within a layer, a folder may import only those listed before it, which leaves no room for a cycle.
+const folderOrder = {
+  'src/domain': 'model format input week history review plan goal wording confirm backup',
+  'src/components': 'theme accessibility display layout controls feedback fields charts overlays screens',
+  'src/features': 'common backup paywall ai goal plan week review playbook trends settings setup shell',
+};
+for (const [layer, names] of Object.entries(folderOrder)) {
+  const order = names.split(' ');
+  for (const folder of readdirSync(`${__dirname}/${layer}`)) {
+    if (!order.includes(folder)) throw new Error(`Give ${layer}/${folder} its place in eslint.config.js.`);
+    zones.push({
+      target: `${layer}/${folder}`,
+      from: layer,
+      except: order.slice(0, order.indexOf(folder) + 1),
+      message: 'See "Folders" in docs/architecture.md.',
+    });
+  }
+}
 
 const tests = ['**/*.test.*', 'dev/testing/**'];
 

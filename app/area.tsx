@@ -1,1 +1,1 @@
-export { AreaSheet as default } from '@/features/playbook/area-sheet';
+export { AreaSheet as default } from '@/features/goal/area-sheet';

@@ -1,1 +1,1 @@
-export { GoalScreen as default } from '@/features/settings/goal-screen';
+export { GoalScreen as default } from '@/features/goal/goal-screen';

@@ -1,15 +1,15 @@
-import { addArea, editArea, reactivateArea, withdrawArea } from '@/domain/areas';
-import { shiftDay } from '@/domain/calendar';
-import { confirmNextWeek } from '@/domain/close-week';
-import { choosePlan, stepComparedPlan } from '@/domain/comparison';
-import { receiveDraft, setDraftApplied } from '@/domain/draft';
-import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, WEEKDAYS } from '@/domain/entities';
-import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '@/domain/entries';
-import { takeHints } from '@/domain/hints';
-import { editNextPlan, fitNextPlan } from '@/domain/next-plan';
-import { planArea } from '@/domain/open-plan';
-import { activeAreas, allWeeks, type Records } from '@/domain/records';
-import { answerArea, goToStep, startReview } from '@/domain/review';
+import { addArea, editArea, reactivateArea, withdrawArea } from '@/domain/goal/areas';
+import { shiftDay } from '@/domain/model/calendar';
+import { confirmNextWeek } from '@/domain/confirm/close-week';
+import { choosePlan, stepComparedPlan } from '@/domain/plan/comparison';
+import { receiveDraft, setDraftApplied } from '@/domain/review/draft';
+import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, WEEKDAYS } from '@/domain/model/entities';
+import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
+import { takeHints } from '@/domain/review/hints';
+import { editNextPlan, fitNextPlan } from '@/domain/plan/next-plan';
+import { planArea } from '@/domain/plan/open-plan';
+import { activeAreas, allWeeks, type Records } from '@/domain/model/records';
+import { answerArea, goToStep, startReview } from '@/domain/review/answers';
 
 import { seededRandom } from './seeded-random';
 import { Story } from './story';

@@ -1,12 +1,12 @@
-import { addArea, hasRoom, reactivateArea, stoppedAreas } from '@/domain/areas';
-import { shiftDay, weekContaining, noonOf, type Day } from '@/domain/calendar';
-import { confirmNextWeek } from '@/domain/close-week';
-import { CHECKS, IMPACTS } from '@/domain/entities';
-import { saveChangeNote, saveLog, saveOutcome } from '@/domain/entries';
-import { hintFor } from '@/domain/hints';
-import { continuing, editNextPlan, fitNextPlan, nextPlan } from '@/domain/next-plan';
-import { activeAreas, type Records } from '@/domain/records';
-import { answerArea, answersOf, continuingCount, startReview } from '@/domain/review';
+import { addArea, hasRoom, reactivateArea, stoppedAreas } from '@/domain/goal/areas';
+import { shiftDay, weekContaining, noonOf, type Day } from '@/domain/model/calendar';
+import { confirmNextWeek } from '@/domain/confirm/close-week';
+import { CHECKS, IMPACTS } from '@/domain/model/entities';
+import { saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
+import { hintFor } from '@/domain/review/hints';
+import { continuing, editNextPlan, fitNextPlan, nextPlan } from '@/domain/plan/next-plan';
+import { activeAreas, type Records } from '@/domain/model/records';
+import { answerArea, answersOf, continuingCount, startReview } from '@/domain/review/answers';
 
 import { seededRandom, type Random } from './seeded-random';
 import { Story } from './story';

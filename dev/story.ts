@@ -1,14 +1,14 @@
-import { noonOf, type Day } from '@/domain/calendar';
-import { confirmNextWeek } from '@/domain/close-week';
-import type { Decision, Verdict } from '@/domain/entities';
-import { saveLog, saveOutcome } from '@/domain/entries';
-import { asTypedGoal, goalForm, type AreaInput, type GoalInput } from '@/domain/forms';
-import { editGoal } from '@/domain/goal';
-import { activeAreas, type Command, type Now, type Records } from '@/domain/records';
-import type { Result } from '@/domain/result';
-import { answerArea, startReview } from '@/domain/review';
-import { confirmFirstWeek, firstRecords } from '@/domain/setup';
-import { findTemplate, startingSetup } from '@/domain/templates';
+import { noonOf, type Day } from '@/domain/model/calendar';
+import { confirmNextWeek } from '@/domain/confirm/close-week';
+import type { Decision, Verdict } from '@/domain/model/entities';
+import { saveLog, saveOutcome } from '@/domain/week/entries';
+import { asTypedGoal, goalForm, type AreaInput, type GoalInput } from '@/domain/input/forms';
+import { editGoal } from '@/domain/goal/goal';
+import { activeAreas, type Command, type Now, type Records } from '@/domain/model/records';
+import type { Result } from '@/domain/model/result';
+import { answerArea, startReview } from '@/domain/review/answers';
+import { confirmFirstWeek, firstRecords } from '@/domain/goal/setup';
+import { findTemplate, startingSetup } from '@/domain/goal/templates';
 
 import { seededRandom, type Random } from './seeded-random';
 

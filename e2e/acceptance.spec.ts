@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { totalPlanned } from '@/domain/allocation';
-import { DRAFT_UNAVAILABLE } from '@/domain/draft';
-import { saveChangeNote } from '@/domain/entries';
-import { DISCLAIMER } from '@/domain/evidence-wording';
-import { AREA_LIMIT_MESSAGE } from '@/domain/forms';
+import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
+import { DRAFT_UNAVAILABLE } from '@/domain/review/draft';
+import { saveChangeNote } from '@/domain/week/entries';
+import { totalPlanned } from '@/domain/week/totals';
+import { DISCLAIMER } from '@/domain/wording/evidence';
 
 import { TODAY } from './support/app';
 import { watchTraffic } from './support/backend';

@@ -1,6 +1,6 @@
-import { DRAFT_UNAVAILABLE } from '@/domain/draft';
-import { saveLog } from '@/domain/entries';
-import { DISCLAIMER } from '@/domain/evidence-wording';
+import { DRAFT_UNAVAILABLE } from '@/domain/review/draft';
+import { saveLog } from '@/domain/week/entries';
+import { DISCLAIMER } from '@/domain/wording/evidence';
 import { sharedBackend } from '@dev/backend/local-backend';
 import { standInControl } from '@dev/backend/stand-in-model';
 

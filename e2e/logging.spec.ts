@@ -1,4 +1,4 @@
-import { totalLogged } from '@/domain/week-time';
+import { totalLogged } from '@/domain/week/totals';
 import { Story } from '@dev/story';
 
 import { App } from './support/app';

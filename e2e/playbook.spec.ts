@@ -1,5 +1,5 @@
-import { addArea } from '@/domain/areas';
-import { AREA_LIMIT_MESSAGE } from '@/domain/forms';
+import { addArea } from '@/domain/goal/areas';
+import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
 import { Story } from '@dev/story';
 
 import { answered, crowdedWeeks, drafted, salesWeeks } from './support/samples';

@@ -1,5 +1,5 @@
-import { entriesOf } from '@/domain/entries';
-import { allWeeks } from '@/domain/records';
+import { entriesOf } from '@/domain/week/entries';
+import { allWeeks } from '@/domain/model/records';
 import { seededRandom } from '@dev/seeded-random';
 
 import { TODAY } from './support/app';

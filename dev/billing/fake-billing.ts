@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { create } from 'zustand';
 
 import type { Billing } from '@/billing/billing';
-import type { Offer } from '@/domain/subscription';
+import type { Offer } from '@/domain/model/subscription';
 
 // A key of its own, so that the subscription outlives the app's records as a real one does.
 const STORAGE_KEY = 'fake-store';

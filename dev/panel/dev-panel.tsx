@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, IconButton } from '@/components/button';
-import { RowCard } from '@/components/card';
-import { Choices } from '@/components/choices';
+import { Button, IconButton } from '@/components/controls/button';
+import { RowCard } from '@/components/layout/card';
+import { Choices } from '@/components/controls/radio-group';
 import { Labelled } from '@/components/fields/text-field';
-import { Dialog } from '@/components/frames/dialog';
-import { Grid } from '@/components/grid';
-import { SwitchRow } from '@/components/list-row';
-import { succeeded } from '@/features/common/attempt';
+import { Dialog } from '@/components/overlays/dialog';
+import { Grid } from '@/components/layout/grid';
+import { SwitchRow } from '@/components/controls/list-row';
+import { succeeded } from '@/features/common/dispatch';
 import { swapDocument } from '@/state/saving';
 import { useApp } from '@/state/store';
 

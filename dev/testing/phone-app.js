@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 
-import { clearMessage } from '@/components/frames/messages';
-import { noonOf } from '@/domain/calendar';
-import { freshSettings } from '@/domain/records';
+import { clearMessage } from '@/components/overlays/messages';
+import { noonOf } from '@/domain/model/calendar';
+import { freshSettings } from '@/domain/model/records';
 import { useApp } from '@/state/store';
 import { DocumentStore } from '@/storage/document-store';
 

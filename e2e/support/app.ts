@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { freshSettings } from '@/domain/records';
+import { freshSettings } from '@/domain/model/records';
 import { DocumentStore } from '@/storage/document-store';
 import { MemoryDisk } from '@dev/memory-disk';
 

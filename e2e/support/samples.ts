@@ -1,8 +1,8 @@
-import { shiftDay } from '@/domain/calendar';
-import { receiveDraft } from '@/domain/draft';
-import { saveChangeNote, saveLog } from '@/domain/entries';
-import { activeAreas } from '@/domain/records';
-import { goToStep, startReview } from '@/domain/review';
+import { shiftDay } from '@/domain/model/calendar';
+import { receiveDraft } from '@/domain/review/draft';
+import { saveChangeNote, saveLog } from '@/domain/week/entries';
+import { activeAreas } from '@/domain/model/records';
+import { goToStep, startReview } from '@/domain/review/answers';
 import { Story } from '@dev/story';
 
 import { TODAY } from './app';

@@ -4,7 +4,7 @@ import type {
   PurchaseOutcome,
   RestoreOutcome,
   StoreTrouble,
-} from '@/domain/subscription';
+} from '@/domain/model/subscription';
 
 /** The app's whole view of a store. No call rejects: trouble is a value. */
 export interface Billing {

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import type { Entitlement, PurchaseOutcome, RestoreOutcome } from '@/domain/subscription';
+import type { Entitlement, PurchaseOutcome, RestoreOutcome } from '@/domain/model/subscription';
 
 import type { NativeStore, StorePurchase } from '../../modules/store-billing';
 import type { Billing } from './billing';

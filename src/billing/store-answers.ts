@@ -1,4 +1,4 @@
-import type { Entitlement, Offer, PurchaseOutcome } from '@/domain/subscription';
+import type { Entitlement, Offer, PurchaseOutcome } from '@/domain/model/subscription';
 
 import type { StorePlan, StorePurchase } from '../../modules/store-billing';
 

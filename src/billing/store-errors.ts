@@ -1,4 +1,4 @@
-import type { StoreTrouble } from '@/domain/subscription';
+import type { StoreTrouble } from '@/domain/model/subscription';
 
 export const meaningByCode = {
   STOREKIT_USER_CANCELLED: 'cancelled',

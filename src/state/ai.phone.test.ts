@@ -1,5 +1,5 @@
-import { confirmNextWeek } from '@/domain/close-week';
-import { freshSettings } from '@/domain/records';
+import { confirmNextWeek } from '@/domain/confirm/close-week';
+import { freshSettings } from '@/domain/model/records';
 import { callFunction } from '@/supabase/backend';
 import { Story } from '@dev/story';
 

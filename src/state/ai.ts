@@ -1,5 +1,5 @@
-import { receiveDraft, setDraftStatus } from '@/domain/draft';
-import { allWeeks, type Records, type WeekRecord } from '@/domain/records';
+import { receiveDraft, setDraftStatus } from '@/domain/review/draft';
+import { allWeeks, type Records, type WeekRecord } from '@/domain/model/records';
 import { fetchDraft } from '@/supabase/ai-draft';
 
 import { track } from './analytics';

@@ -1,6 +1,6 @@
-import { writeBackup, type Backup } from '@/domain/backup';
-import { restoredDocument } from '@/domain/backup-policy';
-import { refuse, type Result } from '@/domain/result';
+import { writeBackup, type Backup } from '@/domain/backup/backup';
+import { restoredDocument } from '@/domain/backup/policy';
+import { refuse, type Result } from '@/domain/model/result';
 import { exportFile } from '@/storage/backup-files';
 import { phoneStore } from '@/storage/phone-store';
 

@@ -1,5 +1,5 @@
-import type { Command, Records } from '@/domain/records';
-import { refuse, type Result } from '@/domain/result';
+import type { Command, Records } from '@/domain/model/records';
+import { refuse, type Result } from '@/domain/model/result';
 
 import { track, type ActionType } from './analytics';
 import { commit } from './saving';

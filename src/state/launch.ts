@@ -1,5 +1,5 @@
-import { withoutPendingDraft } from '@/domain/draft';
-import { refuse, type Result } from '@/domain/result';
+import { withoutPendingDraft } from '@/domain/review/draft';
+import { refuse, type Result } from '@/domain/model/result';
 import { removeExportedCopies, removePickedCopies } from '@/storage/files';
 import { phoneStore } from '@/storage/phone-store';
 

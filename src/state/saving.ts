@@ -1,6 +1,6 @@
-import type { Settings } from '@/domain/entities';
-import type { StoredDocument } from '@/domain/records';
-import type { Result } from '@/domain/result';
+import type { Settings } from '@/domain/model/entities';
+import type { StoredDocument } from '@/domain/model/records';
+import type { Result } from '@/domain/model/result';
 import { phoneStore } from '@/storage/phone-store';
 
 import { useApp } from './store';

@@ -1,5 +1,5 @@
-import type { SetupInput } from '@/domain/forms';
-import { canRedoSetup, firstRecords } from '@/domain/setup';
+import type { SetupInput } from '@/domain/input/forms';
+import { canRedoSetup, firstRecords } from '@/domain/goal/setup';
 
 import { commit } from './saving';
 import { tick, useApp } from './store';

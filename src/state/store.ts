@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import { dayOf, type Day } from '@/domain/calendar';
-import { freshSettings, type Now, type StoredDocument } from '@/domain/records';
+import { dayOf, type Day } from '@/domain/model/calendar';
+import { freshSettings, type Now, type StoredDocument } from '@/domain/model/records';
 
 export type AppState = StoredDocument & {
   /** Until this is `ready`, `records` being null says nothing about what is stored. */

@@ -1,6 +1,6 @@
 import type { Billing } from '@/billing/billing';
 import { storeBilling } from '@/billing/store-billing';
-import { accessAt, withEntitlement, type Access, type Entitlement } from '@/domain/subscription';
+import { accessAt, withEntitlement, type Access, type Entitlement } from '@/domain/model/subscription';
 
 import { track } from './analytics';
 import { commit } from './saving';

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { BACKUP_TOO_LARGE, MAX_BACKUP_BYTES, readBackup, type Backup } from '@/domain/backup';
-import { accept, refuse, type Result } from '@/domain/result';
+import { BACKUP_TOO_LARGE, MAX_BACKUP_BYTES, readBackup, type Backup } from '@/domain/backup/backup';
+import { accept, refuse, type Result } from '@/domain/model/result';
 
 import { openPicked, removePickedCopies, shareJson } from './files';
 

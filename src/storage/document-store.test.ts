@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { allWeeks, freshSettings } from '@/domain/records';
+import { allWeeks, freshSettings } from '@/domain/model/records';
 import { MemoryDisk } from '@dev/memory-disk';
 import { sampleHistory } from '@dev/sample-history';
 import { Story } from '@dev/story';

@@ -1,5 +1,5 @@
-import type { StoredDocument } from '@/domain/records';
-import { accept, refuse, type Result } from '@/domain/result';
+import type { StoredDocument } from '@/domain/model/records';
+import { accept, refuse, type Result } from '@/domain/model/result';
 
 import {
   BLANK_POINTER,

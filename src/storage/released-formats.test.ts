@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { readBackup, writeBackup } from '@/domain/backup';
+import { readBackup, writeBackup } from '@/domain/backup/backup';
 import { MemoryDisk } from '@dev/memory-disk';
 import backup from '@dev/released/v1/backup.json';
 import stored from '@dev/released/v1/stored.json';

@@ -1,8 +1,8 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
 
-import { focusAreaSchema, goalSchema, settingsSchema } from '@/domain/entities';
-import { weekRecordSchema, type StoredDocument } from '@/domain/records';
+import { focusAreaSchema, goalSchema, settingsSchema } from '@/domain/model/entities';
+import { weekRecordSchema, type StoredDocument } from '@/domain/model/records';
 
 export type Disk = Pick<
   AsyncStorageStatic,

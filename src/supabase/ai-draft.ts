@@ -1,7 +1,7 @@
 import { fitToBodyLimit, validReply, type DraftRequest } from '@contract/draft';
 
-import type { Draft } from '@/domain/entities';
-import { rowFor, type Records, type WeekRecord } from '@/domain/records';
+import type { Draft } from '@/domain/model/entities';
+import { rowFor, type Records, type WeekRecord } from '@/domain/model/records';
 
 import { callFunction } from './backend';
 import { recordsToSend, sentId } from './draft-records';

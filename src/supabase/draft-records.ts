@@ -1,11 +1,11 @@
 import { MAX_NOTES_SENT, MAX_WEEKS_SENT, type DraftRecords } from '@contract/draft';
 
-import type { Verdict } from '@/domain/entities';
-import { hasCurrentMeasure, outcomeOf } from '@/domain/outcome';
-import { verdictIn } from '@/domain/playbook';
-import type { Records, WeekRecord } from '@/domain/records';
-import { answerFor } from '@/domain/review';
-import { notesIn, tookPart, weekTime } from '@/domain/week-time';
+import type { Verdict } from '@/domain/model/entities';
+import { hasCurrentMeasure, outcomeOf } from '@/domain/week/outcome';
+import { verdictIn } from '@/domain/history/playbook';
+import type { Records, WeekRecord } from '@/domain/model/records';
+import { answerFor } from '@/domain/review/answers';
+import { notesIn, tookPart, weekTime } from '@/domain/week/totals';
 
 export type { DraftRecords };
 

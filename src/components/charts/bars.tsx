@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import type { AreaTime } from '@/domain/week-time';
-import { spokenTime } from '@/domain/wording';
+import { spokenTime } from '@/domain/format/durations';
+import type { AreaTime } from '@/domain/week/totals';
 
-import { Eased } from '../motion';
+import { Eased } from '../display/motion';
 
 export type Share = { id: string; colour: string; minutes: number };
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Svg, Text, type TextProps } from 'react-native-svg';
 
-import type { Span } from '@/domain/calendar';
-import { dayText } from '@/domain/wording';
+import { dayText } from '@/domain/format/days';
+import type { Span } from '@/domain/model/calendar';
 
 import { FONTS } from '../theme/shape';
 import { usePalette } from '../theme/use-palette';

@@ -1,10 +1,11 @@
 import { Circle, G, Line, Path } from 'react-native-svg';
 
-import type { OutcomePoint } from '@/domain/timeline';
-import { briefNumber, counted, numberText, spanText } from '@/domain/wording';
+import { spanText } from '@/domain/format/days';
+import { briefNumber, counted, numberText } from '@/domain/format/numbers';
+import type { OutcomePoint } from '@/domain/history/timeline';
 
-import { useCardWidth } from '../theme/room';
 import { usePalette } from '../theme/use-palette';
+import { useCardWidth } from '../theme/widths';
 import { Canvas, columnsOf, Label, WeekLabels } from './canvas';
 import { CHART_HEIGHTS } from './heights';
 import { Victory } from './victory';

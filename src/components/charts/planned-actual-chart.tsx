@@ -1,8 +1,8 @@
 import { G } from 'react-native-svg';
 
-import { spokenTime, timeText } from '@/domain/wording';
+import { spokenTime, timeText } from '@/domain/format/durations';
 
-import { useCardWidth } from '../theme/room';
+import { useCardWidth } from '../theme/widths';
 import { Canvas, cornersFor, Label } from './canvas';
 import { CHART_HEIGHTS } from './heights';
 import { Victory } from './victory';

@@ -1,12 +1,14 @@
 import { Line } from 'react-native-svg';
 
-import { sumOf } from '@/domain/arithmetic';
-import type { Span } from '@/domain/calendar';
-import type { AreaTime } from '@/domain/week-time';
-import { numberText, spanText, spokenTime } from '@/domain/wording';
+import { spanText } from '@/domain/format/days';
+import { spokenTime } from '@/domain/format/durations';
+import { numberText } from '@/domain/format/numbers';
+import { sumOf } from '@/domain/model/arithmetic';
+import type { Span } from '@/domain/model/calendar';
+import type { AreaTime } from '@/domain/week/totals';
 
-import { useCardWidth } from '../theme/room';
 import { usePalette } from '../theme/use-palette';
+import { useCardWidth } from '../theme/widths';
 import { Canvas, columnsOf, cornersFor, Label, WeekLabels } from './canvas';
 import { CHART_HEIGHTS } from './heights';
 import { Victory } from './victory';

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
-import { sumOf } from '@/domain/arithmetic';
-import { spokenTime, timeText } from '@/domain/wording';
+import { spokenTime, timeText } from '@/domain/format/durations';
+import { sumOf } from '@/domain/model/arithmetic';
 
-import { EasedArc } from '../motion';
+import { EasedArc } from '../display/motion';
+import { Words } from '../display/text';
 import { useTextScale } from '../theme/text-scale';
 import { usePalette } from '../theme/use-palette';
-import { Words } from '../words';
 import type { Share } from './bars';
 
 const SIZE = 108;

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { Dot } from '../area-name';
-import { Touch } from '../touch';
-import { Words } from '../words';
+import { Dot } from '../display/area-name';
+import { Touch } from '../controls/pressable';
+import { Words } from '../display/text';
 import { FieldNote, Labelled } from './text-field';
 
 type Props = {

@@ -1,6 +1,6 @@
-import { shiftDay, type Day } from '@/domain/calendar';
+import { shiftDay, type Day } from '@/domain/model/calendar';
 
-import { Choices } from '../choices';
+import { Choices } from '../controls/radio-group';
 import { DayPicker, type DayPickerProps } from './day-picker';
 import { FieldNote, Labelled } from './text-field';
 

@@ -2,14 +2,14 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-import { dayOf, noonOf, type Day } from '@/domain/calendar';
-import type { DayRange } from '@/domain/week-timing';
-import { namedDayText } from '@/domain/wording';
+import { namedDayText } from '@/domain/format/days';
+import { dayOf, noonOf, type Day } from '@/domain/model/calendar';
+import type { DayRange } from '@/domain/week/dates';
 
-import { Icon } from '../icon';
+import { Touch } from '../controls/pressable';
+import { Icon } from '../display/icon';
+import { Words } from '../display/text';
 import { usePalette } from '../theme/use-palette';
-import { Touch } from '../touch';
-import { Words } from '../words';
 
 export type DayPickerProps = { value: Day; range: DayRange; onChange: (day: Day) => void };
 

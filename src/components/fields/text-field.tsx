@@ -2,10 +2,10 @@ import { clsx } from 'clsx';
 import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useAnnounced } from '../announced';
-import { useReportFocus } from '../frames/scroller';
+import { useAnnounced } from '../accessibility/use-announced';
+import { useReportFocus } from '../layout/keyboard-scroll-view';
 import { usePalette } from '../theme/use-palette';
-import { Words } from '../words';
+import { Words } from '../display/text';
 
 /** iOS's decimal pad has no minus and no colon, and Android's number pad has no letters for "1h 30m". */
 export const KEYPADS = {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Icon } from '@/components/icon';
-import { Words } from '@/components/words';
+import { Icon } from '@/components/display/icon';
+import { Words } from '@/components/display/text';
 
 export const AiSummary = ({ text }: { text: string }) => (
   <View role="group" aria-label="AI summary" className="gap-2 rounded-card bg-clay-wash p-4">

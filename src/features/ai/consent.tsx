@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { RowCard } from '@/components/card';
-import { Disclosure } from '@/components/disclosure';
-import { Dialog } from '@/components/frames/dialog';
-import { Icon, type IconName } from '@/components/icon';
-import { Words } from '@/components/words';
-import { sumOf } from '@/domain/arithmetic';
-import type { Records, WeekRecord } from '@/domain/records';
-import { timeText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { Disclosure } from '@/components/controls/disclosure';
+import { Icon, type IconName } from '@/components/display/icon';
+import { Words } from '@/components/display/text';
+import { RowCard } from '@/components/layout/card';
+import { Dialog } from '@/components/overlays/dialog';
+import { timeText } from '@/domain/format/durations';
+import { sumOf } from '@/domain/model/arithmetic';
+import type { Records, WeekRecord } from '@/domain/model/records';
 import { AI_PROVIDER, hasAiConsent, recordsToSend, setAiConsent, type DraftRecords } from '@/state/ai';
 
 function countsOf({ weeks, areas, changeNotes }: DraftRecords): [IconName, string, number | string][] {

@@ -1,11 +1,11 @@
-import { Button, IconButton } from '@/components/button';
-import { Notice } from '@/components/notice';
-import { useIsCramped } from '@/components/theme/room';
-import { setDraftApplied } from '@/domain/draft';
-import type { Review } from '@/domain/entities';
+import { Button, IconButton } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { useIsCramped } from '@/components/theme/widths';
+import { setDraftApplied } from '@/domain/review/draft';
+import type { Review } from '@/domain/model/entities';
 import { cancelDraft } from '@/state/ai';
 
-import { attemptDecision } from '../common/attempt';
+import { attemptDecision } from '../common/dispatch';
 import { FailureNotice, WaitingNotice } from './request-notices';
 import type { DraftAccess } from './use-draft';
 

@@ -1,5 +1,5 @@
-import { Notice } from '@/components/notice';
-import { DRAFT_UNAVAILABLE } from '@/domain/draft';
+import { Notice } from '@/components/feedback/notice';
+import { DRAFT_UNAVAILABLE } from '@/domain/review/draft';
 
 export const WaitingNotice = ({ message, onCancel }: { message: string; onCancel: () => void }) => (
   <Notice

@@ -1,6 +1,6 @@
-import { Badge } from '@/components/badge';
-import type { Goal } from '@/domain/entities';
-import { trendOf } from '@/domain/outcome';
+import { Badge } from '@/components/display/badge';
+import type { Goal } from '@/domain/model/entities';
+import { trendOf } from '@/domain/week/outcome';
 
 const TONES = { better: 'grow', worse: 'test', level: 'ink' } as const;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useState, useSyncExternalStore } from 'react';
 
-import type { Records } from '@/domain/records';
+import type { Records } from '@/domain/model/records';
 import { useApp } from '@/state/store';
 
 type Navigation = { isFocused(): boolean; addListener(event: 'focus', listener: () => void): () => void };

@@ -1,11 +1,11 @@
-import { RowCard } from '@/components/card';
-import type { IconName } from '@/components/icon';
-import { PlainRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
-import { MIN_AREAS_TO_COMPARE } from '@/domain/comparison';
-import type { Records } from '@/domain/records';
-import { continuingCount } from '@/domain/review';
-import { RANGE_WEEKS } from '@/domain/timeline';
+import { RowCard } from '@/components/layout/card';
+import type { IconName } from '@/components/display/icon';
+import { PlainRow } from '@/components/controls/list-row';
+import { Notice } from '@/components/feedback/notice';
+import { MIN_AREAS_TO_COMPARE } from '@/domain/plan/comparison';
+import type { Records } from '@/domain/model/records';
+import { continuingCount } from '@/domain/review/answers';
+import { RANGE_WEEKS } from '@/domain/history/timeline';
 
 import type { Benefit } from './gate';
 

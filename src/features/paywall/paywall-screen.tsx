@@ -3,16 +3,17 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton } from '@/components/button';
-import { goBack } from '@/components/frames/leaving';
-import { showMessage } from '@/components/frames/messages';
-import { Screen } from '@/components/frames/screen';
-import { feelSuccess } from '@/components/haptics';
-import { Aside, Notice } from '@/components/notice';
-import { PageTitle } from '@/components/page-title';
-import { Words } from '@/components/words';
-import type { Offer, StoreTrouble } from '@/domain/subscription';
-import { counted } from '@/domain/wording';
+import { Button, IconButton } from '@/components/controls/button';
+import { feelSuccess } from '@/components/controls/haptics';
+import { Aside } from '@/components/display/icon-text';
+import { Words } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
+import { PageTitle } from '@/components/layout/page-title';
+import { showMessage } from '@/components/overlays/messages';
+import { goBack } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
+import { counted } from '@/domain/format/numbers';
+import type { Offer, StoreTrouble } from '@/domain/model/subscription';
 import { checkEntitlement, loadOffer, restorePurchases, subscribe, useAccess } from '@/state/subscription';
 
 import { useRecords } from '../common/use-records';

@@ -1,4 +1,4 @@
-import type { PurchaseOutcome, RestoreOutcome } from '@/domain/subscription';
+import type { PurchaseOutcome, RestoreOutcome } from '@/domain/model/subscription';
 
 /** What to say of each answer from the store. Cancelling is no error, so it has no words. */
 export const STORE_MESSAGES: Record<PurchaseOutcome | RestoreOutcome | 'opened', string | undefined> = {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { goToStep } from '@/domain/review';
+import { goToStep } from '@/domain/review/answers';
 import { checkEntitlement, isSubscribed, provideBilling } from '@/state/subscription';
 import { fakeBilling, useFakeStore } from '@dev/billing/fake-billing';
 import { sampleHistory } from '@dev/sample-history';

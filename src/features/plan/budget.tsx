@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Badge } from '@/components/badge';
-import { agreesTo } from '@/components/frames/questions';
-import { Words } from '@/components/words';
-import { budgetGapText } from '@/domain/plan-explanation';
-import { timeText } from '@/domain/wording';
+import { Badge } from '@/components/display/badge';
+import { Words } from '@/components/display/text';
+import { agreesTo } from '@/components/overlays/questions';
+import { timeText } from '@/domain/format/durations';
+import { budgetGapText } from '@/domain/plan/explanation';
 
 type Total = { totalMin: number; budgetMin: number };
 

@@ -1,19 +1,19 @@
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { announce } from '@/components/assistive';
-import { IconButton } from '@/components/button';
-import { Card } from '@/components/card';
-import { DecisionBadge } from '@/components/decision';
-import { Grid } from '@/components/grid';
-import { Aside } from '@/components/notice';
-import { Words } from '@/components/words';
-import { stepOnGrid } from '@/domain/allocation';
-import { stepComparedPlan } from '@/domain/comparison';
-import type { Decision, FocusArea, PlanName } from '@/domain/entities';
-import { spokenTime, timeText } from '@/domain/wording';
+import { announce } from '@/components/accessibility/assistive';
+import { IconButton } from '@/components/controls/button';
+import { DecisionBadge } from '@/components/controls/decision';
+import { AreaName } from '@/components/display/area-name';
+import { Aside } from '@/components/display/icon-text';
+import { Words } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { Grid } from '@/components/layout/grid';
+import { spokenTime, timeText } from '@/domain/format/durations';
+import type { Decision, FocusArea, PlanName } from '@/domain/model/entities';
+import { stepOnGrid } from '@/domain/plan/allocation';
+import { stepComparedPlan } from '@/domain/plan/comparison';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 
 type SideProps = { name: PlanName; area: FocusArea; minutes: number; budgetMin: number };
 

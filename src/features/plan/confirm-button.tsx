@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { Button } from '@/components/button';
+import { Button } from '@/components/controls/button';
 
 const DOUBLE_TAP_MS = 350;
 

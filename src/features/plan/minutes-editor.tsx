@@ -1,22 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { announce } from '@/components/assistive';
-import { IconButton } from '@/components/button';
+import { announce } from '@/components/accessibility/assistive';
+import { IconButton } from '@/components/controls/button';
+import { RangeSlider } from '@/components/controls/range-slider';
+import { AreaName } from '@/components/display/area-name';
 import { FieldNote, Input, KEYPADS } from '@/components/fields/text-field';
-import { RangeSlider } from '@/components/range-slider';
 import { useTextScale } from '@/components/theme/text-scale';
-import { stepOnGrid } from '@/domain/allocation';
-import { PLAN_FIELD } from '@/domain/duration-reader';
-import type { FocusArea, PlanLine } from '@/domain/entities';
-import { GRID_MIN } from '@/domain/limits';
-import type { Command } from '@/domain/records';
-import type { Result } from '@/domain/result';
-import { readDuration } from '@/domain/typed-input';
-import { spokenTime, timeText } from '@/domain/wording';
+import { spokenTime, timeText } from '@/domain/format/durations';
+import { PLAN_FIELD, readDuration } from '@/domain/input/duration-reader';
+import type { FocusArea, PlanLine } from '@/domain/model/entities';
+import { GRID_MIN } from '@/domain/model/limits';
+import type { Command } from '@/domain/model/records';
+import type { Result } from '@/domain/model/result';
+import { stepOnGrid } from '@/domain/plan/allocation';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 
 const FIELD_WIDTH = 82;
 

@@ -1,20 +1,21 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { Button } from '@/components/button';
-import { DecisionBadge, DecisionChoices } from '@/components/decision';
-import { Touch } from '@/components/touch';
-import { Words } from '@/components/words';
-import { withdrawArea } from '@/domain/areas';
-import type { Decision, FocusArea } from '@/domain/entities';
-import { editNextPlan, leaveRestUnplanned, spreadCut } from '@/domain/next-plan';
-import type { Remedy } from '@/domain/plan-explanation';
-import type { Command } from '@/domain/records';
-import { answerArea } from '@/domain/review';
-import { DECISION_WORDS, timeText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { DecisionBadge, DecisionChoices } from '@/components/controls/decision';
+import { Touch } from '@/components/controls/pressable';
+import { AreaName } from '@/components/display/area-name';
+import { Words } from '@/components/display/text';
+import { timeText } from '@/domain/format/durations';
+import { DECISION_WORDS } from '@/domain/format/labels';
+import { withdrawArea } from '@/domain/goal/areas';
+import type { Decision, FocusArea } from '@/domain/model/entities';
+import type { Command } from '@/domain/model/records';
+import type { Remedy } from '@/domain/plan/explanation';
+import { editNextPlan, leaveRestUnplanned, spreadCut } from '@/domain/plan/next-plan';
+import { answerArea } from '@/domain/review/answers';
 
-import { attempt, attemptDecision } from '../common/attempt';
+import { attempt, attemptDecision } from '../common/dispatch';
 import { MinutesEditor } from './minutes-editor';
 
 const REMEDIES: Record<Remedy | 'withdraw', { label: string; command: Command<string> }> = {

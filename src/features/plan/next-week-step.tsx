@@ -1,30 +1,31 @@
 import { useState } from 'react';
 
-import { Segments } from '@/components/choices';
-import { useHardwareBack } from '@/components/frames/hardware-back';
-import { StepButtons } from '@/components/frames/leaving';
-import { showMessage } from '@/components/frames/messages';
-import { agreesTo } from '@/components/frames/questions';
-import { Screen } from '@/components/frames/screen';
-import { feelSuccess } from '@/components/haptics';
-import { Notice } from '@/components/notice';
-import { PageTitle } from '@/components/page-title';
-import { totalPlanned } from '@/domain/allocation';
-import { confirmNextWeek, confirmNotes, nextWeekSpan } from '@/domain/close-week';
-import { continuing, nextPlan, previewRows } from '@/domain/next-plan';
-import { movedMinutes } from '@/domain/plan-explanation';
-import { progressOf } from '@/domain/review';
-import { spanText, timeText } from '@/domain/wording';
+import { feelSuccess } from '@/components/controls/haptics';
+import { Segments } from '@/components/controls/segmented-control';
+import { Notice } from '@/components/feedback/notice';
+import { PageTitle } from '@/components/layout/page-title';
+import { showMessage } from '@/components/overlays/messages';
+import { agreesTo } from '@/components/overlays/questions';
+import { useHardwareBack } from '@/components/screens/hardware-back';
+import { StepButtons } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
+import { confirmNextWeek, confirmNotes, nextWeekSpan } from '@/domain/confirm/close-week';
+import { spanText } from '@/domain/format/days';
+import { timeText } from '@/domain/format/durations';
+import { movedMinutes } from '@/domain/plan/explanation';
+import { continuing, nextPlan, previewRows } from '@/domain/plan/next-plan';
+import { progressOf } from '@/domain/review/answers';
+import { totalPlanned } from '@/domain/week/totals';
 import { useApp, useToday } from '@/state/store';
 import { useAccess } from '@/state/subscription';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
 import { withPlus } from '../paywall/gate';
 import { acceptsTotal, BudgetLine } from './budget';
-import { ChoosePlanButtons, PlanCompare } from './plan-compare';
 import { ConfirmButton } from './confirm-button';
 import { addForNextWeek, NextPlanEditor } from './next-plan-editor';
+import { ChoosePlanButtons, PlanCompare } from './plan-compare';
 
 async function askForAnArea() {
   const question = {

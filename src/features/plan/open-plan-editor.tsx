@@ -1,12 +1,11 @@
-import { Button } from '@/components/button';
-import { Card, RowCard } from '@/components/card';
-import { totalPlanned } from '@/domain/allocation';
-import { fitOpenPlan, planArea } from '@/domain/open-plan';
-import { activeAreas, type Records } from '@/domain/records';
-import { areaTime, budgetOf } from '@/domain/week-time';
-import { timeText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { Card, RowCard } from '@/components/layout/card';
+import { timeText } from '@/domain/format/durations';
+import { activeAreas, type Records } from '@/domain/model/records';
+import { fitOpenPlan, planArea } from '@/domain/plan/open-plan';
+import { areaTime, budgetOf, totalPlanned } from '@/domain/week/totals';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { MinutesEditor } from './minutes-editor';
 import { PlanBar } from './plan-bar';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { SplitBar } from '@/components/charts/bars';
+import { Words } from '@/components/display/text';
 import { useTextScale } from '@/components/theme/text-scale';
-import { Words } from '@/components/words';
-import type { FocusArea } from '@/domain/entities';
-import { spokenTime } from '@/domain/wording';
+import { spokenTime } from '@/domain/format/durations';
+import type { FocusArea } from '@/domain/model/entities';
 
 const LABEL_WIDTH = 74;
 

@@ -1,29 +1,29 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { agreesTo } from '@/components/frames/questions';
-import { Grid } from '@/components/grid';
-import { NothingYet } from '@/components/nothing-yet';
-import { Aside } from '@/components/notice';
+import { Button } from '@/components/controls/button';
+import { Aside } from '@/components/display/icon-text';
+import { NothingYet } from '@/components/feedback/empty-state';
+import { Card } from '@/components/layout/card';
+import { Grid } from '@/components/layout/grid';
+import { agreesTo } from '@/components/overlays/questions';
+import { timeText } from '@/domain/format/durations';
+import { evidenceFor } from '@/domain/history/evidence';
+import type { PlanName } from '@/domain/model/entities';
+import { rowFor, type Records } from '@/domain/model/records';
 import {
   choosePlan,
   comparedPlans,
   hasUncomparedEdits,
   MIN_AREAS_TO_COMPARE,
   restartComparison,
-} from '@/domain/comparison';
-import type { PlanName } from '@/domain/entities';
-import { evidenceFor } from '@/domain/evidence';
-import { DISCLAIMER, evidenceSentence } from '@/domain/evidence-wording';
-import { continuing, previewRows } from '@/domain/next-plan';
-import { rowFor, type Records } from '@/domain/records';
-import { answerFor, progressOf } from '@/domain/review';
-import { notesIn } from '@/domain/week-time';
-import { timeText } from '@/domain/wording';
+} from '@/domain/plan/comparison';
+import { continuing, previewRows } from '@/domain/plan/next-plan';
+import { answerFor, progressOf } from '@/domain/review/answers';
+import { notesIn } from '@/domain/week/totals';
+import { DISCLAIMER, evidenceSentence } from '@/domain/wording/evidence';
 import { useApp } from '@/state/store';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
 import { ComparedArea } from './compared-area';
 import { addForNextWeek } from './next-plan-editor';

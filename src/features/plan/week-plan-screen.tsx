@@ -1,10 +1,9 @@
-import { Button } from '@/components/button';
-import { BackButton, goBack } from '@/components/frames/leaving';
-import { Screen } from '@/components/frames/screen';
-import { PageTitle } from '@/components/page-title';
-import { totalPlanned } from '@/domain/allocation';
-import { budgetOf } from '@/domain/week-time';
-import { spanText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { PageTitle } from '@/components/layout/page-title';
+import { BackButton, goBack } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
+import { spanText } from '@/domain/format/days';
+import { budgetOf, totalPlanned } from '@/domain/week/totals';
 import { track } from '@/state/analytics';
 
 import { useRecords } from '../common/use-records';

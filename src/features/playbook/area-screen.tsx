@@ -1,27 +1,28 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/badge';
-import { Button, IconButton } from '@/components/button';
-import { Card } from '@/components/card';
-import { DecisionBadge } from '@/components/decision';
-import { Figures, NO_FIGURE, timeFigure, type Figure } from '@/components/figures';
-import { BackButton } from '@/components/frames/leaving';
-import { ListScreen } from '@/components/frames/screen';
-import { PageTitle } from '@/components/page-title';
-import { RailStop } from '@/components/rail';
+import { Button, IconButton } from '@/components/controls/button';
+import { DecisionBadge } from '@/components/controls/decision';
+import { Badge } from '@/components/display/badge';
+import { Figures, NO_FIGURE, timeFigure, type Figure } from '@/components/display/stats';
+import { Words } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { PageTitle } from '@/components/layout/page-title';
+import { RailStop } from '@/components/layout/timeline-item';
+import { BackButton } from '@/components/screens/leaving';
+import { ListScreen } from '@/components/screens/screen';
 import { usePalette } from '@/components/theme/use-palette';
-import { Words } from '@/components/words';
-import { reactivateArea } from '@/domain/areas';
-import type { FocusArea } from '@/domain/entities';
-import { areaSummary, areaWeek, weeksOfArea } from '@/domain/playbook';
-import { findArea, type Records, type WeekRecord } from '@/domain/records';
-import { counted, numberText, spanText } from '@/domain/wording';
+import { spanText } from '@/domain/format/days';
+import { counted, numberText } from '@/domain/format/numbers';
+import { reactivateArea } from '@/domain/goal/areas';
+import { areaSummary, areaWeek, weeksOfArea } from '@/domain/history/playbook';
+import type { FocusArea } from '@/domain/model/entities';
+import { findArea, type Records, type WeekRecord } from '@/domain/model/records';
 import { useToday } from '@/state/store';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
-import { offerTime } from './offer-time';
+import { offerTime } from '../goal/offer-time';
 import { VerdictLines } from './verdict-lines';
 
 function figuresOf(records: Records, area: FocusArea): Figure[] {

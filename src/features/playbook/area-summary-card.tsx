@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { DecisionBadge, DecisionStrip } from '@/components/decision';
-import { Icon } from '@/components/icon';
-import { Touch } from '@/components/touch';
-import { Words } from '@/components/words';
-import type { FocusArea } from '@/domain/entities';
-import { areaSummary } from '@/domain/playbook';
-import type { Records } from '@/domain/records';
-import { counted, DECISION_WORDS, timeText } from '@/domain/wording';
+import { DecisionBadge, DecisionStrip } from '@/components/controls/decision';
+import { Touch } from '@/components/controls/pressable';
+import { AreaName } from '@/components/display/area-name';
+import { Badge } from '@/components/display/badge';
+import { Icon } from '@/components/display/icon';
+import { Words } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { timeText } from '@/domain/format/durations';
+import { DECISION_WORDS } from '@/domain/format/labels';
+import { counted } from '@/domain/format/numbers';
+import { areaSummary } from '@/domain/history/playbook';
+import type { FocusArea } from '@/domain/model/entities';
+import type { Records } from '@/domain/model/records';
 
 const DECISIONS_SHOWN = 8;
 

@@ -1,31 +1,32 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { Card, RowCard } from '@/components/card';
-import { DecisionBadge } from '@/components/decision';
-import { Figures, NO_FIGURE, timeFigure } from '@/components/figures';
-import { BackButton } from '@/components/frames/leaving';
-import { ListScreen } from '@/components/frames/screen';
-import { Aside } from '@/components/notice';
-import { PageTitle, SectionTitle } from '@/components/page-title';
-import { Words } from '@/components/words';
-import { totalPlanned } from '@/domain/allocation';
-import { diaryOf } from '@/domain/diary';
-import type { PlanComparison } from '@/domain/entities';
-import { DISCLAIMER } from '@/domain/evidence-wording';
-import { measureOf, readOutcome } from '@/domain/outcome';
-import { areaWeek } from '@/domain/playbook';
-import { rowFor, type Records, type WeekRecord } from '@/domain/records';
-import { totalLogged, weekTime } from '@/domain/week-time';
-import { bridgeNote } from '@/domain/week-timing';
-import { amountText, dayText, signed, spanText, timeText } from '@/domain/wording';
+import { DecisionBadge } from '@/components/controls/decision';
+import { AreaName } from '@/components/display/area-name';
+import { Aside } from '@/components/display/icon-text';
+import { Figures, NO_FIGURE, timeFigure } from '@/components/display/stats';
+import { Words } from '@/components/display/text';
+import { Card, RowCard } from '@/components/layout/card';
+import { PageTitle, SectionTitle } from '@/components/layout/page-title';
+import { BackButton } from '@/components/screens/leaving';
+import { ListScreen } from '@/components/screens/screen';
+import { dayText, spanText } from '@/domain/format/days';
+import { timeText } from '@/domain/format/durations';
+import { amountText, signed } from '@/domain/format/numbers';
+import { areaWeek } from '@/domain/history/playbook';
+import type { PlanComparison } from '@/domain/model/entities';
+import { rowFor, type Records, type WeekRecord } from '@/domain/model/records';
+import { bridgeNote } from '@/domain/week/dates';
+import { diaryOf } from '@/domain/week/entry-list';
+import { measureOf, readOutcome } from '@/domain/week/outcome';
+import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
+import { DISCLAIMER } from '@/domain/wording/evidence';
 import { useToday } from '@/state/store';
 
 import { AiSummary } from '../ai/ai-summary';
 import { useRecords } from '../common/use-records';
 import { PlanBar } from '../plan/plan-bar';
-import { DiaryLine } from '../week/diary-line';
+import { DiaryLine } from '../week/entry-list-row';
 import { VerdictLines } from './verdict-lines';
 
 function Totals({ records, week }: { records: Records; week: WeekRecord }) {

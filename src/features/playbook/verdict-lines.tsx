@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
 import { PlanProgress } from '@/components/charts/bars';
-import { Aside } from '@/components/notice';
-import { Words } from '@/components/words';
-import type { AreaWeek } from '@/domain/playbook';
-import { timeText, verdictText } from '@/domain/wording';
+import { Aside } from '@/components/display/icon-text';
+import { Words } from '@/components/display/text';
+import { timeText } from '@/domain/format/durations';
+import { verdictText } from '@/domain/format/labels';
+import type { AreaWeek } from '@/domain/history/playbook';
 
 /** One area's week as it was lived and judged. */
 export const VerdictLines = ({ area, plannedMin, loggedMin, verdict, notes }: AreaWeek) => (

@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Card } from '@/components/card';
 import { loggedShares, SplitBar } from '@/components/charts/bars';
-import { Icon } from '@/components/icon';
-import { Touch } from '@/components/touch';
-import { Words } from '@/components/words';
-import { totalPlanned } from '@/domain/allocation';
-import { DECISIONS } from '@/domain/entities';
-import { chipText, hasCurrentMeasure, measureOf, readOutcome } from '@/domain/outcome';
-import type { Records, WeekRecord } from '@/domain/records';
-import { totalLogged, weekTime } from '@/domain/week-time';
-import { DECISION_WORDS, spanText, timeText } from '@/domain/wording';
+import { Touch } from '@/components/controls/pressable';
+import { Icon } from '@/components/display/icon';
+import { Words } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { spanText } from '@/domain/format/days';
+import { timeText } from '@/domain/format/durations';
+import { DECISION_WORDS } from '@/domain/format/labels';
+import { DECISIONS } from '@/domain/model/entities';
+import type { Records, WeekRecord } from '@/domain/model/records';
+import { chipText, hasCurrentMeasure, measureOf, readOutcome } from '@/domain/week/outcome';
+import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
 import { useToday } from '@/state/store';
 
 import { OutcomeBadge } from '../common/outcome-badge';

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { AreaName } from '@/components/area-name';
-import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { Notice } from '@/components/notice';
-import { takeSuggestion } from '@/domain/draft';
-import type { Verdict } from '@/domain/entities';
-import type { Answer } from '@/domain/review';
-import { CHECK_WORDS, DECISION_WORDS } from '@/domain/wording';
+import { AreaName } from '@/components/display/area-name';
+import { Badge } from '@/components/display/badge';
+import { Notice } from '@/components/feedback/notice';
+import { Card } from '@/components/layout/card';
+import { CHECK_WORDS, DECISION_WORDS } from '@/domain/format/labels';
+import type { Verdict } from '@/domain/model/entities';
+import type { Answer } from '@/domain/review/answers';
+import { takeSuggestion } from '@/domain/review/draft';
 
-import { attemptDecision } from '../common/attempt';
+import { attemptDecision } from '../common/dispatch';
 
 const inWords = ({ impact, hypothesisCheck, decision, action }: Verdict): Record<keyof Verdict, string> => ({
   impact: `impact ${impact}`,

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
-import { Choices } from '@/components/choices';
-import { Words } from '@/components/words';
-import { CHECKS } from '@/domain/entities';
-import type { Records } from '@/domain/records';
-import { answerArea, answersOf, lastVerdict } from '@/domain/review';
-import { CHECK_WORDS } from '@/domain/wording';
+import { Choices } from '@/components/controls/radio-group';
+import { Words } from '@/components/display/text';
+import { CHECK_WORDS } from '@/domain/format/labels';
+import { lastVerdict } from '@/domain/history/past-reviews';
+import { CHECKS } from '@/domain/model/entities';
+import type { Records } from '@/domain/model/records';
+import { answerArea, answersOf } from '@/domain/review/answers';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
 
 const OPTIONS = CHECKS.map((value) => ({ value, label: CHECK_WORDS[value] }));

@@ -1,15 +1,16 @@
-import { Button } from '@/components/button';
-import { DecisionChoices } from '@/components/decision';
+import { Button } from '@/components/controls/button';
+import { DecisionChoices } from '@/components/controls/decision';
+import { Words } from '@/components/display/text';
 import { FieldNote, Input } from '@/components/fields/text-field';
-import { Words } from '@/components/words';
-import { hintFor, takeHints, untakenHints } from '@/domain/hints';
-import { MAX_LENGTH } from '@/domain/limits';
-import type { Records } from '@/domain/records';
-import { answerArea, answersOf, type Answer } from '@/domain/review';
-import { areaTime } from '@/domain/week-time';
-import { DECISION_WORDS, timeText, verdictText } from '@/domain/wording';
+import { timeText } from '@/domain/format/durations';
+import { DECISION_WORDS, verdictText } from '@/domain/format/labels';
+import { MAX_LENGTH } from '@/domain/model/limits';
+import type { Records } from '@/domain/model/records';
+import { answerArea, answersOf, type Answer } from '@/domain/review/answers';
+import { hintFor, takeHints, untakenHints } from '@/domain/review/hints';
+import { areaTime } from '@/domain/week/totals';
 
-import { attempt, attemptDecision } from '../common/attempt';
+import { attempt, attemptDecision } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
 
 function recap(records: Records, answer: Answer): string | undefined {

@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { Badge } from '@/components/badge';
-import { Card, Rule } from '@/components/card';
-import { Disclosure } from '@/components/disclosure';
-import { Figures, NO_FIGURE, timeFigure, type Figure } from '@/components/figures';
-import { Aside, Notice } from '@/components/notice';
-import { Words } from '@/components/words';
-import { comparableWeeks, evidenceFor, MIN_CLOSED_WEEKS, type AreaEvidence } from '@/domain/evidence';
-import { DISCLAIMER, PATTERN_WORDS, patternSentence } from '@/domain/evidence-wording';
-import { NO_PREVIOUS_WEEK, readOutcome } from '@/domain/outcome';
-import type { Records } from '@/domain/records';
-import { progressOf } from '@/domain/review';
-import { dayText, percentText, signed } from '@/domain/wording';
+import { Disclosure } from '@/components/controls/disclosure';
+import { AreaName } from '@/components/display/area-name';
+import { Badge } from '@/components/display/badge';
+import { Aside } from '@/components/display/icon-text';
+import { Figures, NO_FIGURE, timeFigure, type Figure } from '@/components/display/stats';
+import { Words } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
+import { Card, Rule } from '@/components/layout/card';
+import { dayText } from '@/domain/format/days';
+import { percentText, signed } from '@/domain/format/numbers';
+import { comparableWeeks, evidenceFor, MIN_CLOSED_WEEKS, type AreaEvidence } from '@/domain/history/evidence';
+import type { Records } from '@/domain/model/records';
+import { progressOf } from '@/domain/review/answers';
+import { NO_PREVIOUS_WEEK, readOutcome } from '@/domain/week/outcome';
+import { DISCLAIMER, PATTERN_WORDS, patternSentence } from '@/domain/wording/evidence';
 
 import { AiSummary } from '../ai/ai-summary';
 import { PatternWeeks } from './pattern-weeks';

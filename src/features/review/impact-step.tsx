@@ -1,16 +1,17 @@
 import { View } from 'react-native';
 
-import { Badge } from '@/components/badge';
-import { Choices } from '@/components/choices';
-import { RangeSlider } from '@/components/range-slider';
-import { Words } from '@/components/words';
-import { IMPACTS, type FocusArea, type Impact } from '@/domain/entities';
-import type { Records } from '@/domain/records';
-import { answerArea, answersOf } from '@/domain/review';
-import { areaTime } from '@/domain/week-time';
-import { IMPACT_WORDS, timeText } from '@/domain/wording';
+import { Choices } from '@/components/controls/radio-group';
+import { RangeSlider } from '@/components/controls/range-slider';
+import { Badge } from '@/components/display/badge';
+import { Words } from '@/components/display/text';
+import { timeText } from '@/domain/format/durations';
+import { IMPACT_WORDS } from '@/domain/format/labels';
+import { IMPACTS, type FocusArea, type Impact } from '@/domain/model/entities';
+import type { Records } from '@/domain/model/records';
+import { answerArea, answersOf } from '@/domain/review/answers';
+import { areaTime } from '@/domain/week/totals';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
 
 const OPTIONS = IMPACTS.map((value) => ({

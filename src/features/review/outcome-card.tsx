@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/badge';
-import { Button, IconButton } from '@/components/button';
-import { Card } from '@/components/card';
 import { OutcomeChart } from '@/components/charts/lazy-charts';
-import { useIsCramped } from '@/components/theme/room';
-import { Words } from '@/components/words';
-import { exactChange } from '@/domain/arithmetic';
-import type { Goal } from '@/domain/entities';
+import { Button, IconButton } from '@/components/controls/button';
+import { Badge } from '@/components/display/badge';
+import { Words } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { useIsCramped } from '@/components/theme/widths';
+import { namedDayText, spanText } from '@/domain/format/days';
+import { amountText, numberText, signed } from '@/domain/format/numbers';
+import { outcomePoints, recentSlots } from '@/domain/history/timeline';
+import { exactChange } from '@/domain/model/arithmetic';
+import type { Goal } from '@/domain/model/entities';
+import type { Records } from '@/domain/model/records';
+import { reviewableDays } from '@/domain/week/dates';
 import {
   comparisonText,
   measuredWeeks,
@@ -16,11 +21,7 @@ import {
   reachesTarget,
   readOutcome,
   trendOf,
-} from '@/domain/outcome';
-import type { Records } from '@/domain/records';
-import { outcomePoints, recentSlots } from '@/domain/timeline';
-import { reviewableDays } from '@/domain/week-timing';
-import { amountText, namedDayText, numberText, signed, spanText } from '@/domain/wording';
+} from '@/domain/week/outcome';
 import { useToday } from '@/state/store';
 
 import { OutcomeBadge } from '../common/outcome-badge';

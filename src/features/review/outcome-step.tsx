@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Dot } from '@/components/area-name';
-import { Button } from '@/components/button';
-import { Card, Rule } from '@/components/card';
-import { Notice } from '@/components/notice';
-import { Words } from '@/components/words';
-import { saveOutcome } from '@/domain/entries';
-import { findArea, type Records } from '@/domain/records';
-import { lastVerdict } from '@/domain/review';
-import { isLate, notesIn } from '@/domain/week-time';
-import { amountText, dayText, weekdayText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { Dot } from '@/components/display/area-name';
+import { Words } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
+import { Card, Rule } from '@/components/layout/card';
+import { dayText, weekdayText } from '@/domain/format/days';
+import { amountText } from '@/domain/format/numbers';
+import { lastVerdict } from '@/domain/history/past-reviews';
+import { findArea, type Records } from '@/domain/model/records';
+import { saveOutcome } from '@/domain/week/entries';
+import { isLate, notesIn } from '@/domain/week/totals';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { OutcomeCard } from './outcome-card';
 
 /** A value entered on Monday is often meant for the week just ended. */

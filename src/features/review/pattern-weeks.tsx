@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { useIsCramped } from '@/components/theme/room';
-import { Words } from '@/components/words';
-import type { Pattern } from '@/domain/evidence';
-import { counted, signed, spanText, timeText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { Words } from '@/components/display/text';
+import { useIsCramped } from '@/components/theme/widths';
+import { spanText } from '@/domain/format/days';
+import { timeText } from '@/domain/format/durations';
+import { counted, signed } from '@/domain/format/numbers';
+import type { Pattern } from '@/domain/history/evidence';
 import { useToday } from '@/state/store';
 
 const WEEKS_AT_A_TIME = 12;

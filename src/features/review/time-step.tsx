@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { Badge } from '@/components/badge';
-import { Button } from '@/components/button';
-import { RowCard } from '@/components/card';
 import { PlannedActualChart } from '@/components/charts/lazy-charts';
-import { Notice } from '@/components/notice';
-import { Words } from '@/components/words';
-import { totalPlanned } from '@/domain/allocation';
-import type { Records } from '@/domain/records';
-import { againstPlanText, totalLate, totalLogged, weekTime } from '@/domain/week-time';
-import { shortWeekNote } from '@/domain/week-timing';
-import { dayText, timeText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { AreaName } from '@/components/display/area-name';
+import { Badge } from '@/components/display/badge';
+import { Words } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
+import { RowCard } from '@/components/layout/card';
+import { dayText } from '@/domain/format/days';
+import { timeText } from '@/domain/format/durations';
+import type { Records } from '@/domain/model/records';
+import { shortWeekNote } from '@/domain/week/dates';
+import { againstPlanText, totalLate, totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
 
 export function TimeStep({ records }: { records: Records }) {
   const { open } = records;

@@ -1,4 +1,4 @@
-import { SwitchRow } from '@/components/list-row';
+import { SwitchRow } from '@/components/controls/list-row';
 import { setAnalytics } from '@/state/analytics';
 import { useApp } from '@/state/store';
 

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/card';
-import { BackButton } from '@/components/frames/leaving';
-import { Screen } from '@/components/frames/screen';
-import { IconTile, type IconName } from '@/components/icon';
-import { PageTitle } from '@/components/page-title';
-import { Words } from '@/components/words';
+import { Card } from '@/components/layout/card';
+import { BackButton } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
+import { IconTile, type IconName } from '@/components/display/icon';
+import { PageTitle } from '@/components/layout/page-title';
+import { Words } from '@/components/display/text';
 import { AI_PROVIDER } from '@/state/ai';
 
 const WAYS_OUT: { icon: IconName; title: string; text: string }[] = [

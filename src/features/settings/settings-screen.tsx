@@ -1,20 +1,21 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 
-import { RowCard } from '@/components/card';
-import { showMessage } from '@/components/frames/messages';
-import { Screen } from '@/components/frames/screen';
-import { LinkRow, PlainRow } from '@/components/list-row';
-import { PageTitle, SectionTitle } from '@/components/page-title';
-import { Words } from '@/components/words';
-import { dayOfInstant } from '@/domain/calendar';
-import { fullDayText, timeText, WEEKDAY_NAMES } from '@/domain/wording';
+import { LinkRow, PlainRow } from '@/components/controls/list-row';
+import { Words } from '@/components/display/text';
+import { RowCard } from '@/components/layout/card';
+import { PageTitle, SectionTitle } from '@/components/layout/page-title';
+import { showMessage } from '@/components/overlays/messages';
+import { Screen } from '@/components/screens/screen';
+import { fullDayText, WEEKDAY_NAMES } from '@/domain/format/days';
+import { timeText } from '@/domain/format/durations';
+import { dayOfInstant } from '@/domain/model/calendar';
 import { AI_PROVIDER, setAiConsent } from '@/state/ai';
 import { useApp } from '@/state/store';
 
+import { deleteEverything, exportRecords, restoreFromFile } from '../backup/flows';
 import { useRecords } from '../common/use-records';
 import { AnalyticsRow } from './analytics-row';
-import { deleteEverything, exportRecords, restoreFromFile } from './data-flows';
 import { SubscriptionRows } from './subscription-rows';
 
 const dateOf = (instant: string) => fullDayText(dayOfInstant(instant));

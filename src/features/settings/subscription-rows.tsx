@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { Badge } from '@/components/badge';
-import { RowCard } from '@/components/card';
-import { showMessage } from '@/components/frames/messages';
-import { LinkRow, PlainRow } from '@/components/list-row';
+import { Badge } from '@/components/display/badge';
+import { RowCard } from '@/components/layout/card';
+import { showMessage } from '@/components/overlays/messages';
+import { LinkRow, PlainRow } from '@/components/controls/list-row';
 import { manageSubscription, restorePurchases, useAccess } from '@/state/subscription';
 
 import { openPaywall } from '../paywall/gate';

@@ -1,15 +1,14 @@
-import { RowCard } from '@/components/card';
-import { StepButtons } from '@/components/frames/leaving';
-import { Screen } from '@/components/frames/screen';
-import { feelSuccess } from '@/components/haptics';
-import { PageTitle } from '@/components/page-title';
-import { totalPlanned } from '@/domain/allocation';
-import { confirmFirstWeek, firstWeekSpan } from '@/domain/setup';
-import { budgetOf } from '@/domain/week-time';
-import { spanText } from '@/domain/wording';
+import { feelSuccess } from '@/components/controls/haptics';
+import { RowCard } from '@/components/layout/card';
+import { PageTitle } from '@/components/layout/page-title';
+import { StepButtons } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
+import { spanText } from '@/domain/format/days';
+import { confirmFirstWeek, firstWeekSpan } from '@/domain/goal/setup';
+import { budgetOf, totalPlanned } from '@/domain/week/totals';
 import { useToday } from '@/state/store';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
 import { acceptsTotal, BudgetLine } from '../plan/budget';
 import { ConfirmButton } from '../plan/confirm-button';

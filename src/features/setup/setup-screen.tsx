@@ -3,22 +3,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { Button } from '@/components/button';
-import { useHardwareBack } from '@/components/frames/hardware-back';
-import { agreesToDiscard, StepButtons } from '@/components/frames/leaving';
-import { clearMessage } from '@/components/frames/messages';
-import { Screen } from '@/components/frames/screen';
-import { PageTitle } from '@/components/page-title';
-import { areaListForm, asTypedGoal, goalForm } from '@/domain/forms';
-import { canRedoSetup } from '@/domain/setup';
-import { findTemplate, startingSetup } from '@/domain/templates';
+import { Button } from '@/components/controls/button';
+import { useHardwareBack } from '@/components/screens/hardware-back';
+import { agreesToDiscard, StepButtons } from '@/components/screens/leaving';
+import { clearMessage } from '@/components/overlays/messages';
+import { Screen } from '@/components/screens/screen';
+import { PageTitle } from '@/components/layout/page-title';
+import { areaListForm, asTypedGoal, goalForm } from '@/domain/input/forms';
+import { canRedoSetup } from '@/domain/goal/setup';
+import { findTemplate, startingSetup } from '@/domain/goal/templates';
 import { setSetup } from '@/state/setup';
 import { useApp } from '@/state/store';
 
-import { AreaListFields } from './area-list-fields';
-import { suggestDirection } from './direction';
+import { AreaListFields } from '../goal/area-list-fields';
+import { suggestDirection } from '../goal/direction';
 import { FirstPlanStep } from './first-plan-step';
-import { GoalFields } from './goal-fields';
+import { GoalFields } from '../goal/goal-fields';
 
 type Step = 'goal' | 'areas' | 'plan';
 

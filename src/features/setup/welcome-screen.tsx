@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { Image, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { RowCard } from '@/components/card';
-import { Screen } from '@/components/frames/screen';
-import type { IconName } from '@/components/icon';
-import { LinkRow } from '@/components/list-row';
-import { Aside } from '@/components/notice';
-import { SectionTitle } from '@/components/page-title';
-import { useIsCramped } from '@/components/theme/room';
-import { Words } from '@/components/words';
-import { ROLE_TEMPLATES, type RoleId } from '@/domain/templates';
+import { Button } from '@/components/controls/button';
+import { LinkRow } from '@/components/controls/list-row';
+import type { IconName } from '@/components/display/icon';
+import { Aside } from '@/components/display/icon-text';
+import { Words } from '@/components/display/text';
+import { RowCard } from '@/components/layout/card';
+import { SectionTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/screens/screen';
+import { useIsCramped } from '@/components/theme/widths';
+import { ROLE_TEMPLATES, type RoleId } from '@/domain/goal/templates';
 
-import { restoreFromFile } from '../settings/data-flows';
+import { restoreFromFile } from '../backup/flows';
 
 const ROLE_ICONS: Record<RoleId, IconName> = {
   sales: 'phone-call',

@@ -1,11 +1,11 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 
-import { RowCard } from '@/components/card';
-import { Screen } from '@/components/frames/screen';
-import { LinkRow } from '@/components/list-row';
-import { PageTitle } from '@/components/page-title';
+import { RowCard } from '@/components/layout/card';
+import { Screen } from '@/components/screens/screen';
+import { LinkRow } from '@/components/controls/list-row';
+import { PageTitle } from '@/components/layout/page-title';
 
-import { exportRecords } from '../settings/data-flows';
+import { exportRecords } from '../backup/flows';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const goHome = () => {

@@ -4,7 +4,7 @@ import { usePalette } from '@/components/theme/use-palette';
 import { useApp } from '@/state/store';
 
 import { ScreenTracker } from './screen-tracker';
-import { useUpkeep } from './use-upkeep';
+import { useUpkeep } from './use-app-lifecycle';
 
 const AS_SHEET = {
   presentation: 'transparentModal',

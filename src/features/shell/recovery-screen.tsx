@@ -1,14 +1,14 @@
-import { RowCard } from '@/components/card';
-import { showMessage } from '@/components/frames/messages';
-import { Screen } from '@/components/frames/screen';
-import { LinkRow } from '@/components/list-row';
-import { PageTitle } from '@/components/page-title';
+import { RowCard } from '@/components/layout/card';
+import { showMessage } from '@/components/overlays/messages';
+import { Screen } from '@/components/screens/screen';
+import { LinkRow } from '@/components/controls/list-row';
+import { PageTitle } from '@/components/layout/page-title';
 import { exportRawData } from '@/state/backups';
 import { loadRecords } from '@/state/launch';
 import { useApp } from '@/state/store';
 
-import { succeeded } from '../common/attempt';
-import { deleteEverything, restoreFromFile } from '../settings/data-flows';
+import { succeeded } from '../common/dispatch';
+import { deleteEverything, restoreFromFile } from '../backup/flows';
 
 async function tryAgain() {
   await loadRecords();

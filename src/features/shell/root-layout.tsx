@@ -4,8 +4,8 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
-import { StandingNotice } from '@/components/frames/screen';
-import { SwipeRoot } from '@/components/swipe-row';
+import { StandingNotice } from '@/components/screens/screen';
+import { SwipeRoot } from '@/components/controls/swipe-row';
 import { startLoadingFonts } from '@/components/theme/font-files';
 import { useAreFontsReady } from '@/components/theme/use-fonts';
 import { loadRecords } from '@/state/launch';

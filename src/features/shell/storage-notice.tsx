@@ -1,9 +1,9 @@
-import { Notice } from '@/components/notice';
+import { Notice } from '@/components/feedback/notice';
 import { dismissFallbackNotice } from '@/state/launch';
 import { saveSoon } from '@/state/saving';
 import { useApp } from '@/state/store';
 
-import { exportRecords } from '../settings/data-flows';
+import { exportRecords } from '../backup/flows';
 
 export function StorageNotice() {
   const saveFailure = useApp((state) => state.saveFailure);

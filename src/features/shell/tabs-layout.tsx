@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
-import { useOutOfReach } from '@/components/frames/frame';
-import { Icon } from '@/components/icon';
-import { PageFade } from '@/components/page-fade';
-import { useIsCramped } from '@/components/theme/room';
+import { useOutOfReach } from '@/components/screens/frame';
+import { Icon } from '@/components/display/icon';
+import { PageFade } from '@/components/layout/page-fade';
+import { useIsCramped } from '@/components/theme/widths';
 import { GUTTER, SHADOWS, TAB_BAR_HEIGHT } from '@/components/theme/shape';
-import { Touch } from '@/components/touch';
-import { Words } from '@/components/words';
+import { Touch } from '@/components/controls/pressable';
+import { Words } from '@/components/display/text';
 
 const TABS = [
   { name: 'index', label: 'This Week', icon: 'sun' },

@@ -1,22 +1,24 @@
 import { View } from 'react-native';
 
-import { AreaName, Legend } from '@/components/area-name';
-import { Card } from '@/components/card';
 import { Canvas, WeekLabels } from '@/components/charts/canvas';
 import { OutcomeChart, StackedTimeChart } from '@/components/charts/lazy-charts';
-import { DecisionBadge, DecisionStrip } from '@/components/decision';
-import { Disclosure } from '@/components/disclosure';
-import { Figures, NO_FIGURE, timeFigure } from '@/components/figures';
-import { useCardWidth } from '@/components/theme/room';
-import { Words } from '@/components/words';
-import { totalPlanned } from '@/domain/allocation';
-import { exactChange, sum, sumOf } from '@/domain/arithmetic';
-import { DECISIONS } from '@/domain/entities';
-import { verdictIn } from '@/domain/playbook';
-import type { Records } from '@/domain/records';
-import { outcomePoints, weeksIn, type Slot } from '@/domain/timeline';
-import { timeAcross, tookPart, totalLogged, weekTime } from '@/domain/week-time';
-import { counted, dayText, DECISION_WORDS, percentText, signed, spanText, timeText } from '@/domain/wording';
+import { DecisionBadge, DecisionStrip } from '@/components/controls/decision';
+import { Disclosure } from '@/components/controls/disclosure';
+import { AreaName, Legend } from '@/components/display/area-name';
+import { Figures, NO_FIGURE, timeFigure } from '@/components/display/stats';
+import { Words } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { useCardWidth } from '@/components/theme/widths';
+import { dayText, spanText } from '@/domain/format/days';
+import { timeText } from '@/domain/format/durations';
+import { DECISION_WORDS } from '@/domain/format/labels';
+import { counted, percentText, signed } from '@/domain/format/numbers';
+import { verdictIn } from '@/domain/history/playbook';
+import { outcomePoints, weeksIn, type Slot } from '@/domain/history/timeline';
+import { exactChange, sum, sumOf } from '@/domain/model/arithmetic';
+import { DECISIONS } from '@/domain/model/entities';
+import type { Records } from '@/domain/model/records';
+import { timeAcross, tookPart, totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
 
 type Props = { records: Records; slots: Slot[] };
 

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/button';
-import { Segments } from '@/components/choices';
-import type { IconName } from '@/components/icon';
-import { Grid } from '@/components/grid';
-import { Words } from '@/components/words';
-import { RANGE_WEEKS } from '@/domain/timeline';
-import { counted } from '@/domain/wording';
+import { IconButton } from '@/components/controls/button';
+import { Segments } from '@/components/controls/segmented-control';
+import type { IconName } from '@/components/display/icon';
+import { Words } from '@/components/display/text';
+import { Grid } from '@/components/layout/grid';
+import { counted } from '@/domain/format/numbers';
+import { RANGE_WEEKS } from '@/domain/history/timeline';
 
 /** `count` calendar weeks, ending `weeksBack` closed weeks before the newest. */
 export type Range = { count: number; weeksBack: number };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { Button } from '@/components/button';
-import type { Records, WeekRecord } from '@/domain/records';
+import { Button } from '@/components/controls/button';
+import type { Records, WeekRecord } from '@/domain/model/records';
 import { requestSummary } from '@/state/ai';
 
 import { AiSummary } from '../ai/ai-summary';

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { BackButton } from '@/components/frames/leaving';
-import { Screen } from '@/components/frames/screen';
-import { NothingYet } from '@/components/nothing-yet';
-import { Aside } from '@/components/notice';
-import { PageTitle } from '@/components/page-title';
-import { DISCLAIMER } from '@/domain/evidence-wording';
-import type { Records } from '@/domain/records';
-import { RANGE_WEEKS, recentSlots, weeksIn } from '@/domain/timeline';
-import { dayText, spanText } from '@/domain/wording';
+import { Aside } from '@/components/display/icon-text';
+import { NothingYet } from '@/components/feedback/empty-state';
+import { PageTitle } from '@/components/layout/page-title';
+import { BackButton } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
+import { dayText, spanText } from '@/domain/format/days';
+import { RANGE_WEEKS, recentSlots, weeksIn } from '@/domain/history/timeline';
+import type { Records } from '@/domain/model/records';
+import { DISCLAIMER } from '@/domain/wording/evidence';
 import { useToday } from '@/state/store';
 import { useAccess } from '@/state/subscription';
 

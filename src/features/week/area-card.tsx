@@ -3,20 +3,20 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/area-name';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { PlanProgress } from '@/components/charts/bars';
-import { Grid } from '@/components/grid';
-import { Aside } from '@/components/notice';
-import { useIsCramped } from '@/components/theme/room';
+import { Button } from '@/components/controls/button';
+import { Touch } from '@/components/controls/pressable';
+import { AreaName } from '@/components/display/area-name';
+import { Aside } from '@/components/display/icon-text';
+import { Words } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { Grid } from '@/components/layout/grid';
 import { useTextScale } from '@/components/theme/text-scale';
-import { Touch } from '@/components/touch';
-import { Words } from '@/components/words';
-import type { FocusArea, ReviewArea } from '@/domain/entities';
-import { tidyLine } from '@/domain/plain-text';
-import { againstPlanText, type AreaTime } from '@/domain/week-time';
-import { spokenTime, timeText } from '@/domain/wording';
+import { useIsCramped } from '@/components/theme/widths';
+import { spokenTime, timeText } from '@/domain/format/durations';
+import { tidyLine } from '@/domain/input/plain-text';
+import type { FocusArea, ReviewArea } from '@/domain/model/entities';
+import { againstPlanText, type AreaTime } from '@/domain/week/totals';
 
 import { quickLog, undoQuickLog, useUndoableLog } from './quick-log';
 

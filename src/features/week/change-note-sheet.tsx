@@ -3,9 +3,9 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { AreaField } from '@/components/fields/area-field';
 import { FormField } from '@/components/fields/form-field';
-import { saveChangeNote } from '@/domain/entries';
-import { changeNoteForm } from '@/domain/forms';
-import { choosableAreas } from '@/domain/records';
+import { saveChangeNote } from '@/domain/week/entries';
+import { changeNoteForm } from '@/domain/input/forms';
+import { choosableAreas } from '@/domain/model/records';
 
 import { EntrySheet, useOpening } from './entry-sheet';
 

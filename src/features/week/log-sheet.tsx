@@ -4,12 +4,12 @@ import { Controller, useForm } from 'react-hook-form';
 import { AreaField } from '@/components/fields/area-field';
 import { FormField } from '@/components/fields/form-field';
 import { KEYPADS } from '@/components/fields/text-field';
-import { saveLog } from '@/domain/entries';
-import { logForm } from '@/domain/forms';
-import { choosableAreas, findArea } from '@/domain/records';
-import { timeText } from '@/domain/wording';
+import { timeText } from '@/domain/format/durations';
+import { logForm } from '@/domain/input/forms';
+import { choosableAreas, findArea } from '@/domain/model/records';
+import { saveLog } from '@/domain/week/entries';
 
-import { echoDuration } from '../common/echo';
+import { echoDuration } from '../common/input-hints';
 import { EntrySheet, useOpening } from './entry-sheet';
 
 export function LogSheet() {

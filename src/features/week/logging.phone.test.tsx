@@ -4,7 +4,7 @@ import { AccessibilityInfo, TurboModuleRegistry } from 'react-native';
 import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Snackbar } from 'react-native-snackbar';
 
-import { noonOf } from '@/domain/calendar';
+import { noonOf } from '@/domain/model/calendar';
 import { Story } from '@dev/story';
 import { launch, saved, settle, tap, type } from '@dev/testing/phone-app';
 

@@ -3,14 +3,15 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { FormField } from '@/components/fields/form-field';
 import { KEYPADS } from '@/components/fields/text-field';
-import { earlierDay } from '@/domain/calendar';
-import { nextWeekSpan } from '@/domain/close-week';
-import { saveOutcome } from '@/domain/entries';
-import { outcomeForm } from '@/domain/forms';
-import { newestOutcome } from '@/domain/outcome';
-import { amountText, dayText, editableNumber, spanText } from '@/domain/wording';
+import { nextWeekSpan } from '@/domain/confirm/close-week';
+import { dayText, spanText } from '@/domain/format/days';
+import { amountText, editableNumber } from '@/domain/format/numbers';
+import { outcomeForm } from '@/domain/input/forms';
+import { earlierDay } from '@/domain/model/calendar';
+import { saveOutcome } from '@/domain/week/entries';
+import { newestOutcome } from '@/domain/week/outcome';
 
-import { echoAmount } from '../common/echo';
+import { echoAmount } from '../common/input-hints';
 import { EntrySheet, useOpening } from './entry-sheet';
 
 export function OutcomeSheet() {

@@ -1,13 +1,13 @@
 import { create } from 'zustand';
 
-import { announce } from '@/components/assistive';
-import { feelLog } from '@/components/haptics';
-import type { FocusArea, TimeLog } from '@/domain/entities';
-import { deleteEntry, logToday } from '@/domain/entries';
-import { spokenTime } from '@/domain/wording';
+import { announce } from '@/components/accessibility/assistive';
+import { feelLog } from '@/components/controls/haptics';
+import { spokenTime } from '@/domain/format/durations';
+import type { FocusArea, TimeLog } from '@/domain/model/entities';
+import { deleteEntry, logToday } from '@/domain/week/entries';
 import { useApp } from '@/state/store';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 
 const UNDO_MS = 8000;
 

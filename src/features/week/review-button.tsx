@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/button';
-import { clearMessage } from '@/components/frames/messages';
-import { ask } from '@/components/frames/questions';
-import { startReview } from '@/domain/review';
+import { Button } from '@/components/controls/button';
+import { clearMessage } from '@/components/overlays/messages';
+import { ask } from '@/components/overlays/questions';
+import { startReview } from '@/domain/review/answers';
 
-import { attempt } from '../common/attempt';
+import { attempt } from '../common/dispatch';
 
 const EDIT_INSTEAD = { label: 'Edit the plan instead' };
 const REVIEW_ANYWAY = { label: 'Review it anyway', look: 'outline' } as const;

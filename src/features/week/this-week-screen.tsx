@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 
-import { Button } from '@/components/button';
-import { ListScreen } from '@/components/frames/screen';
-import { Grid } from '@/components/grid';
-import { NothingYet } from '@/components/nothing-yet';
-import { PageTitle, SectionTitle } from '@/components/page-title';
-import { diaryOf } from '@/domain/diary';
-import { lastVerdict } from '@/domain/review';
-import { weekTime } from '@/domain/week-time';
-import { timingText } from '@/domain/week-timing';
-import { spanText } from '@/domain/wording';
+import { Button } from '@/components/controls/button';
+import { NothingYet } from '@/components/feedback/empty-state';
+import { Grid } from '@/components/layout/grid';
+import { PageTitle, SectionTitle } from '@/components/layout/page-title';
+import { ListScreen } from '@/components/screens/screen';
+import { spanText } from '@/domain/format/days';
+import { lastVerdict } from '@/domain/history/past-reviews';
+import { timingText } from '@/domain/week/dates';
+import { diaryOf } from '@/domain/week/entry-list';
+import { weekTime } from '@/domain/week/totals';
 import { useToday } from '@/state/store';
 
+import { BackupReminder } from '../backup/backup-reminder';
 import { useRecords } from '../common/use-records';
 import { AreaCard } from './area-card';
-import { BackupReminder } from './backup-reminder';
-import { DiaryLine } from './diary-line';
+import { DiaryLine } from './entry-list-row';
 import { GoalCard } from './goal-card';
 
 const Title = ({ eyebrow }: { eyebrow: string }) => (

@@ -1,0 +1,23 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { onSpaceBar } from '../accessibility/assistive';
+import { PressSurface, type PressSurfaceProps } from './press-feedback';
+
+export type TouchProps = Omit<PressSurfaceProps, 'children' | 'onPress'> & {
+  onPress: () => void;
+  children?: ReactNode;
+};
+
+/** Everything that can be tapped: at least 44 points each way. */
+export const Touch = ({ role = 'button', className, onPress, ...surface }: TouchProps) => (
+  <PressSurface
+    // VoiceOver has no word for a tab.
+    role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+    className={clsx('min-h-11 min-w-11', className)}
+    onPress={() => onPress()}
+    {...onSpaceBar(onPress)}
+    {...surface}
+  />
+);

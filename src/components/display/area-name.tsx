@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { FocusArea } from '@/domain/model/entities';
+
+import { useTextScale } from '../theme/text-scale';
+import { Words } from './text';
+
+export const Dot = ({ colour }: { colour: string }) => (
+  <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: colour }} />
+);
+
+// Enough for the dot and a long word.
+const LEAST_NAME_WIDTH = 140;
+
+/** An area's dot and name. What stands at the right drops to its own line rather than squeeze the name. */
+export const AreaName = ({ area, children }: { area: FocusArea; children?: ReactNode }) => (
+  <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View
+      className="shrink grow flex-row items-center gap-2"
+      style={{ width: LEAST_NAME_WIDTH * useTextScale() }}
+    >
+      <Dot colour={area.colour} />
+      <Words kind="heading" className="shrink">
+        {area.name}
+      </Words>
+    </View>
+    <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-2">{children}</View>
+  </View>
+);
+
+export const Legend = ({ areas }: { areas: FocusArea[] }) => (
+  <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    {areas.map(({ id, colour, name }) => (
+      <View key={id} className="max-w-full flex-row items-center gap-1.5">
+        <Dot colour={colour} />
+        <Words kind="detail" className="shrink">
+          {name}
+        </Words>
+      </View>
+    ))}
+  </View>
+);

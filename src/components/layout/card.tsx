@@ -1,0 +1,26 @@
+import { clsx } from 'clsx';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { SHADOWS } from '../theme/shape';
+
+const SURFACE = 'rounded-card border border-line bg-card px-4';
+
+export const Card = ({ className, ...view }: ViewProps) => (
+  <View className={clsx(SURFACE, 'gap-3 py-4', className)} style={SHADOWS.card} {...view} />
+);
+
+/** A card of rows with a line between each. The rows bring their own vertical space. */
+export const RowCard = ({ children }: { children: ReactNode }) => (
+  <View className={SURFACE} style={SHADOWS.card}>
+    {Children.toArray(children)
+      .filter(isValidElement)
+      .map((row, index) => (
+        <View key={row.key} className={clsx('border-line', index > 0 && 'border-t')}>
+          {row}
+        </View>
+      ))}
+  </View>
+);
+
+export const Rule = () => <View className="h-px bg-line" />;

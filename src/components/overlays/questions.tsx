@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+import { Button, type ButtonLook } from '../controls/button';
+import { Words } from '../display/text';
+import { Dialog } from './dialog';
+
+type Question = { title: string; message: string; dismiss?: string };
+type Reply = { label: string; look?: ButtonLook };
+type Asked = Question & { replies: Reply[]; onSettled: (reply?: Reply) => void };
+
+const useQuestion = create<{ asked?: Asked; isOpen: boolean; reply?: Reply }>(() => ({ isOpen: false }));
+
+/** Resolves once the dialog has gone, with nothing if it was dismissed. A second tap asks no second question. */
+export function ask<Option extends Reply>(
+  question: Question,
+  replies: Option[],
+): Promise<Option | undefined> {
+  if (useQuestion.getState().isOpen) return Promise.resolve(undefined);
+  settle();
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    const onSettled = (reply?: Reply) => resolve(replies.find((option) => option === reply));
+    useQuestion.setState({ asked: { ...question, replies, onSettled }, isOpen: true, reply: undefined });
+  });
+}
+
+export const agreesTo = async (question: Question, reply: Reply): Promise<boolean> =>
+  (await ask(question, [reply])) === reply;
+
+function answer(reply?: Reply) {
+  if (useQuestion.getState().isOpen) useQuestion.setState({ isOpen: false, reply });
+}
+
+function settle() {
+  const { asked, reply } = useQuestion.getState();
+  if (!asked) return;
+  useQuestion.setState({ asked: undefined, isOpen: false });
+  asked.onSettled(reply);
+}
+
+/** Mounted by the frame in front, since iOS presents a dialog only from the topmost screen. */
+export function QuestionHost() {
+  const { asked, isOpen } = useQuestion();
+  // Leaving the screen withdraws its question.
+  useEffect(() => settle, []);
+  if (!asked) return null;
+
+  const footer = (
+    <>
+      {asked.replies.map((reply) => (
+        <Button key={reply.label} label={reply.label} look={reply.look} onPress={() => answer(reply)} />
+      ))}
+      <Button look="outline" label={asked.dismiss ?? 'Cancel'} onPress={answer} />
+    </>
+  );
+  return (
+    <Dialog
+      key={asked.title}
+      isOpen={isOpen}
+      title={asked.title}
+      footer={footer}
+      onDismiss={() => answer()}
+      onHidden={settle}
+    >
+      <Words tone="quiet" className="px-1">
+        {asked.message}
+      </Words>
+    </Dialog>
+  );
+}

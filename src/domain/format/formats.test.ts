@@ -1,0 +1,33 @@
+import { spanText } from './days';
+import { spokenTime, timeText } from './durations';
+import { amountText, briefNumber, signed } from './numbers';
+
+test('durations read short in figures and whole to a screen reader', () => {
+  expect([0, 45, 60, 270].map(timeText)).toEqual(['0m', '45m', '1h', '4h 30m']);
+  expect([1, 60, 270].map(spokenTime)).toEqual(['1 minute', '1 hour', '4 hours 30 minutes']);
+});
+
+test('a change has its sign, and zero has none', () => {
+  expect([2, -2, 0, -0].map((value) => signed(value))).toEqual(['+2', '−2', '0', '0']);
+});
+
+test.each([
+  [9, 'meetings', '9 meetings'],
+  [1, 'meetings', '1 meeting'],
+  [1, 'fps', '1 fps'],
+  [-1200.5, '$', '-$1,200.50'],
+  [12, '%', '12%'],
+])('%p %s is %s', (value, unit, text) => {
+  expect(amountText(value, unit)).toBe(text);
+});
+
+test('only long figures are shortened for charts', () => {
+  expect([4.5, 12_400, 125_400, -1_377_696].map(briefNumber)).toEqual(['4.5', '12,400', '125k', '-1.38M']);
+});
+
+test('a week names its months, and its year when that is another', () => {
+  expect(spanText({ startDate: '2027-02-08', endDate: '2027-02-14' })).toBe('8–14 Feb');
+  expect(spanText({ startDate: '2026-11-30', endDate: '2026-12-06' }, '2027-01-07')).toBe(
+    '30 Nov – 6 Dec 2026',
+  );
+});

@@ -1,0 +1,42 @@
+import type { Goal } from '../model/entities';
+import type { GoalInput } from '../input/forms';
+import { goalAsOfWeek } from '../week/new-week';
+import { measureOf } from '../week/outcome';
+import type { Command, Records, WeekRecord } from '../model/records';
+import { accept } from '../model/result';
+import { budgetOf } from '../week/totals';
+
+/** Such an edit needs an answer: the same number renamed, or a different one? */
+export const changesMeasure = (goal: Goal, edit: GoalInput): boolean =>
+  edit.measureName !== goal.measureName ||
+  edit.measureUnit !== goal.measureUnit ||
+  edit.resetsWeekly !== (goal.resetsWeekly ?? false);
+
+/** The week with what it showed until now written into it. It is the same object if nothing was missing. */
+function pinned(records: Records, week: WeekRecord): WeekRecord {
+  const shown = { ...measureOf(records.goal, week), budgetMin: budgetOf(records, week) };
+  const isPinned =
+    week.budgetMin === shown.budgetMin &&
+    week.measureName === shown.measureName &&
+    week.measureUnit === shown.measureUnit;
+  return isPinned ? week : { ...week, ...shown };
+}
+
+export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (records, edit) => {
+  const { open } = records;
+  const formerMeasure = measureOf(records.goal, open);
+  const goal = { ...records.goal, ...edit.goal, ...(edit.isNewMeasure && { measureSince: open.startDate }) };
+  return accept({
+    ...records,
+    goal,
+    closed: records.closed.map((week) => pinned(records, week)),
+    open: {
+      ...open,
+      ...goalAsOfWeek(goal),
+      budgetMin: budgetOf(records, open),
+      outcomeEntries: edit.isNewMeasure
+        ? open.outcomeEntries.map((entry) => ({ formerMeasure, ...entry }))
+        : open.outcomeEntries,
+    },
+  });
+};

@@ -1,0 +1,153 @@
+import { Story } from '@dev/story';
+
+import { addArea } from '../goal/areas';
+import { shiftDay } from '../model/calendar';
+import { pearson } from './correlation';
+import { evidenceFor } from './evidence';
+import { DISCLAIMER, evidenceText, patternSentence } from '../wording/evidence';
+import { comparisonText, reachesTarget, readOutcome, trendOf } from '../week/outcome';
+
+/** Lives and closes one week for each [minutes on the first area, outcome]. */
+function live(story, weeks) {
+  for (const [minutes, outcome] of weeks) {
+    story.on(story.records.open.endDate);
+    if (minutes) story.log(0, minutes);
+    if (outcome !== undefined) story.outcome(outcome);
+    story.review();
+  }
+  return story;
+}
+const lived = (weeks, goal = {}) => live(Story.setUp('2027-01-04', goal), weeks);
+const pattern = (story, place = 0) => evidenceFor(story.records)[place].pattern;
+const pairs = (story, place) => pattern(story, place).pairs.map(({ minutes, change }) => [minutes, change]);
+const sentence = (story) => patternSentence(story.records.goal, pattern(story));
+
+const RISING = [
+  [60, 1],
+  [120, 3],
+  [180, 6],
+  [240, 10],
+];
+
+test('pearson gives r, or null where it means nothing', () => {
+  expect(pearson([1, 2, 3, 4, 5], [2, 1, 4, 3, 7])).toBeCloseTo(0.824163, 6);
+  expect(pearson([1, 2, 3], [3e200, 2e200, 1e200])).toBeCloseTo(-1);
+  expect([pearson([1, 2], [1, 2]), pearson([1, 2, 3], [0.1, 0.1, 0.1]), pearson([1, 2, 3], [1, 2])]).toEqual([
+    null,
+    null,
+    null,
+  ]);
+});
+
+test('the label needs four closed weeks, and the week in review is not one', () => {
+  const three = lived(RISING.slice(0, 3)).decide();
+  expect(pattern(three)).toBeUndefined();
+  expect(evidenceText(three.records)).toContain(DISCLAIMER);
+  expect(pattern(lived(RISING)).label).toBe('together');
+  expect(sentence(lived(RISING))).toBe(
+    'Meetings booked so far rose more in weeks with more time here. This rests on 3 weeks, and chance can do this.',
+  );
+});
+
+test('the baseline serves the first week, and a week without a value breaks two pairs', () => {
+  expect(pairs(lived(RISING, { baseline: 0 }))).toEqual([
+    [60, 1],
+    [120, 2],
+    [180, 3],
+    [240, 4],
+  ]);
+  const holed = lived([[60, 1], [120], [180, 6], [240, 10]]);
+  expect([pairs(holed), pattern(holed).label]).toEqual([[[240, 4]], 'unclear']);
+  expect(sentence(holed)).toMatch('It has 1 week so far');
+});
+
+test('a change across missed weeks, and a bridge week, make no pair', () => {
+  const story = lived(RISING);
+  story.on(story.records.open.endDate).log(0, 10).outcome(11).on(shiftDay(story.today, 15)).review();
+  live(story.changeGoal({ weekStartDay: 0 }), [
+    [20, 50],
+    [30, 60],
+    [40, 61],
+  ]);
+  expect(pairs(story).slice(3)).toEqual([
+    [10, 1],
+    [40, 1],
+  ]);
+});
+
+test('weeks before an area existed are left out', () => {
+  const story = lived(RISING).do(addArea, { name: 'Events', hypothesis: '', starting: 'now' });
+  expect(pairs(live(story, [[0, 12]]), 3)).toEqual([[0, 2]]);
+});
+
+test('an even rise in tenths is a constant change', () => {
+  const story = lived([
+    [60, 4.1],
+    [120, 4.2],
+    [30, 4.3],
+    [240, 4.4],
+    [15, 4.5],
+  ]);
+  expect(pattern(story)).toMatchObject({ r: null, label: 'unclear' });
+  expect(sentence(story)).toMatch('changed by the same in all 4 weeks');
+});
+
+test('a weekly total is itself the change', () => {
+  const weeks = [
+    [60, 1],
+    [300, 5],
+    [360, 6],
+    [420, 7],
+  ];
+  expect(pattern(lived(weeks)).label).toBe('opposite');
+  expect(pattern(lived(weeks, { resetsWeekly: true })).r).toBeCloseTo(1);
+});
+
+test('r keeps its sign when lower is better, and the sentence gives the sense', () => {
+  const story = lived(
+    [
+      [60, 50],
+      [120, 48],
+      [180, 45],
+      [240, 41],
+    ],
+    { measureName: 'Open bugs', lowerIsBetter: true },
+  );
+  expect(pattern(story).label).toBe('opposite');
+  expect(sentence(story)).toMatch('Open bugs fell more in weeks with more time here');
+});
+
+test('an empty week is put in words, not divided by', () => {
+  const story = Story.setUp('2027-01-04').do(addArea, { name: 'Events', hypothesis: '', starting: 'now' });
+  expect(evidenceText(story.records)).toMatch(
+    /^Meetings booked so far: not recorded\. No previous week yet\./,
+  );
+  expect(evidenceText(story.records)).toMatch('Events: no time logged, unplanned.');
+});
+
+describe('the outcome', () => {
+  const reading = ({ records }) => readOutcome(records, records.open);
+
+  test('is the latest entry by date, then by when it was made', () => {
+    const story = Story.setUp('2027-01-07').outcome(5).outcome(6).outcome(99, '2027-01-05');
+    expect([reading(story).value, comparisonText(reading(story))]).toEqual([6, 'No previous week yet']);
+  });
+
+  test('changes at the precision entered', () => {
+    expect(reading(lived([[0, 0.1]]).outcome(0.3)).change).toBe(0.2);
+  });
+
+  test('can be better when lower, down to a target of 0', () => {
+    const goal = { lowerIsBetter: true, target: 0 };
+    expect([trendOf(goal, -7), reachesTarget(goal, 1), reachesTarget(goal, 0)]).toEqual([
+      'better',
+      false,
+      true,
+    ]);
+  });
+});
+
+test('a right-to-left name does not turn its sentence round', () => {
+  const story = Story.setUp('2027-01-10', { areas: [{ name: 'مكالمات', hypothesis: '' }] }).log(0, 60);
+  expect(evidenceText(story.records)).toContain('\n\u200e\u2068مكالمات\u2069\u200e: 1h of 10h planned');
+});

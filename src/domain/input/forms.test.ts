@@ -1,0 +1,46 @@
+import { areaListForm, goalForm } from './forms';
+import { ROLE_TEMPLATES, startingSetup } from '../goal/templates';
+
+const sales = startingSetup(ROLE_TEMPLATES[0]);
+const errorsOf = ({ error }) =>
+  Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message]));
+
+test.each(ROLE_TEMPLATES)('the $role template is a valid setup as it comes', (template) => {
+  const { goal, areas } = startingSetup(template);
+  expect(goalForm.parse(goal)).toMatchObject({
+    weeklyBudgetMin: 600,
+    baseline: undefined,
+    resetsWeekly: false,
+  });
+  expect(areaListForm.parse({ areas }).areas).toHaveLength(3);
+});
+
+test('a blank figure stays blank, and 0 is a real target', () => {
+  expect(goalForm.parse({ ...sales.goal, baseline: ' ', target: '0 meetings' })).toMatchObject({
+    baseline: undefined,
+    target: 0,
+  });
+});
+
+test('every wrong field gets its error at once', () => {
+  const typed = {
+    ...sales.goal,
+    title: '  ',
+    measureUnit: 'x'.repeat(30),
+    target: 'lots',
+    weeklyBudgetMin: '200',
+  };
+  expect(errorsOf(goalForm.safeParse(typed))).toEqual({
+    title: 'Write your goal.',
+    measureUnit: 'Use at most 24 characters. This has 30.',
+    target: expect.stringContaining('not a number'),
+    weeklyBudgetMin: 'Enter at most 100 hours.',
+  });
+});
+
+test('a name is repeated whatever its case, spacing or accent encoding', () => {
+  const areas = ['Café visits', ' CAFE\u0301\u00a0 visits'].map((name) => ({ name, hypothesis: '' }));
+  expect(errorsOf(areaListForm.safeParse({ areas }))).toEqual({
+    'areas.1.name': 'You already have an area with this name.',
+  });
+});

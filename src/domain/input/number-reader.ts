@@ -1,0 +1,71 @@
+import pluralize from 'pluralize';
+
+import { MAX_TYPED_LENGTH, plainText } from './plain-text';
+import { accept, refuse, type Result } from '../model/result';
+
+const MAX_DIGITS = 15;
+const SYMBOL = '[a-z]{0,2}\\$|[%¢-¥฿\u20a0-\u20bf]|usd|eur|gbp|jpy|cny|inr|chf|cad|aud|kr\\.?|zł';
+const LEADING_SYMBOL = new RegExp(`^([+-]?) ?(?:${SYMBOL}) ?`);
+const TRAILING_SYMBOL = new RegExp(` ?(?:${SYMBOL})$`);
+const SHORTHAND = /\d ?(?:[kmb]\b|e[+-]?\d)/;
+const NUMBER_SHAPE = /^([+-]?) ?([\d.,' ]+)$/;
+// Groups of three, or the Indian groups of two before the last three.
+const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}$|^[1-9]\d?,(?:\d\d,)+\d{3}$/;
+
+function withoutUnit(text: string, unit: string): string {
+  const forms = [unit, pluralize.plural(unit), pluralize.singular(unit)].filter((form) =>
+    /^[^\d.,]/.test(form),
+  );
+  const after = forms.find((form) => text.endsWith(form));
+  if (after) return text.slice(0, -after.length).trim();
+  const before = forms.find((form) => text.startsWith(form));
+  // The dot of "Rs. 500" belongs to the unit.
+  return before ? text.slice(before.length).replace(/[a-z]$/.test(before) ? /^\.? ?/ : /^ ?/, '') : text;
+}
+
+function marksOf(locale: string) {
+  // Hermes has no formatToParts on iOS, so the marks are read from a sample.
+  const marks = plainText(new Intl.NumberFormat(locale).format(1234567.5)).replace(/\d/g, '');
+  return { group: marks.at(0), decimal: marks.at(-1) };
+}
+
+/** Splits digits and marks into the whole part and the fraction. */
+function splitAtDecimal(body: string, locale: string): Result<[string, string]> {
+  const [, whole = '', mark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(body) ?? [];
+  if (!mark) return accept([body, '']);
+  const isGrouped = GROUPED.test(body);
+  // One mark before three digits is the only form that the text leaves open.
+  const isOpen = /^[1-9]\d*$/.test(whole) && fraction.length === 3;
+  if (!isOpen) return accept(isGrouped || whole.includes(mark) ? [body, ''] : [whole, fraction]);
+
+  const { group, decimal } = marksOf(locale);
+  if (mark === decimal) return accept([whole, fraction]);
+  if (mark === group && isGrouped) return accept([body, '']);
+  return refuse(
+    `“${body}” could be ${whole}${fraction} or ${whole}${decimal}${fraction}. Type the one you mean.`,
+  );
+}
+
+/** Reads a number as people type it. The field's own `unit` may follow it. */
+export function readNumber(text: string, locale: string, unit = ''): Result<number> {
+  if (text.length > MAX_TYPED_LENGTH) return refuse('That is too long to be a number.');
+  const plain = withoutUnit(plainText(text), plainText(unit));
+  if (plain === '') return refuse('Enter a number.');
+  if (SHORTHAND.test(plain)) return refuse('Write the number out in full, such as 5000.');
+
+  const bare = plain.replace(LEADING_SYMBOL, '$1').replace(TRAILING_SYMBOL, '');
+  const [, sign, body = ''] = NUMBER_SHAPE.exec(bare) ?? [];
+  if (!/\d/.test(body)) return refuse(`“${text.trim()}” is not a number. Use digits, such as 12 or 4.5.`);
+
+  const parts = splitAtDecimal(body, locale);
+  if (!parts.ok) return parts;
+  const [whole, fraction] = parts.value;
+  if (/\D/.test(whole) && !GROUPED.test(whole)) {
+    return refuse(`The separators in “${body}” are unclear. Use one decimal mark and no spaces.`);
+  }
+  const digits = whole.replace(/\D/g, '').replace(/^0+/, '');
+  if (digits.length + fraction.replace(/0+$/, '').length > MAX_DIGITS) {
+    return refuse(`That has too many digits. Use at most ${MAX_DIGITS}.`);
+  }
+  return accept(Number(`${sign}0${digits}.${fraction}`) + 0);
+}

@@ -1,0 +1,141 @@
+import { seededRandom } from '@dev/seeded-random';
+import { Story } from '@dev/story';
+
+import { addArea } from '../goal/areas';
+import { totalPlanned } from '../week/totals';
+import {
+  choosePlan,
+  comparedPlans,
+  hasUncomparedEdits,
+  restartComparison,
+  stepComparedPlan,
+} from './comparison';
+import { explainRow, remedyFor } from './explanation';
+import {
+  editNextPlan,
+  fitNextPlan,
+  leaveRestUnplanned,
+  nextPlan,
+  resetNextPlan,
+  spreadCut,
+} from './next-plan';
+
+const decided = (...decisions) => Story.setUp('2027-01-10').decide(...decisions);
+const minutesOf = (rows) => rows.map((row) => row.plannedMin);
+const plan = ({ records }) => minutesOf(nextPlan(records));
+const explained = ({ records }) => nextPlan(records).map((row) => explainRow(records, row));
+const remedies = ({ records }) => nextPlan(records).map((row) => remedyFor(records, row));
+const edit = (story, place, plannedMin) =>
+  story.do(editNextPlan, { areaId: story.areaId(place), plannedMin });
+
+test('each row explains its number', () => {
+  expect(explained(decided('stop', 'grow', 'keep'))).toEqual([
+    'Was 4h. Stays in your Playbook.',
+    '4h + 4h freed from Cold outreach.',
+    'Same as this week.',
+  ]);
+  expect(explained(decided('test', 'keep', 'keep'))).toEqual([
+    'Was 4h. A test is capped at 2h.',
+    '4h + 1h freed from Cold outreach.',
+    '2h + 1h freed from Cold outreach.',
+  ]);
+  expect(explained(decided('grow'))[0]).toBe('Same as this week. Nothing was freed for it to grow.');
+  expect(explained(decided('grow').changeGoal({ weeklyBudgetMin: 660 }))[0]).toBe(
+    '4h + 1h left in the budget.',
+  );
+});
+
+test('a Test lifted over its cap can leave the rest unplanned', () => {
+  const story = decided('stop', 'test', 'test');
+  expect(explained(story)[1]).toMatch('6h more to meet the budget, which lifts this test over its cap');
+  expect(remedies(story)).toEqual([undefined, 'leaveUnplanned', undefined]);
+  expect(plan(story.do(leaveRestUnplanned, story.areaId(1)))).toEqual([0, 120, 120]);
+});
+
+test('a cut beyond rounding can be spread', () => {
+  const story = decided().changeGoal({ weeklyBudgetMin: 450 });
+  expect(explained(story)[0]).toBe('Was 4h. 2h 30m less to meet the budget.');
+  expect(remedies(story)).toEqual(['spreadCut', undefined, undefined]);
+  expect(plan(story.do(spreadCut))).toEqual([180, 180, 90]);
+});
+
+test('hand edits can be fitted or reset, and go when a decision changes', () => {
+  const story = edit(decided(), 2, 720);
+  expect(plan(story.do(fitNextPlan))).toEqual([120, 120, 360]);
+  expect(plan(story.answer(0, { action: 'Call back' }))).toEqual([120, 120, 360]);
+  expect(plan(story.do(resetNextPlan))).toEqual([240, 240, 120]);
+  expect(plan(edit(story, 2, 30).answer(0, { decision: 'stop' }))).toEqual([0, 360, 240]);
+  expect(plan(edit(story, 0, 60))).toEqual([0, 360, 240]);
+});
+
+test('a plan off the budget is saved as it is, each row with its source', () => {
+  expect(edit(decided(), 2, 150).confirm().records.open.allocations).toMatchObject([
+    { plannedMin: 240, source: 'review' },
+    { plannedMin: 240, source: 'review' },
+    { plannedMin: 150, source: 'manual' },
+  ]);
+});
+
+test('an area that joins here is a Test from nothing, and exists only from confirm', () => {
+  const story = decided('stop', 'grow').do(addArea, { name: 'Events', hypothesis: '', starting: 'nextWeek' });
+  expect([plan(story), story.records.areas.length]).toEqual([[0, 420, 120, 60], 3]);
+  expect(story.confirm().records.areas.map((area) => area.status)).toEqual([
+    'stopped',
+    'active',
+    'active',
+    'active',
+  ]);
+});
+
+describe('compared plans', () => {
+  test('start as the plan on screen, fitted to the budget', () => {
+    const { A, B } = comparedPlans(edit(decided(), 2, 720).records);
+    expect([minutesOf(A), B]).toEqual([[120, 120, 360], A]);
+  });
+
+  test('stay at the budget through any edits, and a change of budget', () => {
+    const [story, random] = [decided(), seededRandom(3)];
+    for (let tap = 0; tap < 300; tap += 1) {
+      if (tap === 150) story.changeGoal({ weeklyBudgetMin: 75 });
+      story.do(stepComparedPlan, {
+        name: random.pick('AB'),
+        areaId: story.areaId(random.below(3)),
+        direction: random.pick([1, -1]),
+      });
+      const { A, B } = comparedPlans(story.records);
+      const { weeklyBudgetMin } = story.records.goal;
+      expect([totalPlanned(A), totalPlanned(B)]).toEqual([weeklyBudgetMin, weeklyBudgetMin]);
+      expect(Math.min(...minutesOf([...A, ...B]))).toBeGreaterThanOrEqual(0);
+    }
+  });
+
+  test('come back exactly when the steps are retraced', () => {
+    const story = decided();
+    for (const direction of [...Array(8).fill(1), ...Array(8).fill(-1)])
+      story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction });
+    expect(minutesOf(comparedPlans(story.records).B)).toEqual([240, 240, 120]);
+  });
+
+  test('start again from the chosen plan, without changing it', () => {
+    const story = decided();
+    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 }).do(choosePlan, 'B');
+    const chosen = minutesOf(nextPlan(story.records));
+    const { records } = story.do(restartComparison);
+    expect([nextPlan(records), comparedPlans(records).A].map(minutesOf)).toEqual([chosen, chosen]);
+  });
+
+  test('know when choosing one would lose hand edits made since', () => {
+    const story = edit(decided(), 0, 60);
+    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 });
+    expect(hasUncomparedEdits(story.records)).toBe(false);
+    expect(hasUncomparedEdits(edit(story, 0, 300).records)).toBe(true);
+  });
+
+  test('are no longer the chosen plan once it is edited by hand', () => {
+    const story = decided();
+    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 }).do(choosePlan, 'B');
+    const { open } = edit(story, 0, 60).confirm().records;
+    expect(minutesOf(open.allocations)).toEqual([60, 225, 135]);
+    expect(open.comparison).toMatchObject({ weekId: open.id, chosen: undefined });
+  });
+});

@@ -1,0 +1,126 @@
+import { Story } from '@dev/story';
+
+import { addArea } from '../goal/areas';
+import { hasFreeDraft, receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
+import { hintFor, takeHints } from './hints';
+import { answersOf, goToStep, progressOf, startReview } from './answers';
+
+const inReview = () => Story.setUp('2027-01-10').do(startReview);
+const firstAnswer = (story) => answersOf(story.records)[0];
+
+test('nothing is preselected, and a step cannot be left unanswered', () => {
+  const story = inReview().do(goToStep, 'impact');
+  expect(firstAnswer(story)).toMatchObject({
+    impact: undefined,
+    hypothesisCheck: undefined,
+    decision: undefined,
+  });
+  expect(story.answer(0, { impact: 3 }).try(goToStep, 'check').reason).toBe(
+    'Rate Referral asks and 1 more to go on.',
+  );
+});
+
+test('an area added since the review began sends it back to be rated', () => {
+  const story = inReview()
+    .decide()
+    .do(goToStep, 'plan')
+    .do(addArea, { name: 'Events', hypothesis: '', starting: 'now' });
+  expect(progressOf(story.records).step).toBe('impact');
+  expect(progressOf(story.answer(3, { impact: 4 }).records).step).toBe('impact');
+});
+
+describe('hints', () => {
+  const hint = (story, impact, hypothesisCheck) =>
+    hintFor(story.answer(0, { impact, hypothesisCheck }).records, firstAnswer(story));
+
+  test.each([
+    ['held', ['test', 'test', 'keep', 'grow', 'grow']],
+    ['partly', ['test', 'test', 'keep', 'keep', 'keep']],
+    ['not_held', ['stop', 'stop', 'test', 'test', 'test']],
+    ['too_early', ['test', 'test', 'keep', 'keep', 'keep']],
+  ])('with the guess %s, impacts 1 to 5 give %p', (check, decisions) => {
+    expect([1, 2, 3, 4, 5].map((impact) => hint(inReview(), impact, check).decision)).toEqual(decisions);
+  });
+
+  test('a middling area is stopped at its third failed guess running', () => {
+    const story = inReview();
+    const hints = ['not_held', 'partly', 'not_held', 'not_held', 'not_held'].map((check) => {
+      const given = hint(story.decide(), 3, check);
+      story.confirm();
+      return given;
+    });
+    expect(hints.map((given) => given.decision)).toEqual(['test', 'keep', 'test', 'test', 'stop']);
+    expect(hints.at(-1).reason).toBe('impact 3, guess not held in three reviews running');
+  });
+
+  test('one command takes them all', () => {
+    const story = inReview()
+      .decide('grow', 'stop')
+      .answer(0, { impact: 1, hypothesisCheck: 'not_held' })
+      .do(takeHints);
+    expect(answersOf(story.records).map((answer) => answer.decision)).toEqual(['stop', 'keep', 'keep']);
+  });
+});
+
+describe('a draft', () => {
+  const SUGGESTED = {
+    impact: 5,
+    hypothesisCheck: 'held',
+    decision: 'grow',
+    action: 'Ask again',
+    aiSuggested: true,
+  };
+  const drafted = (story) =>
+    story.do(receiveDraft, {
+      areas: story.records.areas.map(({ id }) => ({ areaId: id, ...SUGGESTED })),
+      summary: 'A good week.',
+    });
+
+  test('fills only what is unanswered, and undoes to exactly that', () => {
+    const story = drafted(inReview().answer(0, { impact: 2, action: '' }));
+    expect(firstAnswer(story)).toMatchObject({ ...SUGGESTED, impact: 2 });
+    expect(hintFor(story.records, firstAnswer(story))).toBeUndefined();
+    expect(firstAnswer(story.do(setDraftApplied, false))).toMatchObject({
+      impact: 2,
+      decision: undefined,
+      aiSuggested: false,
+    });
+    expect(firstAnswer(story.do(setDraftApplied, true)).decision).toBe('grow');
+  });
+
+  test('that arrives after the last question waits to be brought in', () => {
+    const story = drafted(inReview().decide().do(goToStep, 'plan'));
+    expect([progressOf(story.records).draft.applied, firstAnswer(story).action]).toEqual([false, undefined]);
+  });
+
+  test('gives no ground for a hint, even once its action is edited', () => {
+    const story = drafted(inReview()).answer(0, { action: 'My own' });
+    expect(hintFor(story.records, firstAnswer(story))).toBeUndefined();
+  });
+
+  test('gives way to the user, until they take its suggestion', () => {
+    const story = drafted(inReview().answer(0, { impact: 2 }));
+    expect(firstAnswer(story.do(takeSuggestion, { areaId: story.areaId(0), field: 'impact' })).impact).toBe(
+      5,
+    );
+  });
+
+  test('stops being credited for an area that is edited', () => {
+    const { review } = drafted(inReview()).answer(1, { action: 'My own' }).answer(2, { impact: 5 }).confirm()
+      .records.closed[0];
+    expect(review).toMatchObject({ aiDraftUsed: true, aiDraftStatus: 'done', aiSummary: 'A good week.' });
+    expect(review.perAreaJson.map((area) => area.aiSuggested)).toEqual([true, false, true]);
+    expect(review.evidenceText).not.toMatch('A good week.');
+  });
+
+  test.each([
+    ['none', false],
+    ['failed', true],
+    ['pending', true],
+  ])('that was %s when the first review ended is still free: %p', (status, isFree) => {
+    const story = inReview().do(setDraftStatus, status);
+    expect(hasFreeDraft(story.records, { freeAiDraftUsed: false })).toBe(true);
+    expect(hasFreeDraft(story.review().review().records, { freeAiDraftUsed: false })).toBe(isFree);
+    expect(hasFreeDraft(story.records, { freeAiDraftUsed: true })).toBe(false);
+  });
+});

@@ -1,0 +1,62 @@
+import { pastReviews } from '../history/past-reviews';
+import type { Draft, Review, Settings, Verdict } from '../model/entities';
+import { withOpenWeek, type Command, type Records } from '../model/records';
+import { refuse } from '../model/result';
+import { answerFor, changeProgress, changeReview, losesPlanWork, progressOf, withOwnAnswer } from './answers';
+
+export const DRAFT_UNAVAILABLE = 'Draft unavailable — continue with your own review';
+
+const NO_DRAFT = refuse('There is no draft for this review.');
+
+/** The free draft belongs to the first review, and outlives it only if it failed there. */
+export function hasFreeDraft({ closed }: Pick<Records, 'closed'>, { freeAiDraftUsed }: Settings): boolean {
+  const firstReview = pastReviews(closed).at(-1);
+  return !freeAiDraftUsed && (!firstReview || firstReview.aiDraftStatus === 'failed');
+}
+
+export const setDraftStatus: Command<Review['aiDraftStatus']> = (records, aiDraftStatus, now) =>
+  changeReview(records, { aiDraftStatus }, now);
+
+/** Nobody is waiting any longer for a request found pending at launch or in a backup. */
+export function withoutPendingDraft(records: Records): Records {
+  const { review } = records.open;
+  return review?.aiDraftStatus === 'pending'
+    ? withOpenWeek(records, { review: { ...review, aiDraftStatus: 'failed' } })
+    : records;
+}
+
+export const receiveDraft: Command<Draft> = (records, { areas, summary }, now) => {
+  const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary };
+  // An action typed and then erased is unanswered again.
+  const answers = progressOf(records).answers.map((own) =>
+    own.action?.trim() ? own : { ...own, action: undefined },
+  );
+  const receive = (applied: boolean) =>
+    changeProgress(records, { draft: { ...draft, applied }, answers }, now);
+  // A draft that would go unseen, or would undo work on the plan, waits until the user brings it in.
+  const mustWait = progressOf(records).step === 'plan' || losesPlanWork(records, receive(true));
+  const drafted = receive(!mustWait);
+  return drafted.ok ? setDraftStatus(drafted.value, 'done', now) : drafted;
+};
+
+/** Undoes the draft, or brings it back without another request. */
+export const setDraftApplied: Command<boolean> = (records, applied, now) => {
+  const { draft } = progressOf(records);
+  return draft ? changeProgress(records, { draft: { ...draft, applied } }, now) : NO_DRAFT;
+};
+
+/** Gives up the user's own answer for the suggestion beside it. */
+export const takeSuggestion: Command<{ areaId: string; field: keyof Verdict }> = (
+  records,
+  { areaId, field },
+  now,
+) => {
+  const answer = answerFor(records, areaId);
+  return answer?.suggestion
+    ? withOwnAnswer(
+        records,
+        { ...answer, own: { ...answer.own, [field]: undefined }, aiSuggested: true },
+        now,
+      )
+    : NO_DRAFT;
+};

@@ -1,0 +1,50 @@
+import { pastReviews } from '../history/past-reviews';
+import type { Check, Decision } from '../model/entities';
+import { rowFor, runEach, type Command, type Records } from '../model/records';
+import { answerArea, answersOf, type Answer } from './answers';
+
+export type Hint = { decision: Decision; reason: string };
+
+const CHECK_REASONS: Record<Check, string> = {
+  held: 'guess held',
+  partly: 'guess partly held',
+  not_held: 'guess not held',
+  too_early: 'too early to tell',
+};
+
+function failedLastTwoReviews(records: Records, areaId: string): boolean {
+  const [last, beforeLast] = pastReviews(records.closed);
+  return [last, beforeLast].every(
+    (review) => rowFor(review?.perAreaJson, areaId)?.hypothesisCheck === 'not_held',
+  );
+}
+
+/** Rests on the user's own answers alone: never on the correlation, nor on a draft. */
+export function hintFor(records: Records, answer: Answer): Hint | undefined {
+  const { impact, hypothesisCheck } = answer.own;
+  if (!impact || !hypothesisCheck) return undefined;
+  const reason = `impact ${impact}, ${CHECK_REASONS[hypothesisCheck]}`;
+  const notHeld = hypothesisCheck === 'not_held';
+
+  if (notHeld && impact <= 2) return { decision: 'stop', reason };
+  if (notHeld && impact === 3 && failedLastTwoReviews(records, answer.area.id)) {
+    return { decision: 'stop', reason: `${reason} in three reviews running` };
+  }
+  if (hypothesisCheck === 'held' && impact >= 4) return { decision: 'grow', reason };
+  return { decision: notHeld || impact <= 2 ? 'test' : 'keep', reason };
+}
+
+/** The hints that differ from the decisions as they stand. */
+export const untakenHints = (records: Records) =>
+  answersOf(records).flatMap((answer) => {
+    const decision = hintFor(records, answer)?.decision;
+    return decision && decision !== answer.decision ? { areaId: answer.area.id, decision } : [];
+  });
+
+export const takeHints: Command = (records, _, now) => {
+  // Stops go first, to free the slots that the others may need.
+  const hints = untakenHints(records).sort(
+    (a, b) => Number(b.decision === 'stop') - Number(a.decision === 'stop'),
+  );
+  return runEach(answerArea, hints, records, now);
+};

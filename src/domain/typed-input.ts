@@ -1,2 +1,0 @@
-export { readDuration } from './duration-reader';
-export { readNumber } from './number-reader';

@@ -1,0 +1,32 @@
+import type { Span } from '../model/calendar';
+import type { Allocation, Goal, Week } from '../model/entities';
+import type { Now, WeekRecord } from '../model/records';
+
+export type SourcedLine = Omit<Allocation, 'id' | 'weekId'>;
+
+export const allocate = (weekId: string, plan: SourcedLine[], now: Now): Allocation[] =>
+  plan.map(({ areaId, plannedMin, source }) => ({ id: now.newId(), weekId, areaId, plannedMin, source }));
+
+/** What a week keeps of the goal, so that later edits do not rewrite history. */
+export const goalAsOfWeek = ({ weeklyBudgetMin, measureName, measureUnit }: Goal) => ({
+  budgetMin: weeklyBudgetMin,
+  measureName,
+  measureUnit,
+});
+
+type Opening = { goal: Goal; span: Span; state: Week['state']; plan: SourcedLine[] };
+
+export function newWeek({ goal, span, state, plan }: Opening, now: Now): WeekRecord {
+  const id = now.newId();
+  return {
+    id,
+    goalId: goal.id,
+    ...span,
+    state,
+    ...goalAsOfWeek(goal),
+    allocations: allocate(id, plan, now),
+    timeLogs: [],
+    changeNotes: [],
+    outcomeEntries: [],
+  };
+}

@@ -1,0 +1,82 @@
+import { showMessage } from '@/components/overlays/messages';
+import { agreesTo, ask } from '@/components/overlays/questions';
+import type { Backup } from '@/domain/backup/backup';
+import { fullDayText } from '@/domain/format/days';
+import { counted } from '@/domain/format/numbers';
+import { listText } from '@/domain/format/text';
+import { sumOf } from '@/domain/model/arithmetic';
+import { dayOfInstant } from '@/domain/model/calendar';
+import { allWeeks } from '@/domain/model/records';
+import { deleteAllData, exportBackup, pickBackup, restoreBackup } from '@/state/backups';
+import { useApp } from '@/state/store';
+
+import { succeeded } from '../common/dispatch';
+
+export const exportRecords = (): Promise<boolean> => exportBackup().then(succeeded);
+
+function contentsOf({ records, exportedAt }: Backup): string {
+  const weeks = allWeeks(records);
+  const counts = [
+    counted(weeks.length, 'week'),
+    counted(records.areas.length, 'focus area'),
+    counted(
+      sumOf(weeks, (week) => week.timeLogs.length),
+      'log',
+    ),
+    counted(
+      sumOf(weeks, (week) => week.changeNotes.length),
+      'change note',
+    ),
+  ];
+  return `This backup was made on ${fullDayText(dayOfInstant(exportedAt))}. It holds ${listText(counts)}.`;
+}
+
+// A dialog rather than a passing message: the cause takes a moment to read.
+const sayNotRestored = (reason: string) =>
+  void ask(
+    { title: 'Nothing was restored', message: `${reason} Your data is unchanged.`, dismiss: 'OK' },
+    [],
+  );
+
+export async function restoreFromFile(): Promise<void> {
+  const picked = await pickBackup();
+  if (!picked.ok) return sayNotRestored(picked.reason);
+  const backup = picked.value;
+  if (!backup) return;
+
+  const agreed = await (useApp.getState().records
+    ? agreesTo(
+        {
+          title: 'Replace your data?',
+          message: `${contentsOf(backup)} Restoring it replaces all records on this phone.`,
+        },
+        { label: 'Replace and restore', look: 'danger' },
+      )
+    : agreesTo({ title: 'Restore this backup?', message: contentsOf(backup) }, { label: 'Restore' }));
+  if (!agreed) return;
+
+  const restored = await restoreBackup(backup);
+  if (restored.ok) showMessage('Backup restored.');
+  else sayNotRestored(restored.reason);
+}
+
+const DELETE_QUESTIONS = [
+  {
+    title: 'Delete all data?',
+    message:
+      'This removes your goal, focus areas, logs, notes and reviews from this phone. A subscription continues with the store until you cancel it there.',
+    label: 'Delete all data',
+  },
+  {
+    title: 'This cannot be undone',
+    message: 'There is no other copy, unless you have exported a backup.',
+    label: 'Delete everything for good',
+  },
+];
+
+export async function deleteEverything(): Promise<void> {
+  for (const { label, ...question } of DELETE_QUESTIONS) {
+    if (!(await agreesTo({ ...question, dismiss: 'Keep my data' }, { label, look: 'danger' }))) return;
+  }
+  if (succeeded(await deleteAllData())) showMessage('All data was deleted from this phone.');
+}

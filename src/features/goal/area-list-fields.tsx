@@ -1,0 +1,74 @@
+import { useFieldArray, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/controls/button';
+import { Card } from '@/components/layout/card';
+import { FormField } from '@/components/fields/form-field';
+import { showMessage } from '@/components/overlays/messages';
+import { Words } from '@/components/display/text';
+import { AREA_LIMIT_MESSAGE, type AreaInput, type AreaList } from '@/domain/input/forms';
+import { MAX_ACTIVE_AREAS } from '@/domain/model/limits';
+
+export const AREA_PLACEHOLDERS = {
+  name: 'A kind of work you do',
+  hypothesis: 'Why this should move your number',
+};
+
+type Props = { control: Control<AreaList>; typedAreas: () => AreaInput[] };
+
+export function AreaListFields({ control, typedAreas }: Props) {
+  const { fields, insert, remove } = useFieldArray({ control, name: 'areas' });
+
+  function add(index: number, area: AreaInput) {
+    if (typedAreas().length < MAX_ACTIVE_AREAS) insert(index, area);
+    else showMessage(AREA_LIMIT_MESSAGE);
+  }
+
+  function removeWithUndo(index: number) {
+    const area = typedAreas()[index];
+    remove(index);
+    if (area?.name || area?.hypothesis)
+      showMessage('Focus area removed.', { label: 'Undo', onPress: () => add(index, area) });
+  }
+
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <Card key={id} role="group" aria-label={`Focus area ${index + 1}`}>
+          <View className="-my-2.5 -mr-2.5 min-h-11 flex-row items-center justify-between">
+            <Words kind="eyebrow">{`Focus area ${index + 1}`}</Words>
+            {fields.length > 1 && (
+              <IconButton
+                look="link"
+                tone="quiet"
+                icon="trash-2"
+                label={`Remove focus area ${index + 1}`}
+                onPress={() => removeWithUndo(index)}
+              />
+            )}
+          </View>
+          <FormField
+            control={control}
+            name={`areas.${index}.name`}
+            label="Name"
+            placeholder={AREA_PLACEHOLDERS.name}
+          />
+          <FormField
+            control={control}
+            name={`areas.${index}.hypothesis`}
+            label="My guess"
+            placeholder={AREA_PLACEHOLDERS.hypothesis}
+            multiline
+          />
+        </Card>
+      ))}
+      <Button
+        look="outline"
+        size="small"
+        icon="plus"
+        label="Add a focus area"
+        onPress={() => add(fields.length, { name: '', hypothesis: '' })}
+      />
+    </>
+  );
+}

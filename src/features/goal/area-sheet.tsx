@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { AreaName } from '@/components/display/area-name';
+import { Button } from '@/components/controls/button';
+import { RowCard } from '@/components/layout/card';
+import { FormField } from '@/components/fields/form-field';
+import { agreesToDiscard, useSaveAndLeave } from '@/components/screens/leaving';
+import { Sheet } from '@/components/screens/sheet';
+import { SectionTitle } from '@/components/layout/page-title';
+import { addArea, editArea, reactivateArea, stoppedAreas } from '@/domain/goal/areas';
+import type { FocusArea } from '@/domain/model/entities';
+import { areaForm, isSameName } from '@/domain/input/forms';
+import { findArea, type Command } from '@/domain/model/records';
+import { run } from '@/state/commands';
+
+import { useRecords } from '../common/use-records';
+import { AREA_PLACEHOLDERS } from './area-list-fields';
+import { offerTime } from './offer-time';
+
+/** Adds or edits an area. From next week's plan it also lists the stopped ones to bring back. */
+export function AreaSheet() {
+  const params = useLocalSearchParams<{ id?: string; starting?: string }>();
+  const records = useRecords();
+  const area = findArea(records, params.id);
+  const starting = params.starting === 'nextWeek' && records.open.state === 'in_review' ? 'nextWeek' : 'now';
+
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(areaForm),
+    defaultValues: { name: area?.name ?? '', hypothesis: area?.hypothesis ?? '' },
+  });
+  const typedName = useWatch({ control, name: 'name' });
+  const { isDirty } = useFormState({ control });
+  const saveAndLeave = useSaveAndLeave(isDirty);
+
+  function finish<Input>(command: Command<Input>, input: Input, name: string) {
+    saveAndLeave(() => {
+      const result = run(command, input, 'edit_area');
+      if (!result.ok) setError('name', { message: result.reason });
+      else if (!area && starting === 'now') offerTime(name);
+      return result.ok;
+    });
+  }
+  const save = handleSubmit((input) =>
+    area
+      ? finish(editArea, { ...input, areaId: area.id }, input.name)
+      : finish(addArea, { ...input, starting }, input.name),
+  );
+  const bringBack = ({ id, name }: FocusArea, newGuess?: string) =>
+    finish(reactivateArea, { areaId: id, starting, newGuess }, name);
+  async function bringBackInstead(old: FocusArea) {
+    if (!isDirty || (await agreesToDiscard())) bringBack(old);
+  }
+
+  const stopped = area ? [] : stoppedAreas(records);
+  const namesake = stopped.find(({ name }) => isSameName(name, typedName));
+  return (
+    <Sheet
+      title={area ? 'Edit focus area' : 'Add a focus area'}
+      lead={starting === 'nextWeek' ? 'It joins next week as a Test.' : undefined}
+      footer={<Button label={area ? 'Save' : 'Add area'} onPress={save} />}
+    >
+      <FormField control={control} name="name" label="Name" placeholder={AREA_PLACEHOLDERS.name} />
+      {namesake && (
+        <Button
+          look="wash"
+          size="small"
+          icon="rotate-ccw"
+          label={`Reactivate ${namesake.name}`}
+          onPress={handleSubmit(({ hypothesis }) => bringBack(namesake, hypothesis))}
+        />
+      )}
+      <FormField
+        control={control}
+        name="hypothesis"
+        label="My guess"
+        placeholder={AREA_PLACEHOLDERS.hypothesis}
+        multiline
+      />
+      {starting === 'nextWeek' && stopped.length > 0 && (
+        <>
+          <SectionTitle>Or bring one back</SectionTitle>
+          <RowCard>
+            {stopped.map((old) => (
+              <View key={old.id} className="py-1">
+                <AreaName area={old}>
+                  <Button
+                    look="link"
+                    size="snug"
+                    label="Bring back"
+                    aria-label={`Bring back ${old.name}`}
+                    onPress={() => bringBackInstead(old)}
+                  />
+                </AreaName>
+              </View>
+            ))}
+          </RowCard>
+        </>
+      )}
+    </Sheet>
+  );
+}

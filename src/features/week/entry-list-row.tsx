@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/controls/button';
+import { Touch } from '@/components/controls/pressable';
+import { SwipeRow } from '@/components/controls/swipe-row';
+import { Icon } from '@/components/display/icon';
+import { Words } from '@/components/display/text';
+import { RailStop } from '@/components/layout/timeline-item';
+import { showMessage } from '@/components/overlays/messages';
+import { agreesTo } from '@/components/overlays/questions';
+import { usePalette } from '@/components/theme/use-palette';
+import { dayHeading } from '@/domain/format/days';
+import { spokenTime, timeText } from '@/domain/format/durations';
+import { amountText } from '@/domain/format/numbers';
+import type { Day } from '@/domain/model/calendar';
+import type { FocusArea } from '@/domain/model/entities';
+import { findArea } from '@/domain/model/records';
+import { deleteEntry, putEntryBack, type Entry } from '@/domain/week/entries';
+import type { DiaryDay, DiaryItem } from '@/domain/week/entry-list';
+
+import { attempt } from '../common/dispatch';
+
+type Context = { areas: FocusArea[]; unit: string; isClosed?: boolean };
+type Shown = { area?: FocusArea; title: string; amount?: string; text?: string; spoken: string };
+
+const KINDS = {
+  timeLogs: { name: 'Log', sheet: '/log' },
+  changeNotes: { name: 'Change note', sheet: '/note' },
+  outcomeEntries: { name: 'Outcome', sheet: '/outcome' },
+} as const;
+
+function shownAs({ list, item }: Entry, { areas, unit }: Context): Shown {
+  if (list === 'outcomeEntries') {
+    const amount = amountText(item.value, item.formerMeasure?.measureUnit ?? unit);
+    const text = item.formerMeasure && `Earlier measure: ${item.formerMeasure.measureName}`;
+    return { title: 'Outcome', amount, text, spoken: `outcome, ${amount}` };
+  }
+  const area = findArea({ areas }, item.areaId);
+  if (list === 'changeNotes') {
+    return {
+      area,
+      title: area ? `Change · ${area.name}` : 'Change',
+      text: item.text,
+      spoken: `change note, ${item.text}`,
+    };
+  }
+  const spoken = `log, ${spokenTime(item.minutes)} on ${area?.name}${item.note ? `, ${item.note}` : ''}`;
+  return { area, title: area?.name ?? '', amount: timeText(item.minutes), text: item.note, spoken };
+}
+
+function deleteWithUndo(entry: Entry) {
+  if (!attempt(deleteEntry, entry, 'delete_entry')) return;
+  showMessage(`${KINDS[entry.list].name} deleted.`, {
+    label: 'Undo',
+    onPress: () => attempt(putEntryBack, entry),
+  });
+}
+
+async function deleteAfterAsking(entry: Entry) {
+  const question = {
+    title: 'Delete this log?',
+    message:
+      'Its week is closed, so it cannot be added again. The week’s totals will change; its review stays as written.',
+  };
+  if (await agreesTo(question, { label: 'Delete log', look: 'danger' }))
+    attempt(deleteEntry, entry, 'delete_entry');
+}
+
+const EntryText = ({ title, amount, text }: Shown) => (
+  <View className="min-h-12 flex-1 justify-center gap-0.5 py-2 pl-3">
+    <View className="flex-row flex-wrap justify-between gap-x-2">
+      <Words kind="control" className="shrink">
+        {title}
+      </Words>
+      {!!amount && <Words kind="amount">{amount}</Words>}
+    </View>
+    {!!text && <Words kind="detail">{text}</Words>}
+  </View>
+);
+
+const SURFACE = 'flex-row items-start rounded-button border border-line bg-card';
+
+// The list and item are separate props, so that a row is drawn again only when its own record changes.
+const EntryRow = memo(function EntryRow({ areas, unit, isClosed, ...entry }: Entry & Context) {
+  const shown = shownAs(entry, { areas, unit });
+  const { quiet } = usePalette();
+  const edit = () => router.navigate({ pathname: KINDS[entry.list].sheet, params: { id: entry.item.id } });
+  const remove = () => (isClosed ? deleteAfterAsking(entry) : deleteWithUndo(entry));
+  const deleteButton = (
+    <View className="pt-0.5">
+      <IconButton look="link" tone="quiet" icon="trash-2" label={`Delete ${shown.spoken}`} onPress={remove} />
+    </View>
+  );
+
+  return (
+    <RailStop colour={shown.area?.colour ?? quiet}>
+      {isClosed ? (
+        <View className={SURFACE}>
+          <EntryText {...shown} />
+          {entry.list === 'timeLogs' ? deleteButton : <View className="w-11" />}
+        </View>
+      ) : (
+        <SwipeRow id={entry.item.id} onEdit={edit} onDelete={remove}>
+          <View className={SURFACE}>
+            <Touch grow aria-label={`Edit ${shown.spoken}`} onPress={edit} className="flex-row gap-4">
+              <EntryText {...shown} />
+              <View className="pt-4">
+                <Icon name="edit-2" tone="quiet" size={16} />
+              </View>
+            </Touch>
+            {deleteButton}
+          </View>
+        </SwipeRow>
+      )}
+    </RailStop>
+  );
+});
+
+const DayHeading = ({ date, loggedMin, isLate, today }: DiaryDay & { today: Day }) => (
+  <View className="flex-row items-end justify-between gap-2 px-1 pb-1 pt-3">
+    <Words role="heading" aria-level={3} kind="caption" tone="quiet" className="shrink">
+      {`${dayHeading(date, today)}${isLate ? ' · after this week' : ''}`}
+    </Words>
+    {loggedMin > 0 && (
+      <Words kind="caption" tone="quiet">
+        {timeText(loggedMin)}
+      </Words>
+    )}
+  </View>
+);
+
+export const DiaryLine = ({ line, today, ...context }: Context & { line: DiaryItem; today: Day }) =>
+  'day' in line ? <DayHeading {...line.day} today={today} /> : <EntryRow {...line.entry} {...context} />;
