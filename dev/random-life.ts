@@ -1,15 +1,15 @@
+import { confirmNextWeek } from '@/domain/confirm/close-week';
 import { addArea, editArea, reactivateArea, withdrawArea } from '@/domain/goal/areas';
 import { shiftDay } from '@/domain/model/calendar';
-import { confirmNextWeek } from '@/domain/confirm/close-week';
-import { choosePlan, stepComparedPlan } from '@/domain/plan/comparison';
-import { receiveDraft, setDraftApplied } from '@/domain/review/draft';
 import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, WEEKDAYS } from '@/domain/model/entities';
-import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
-import { takeHints } from '@/domain/review/hints';
+import { activeAreas, allWeeks, type Records } from '@/domain/model/records';
+import { choosePlan, stepComparedPlan } from '@/domain/plan/comparison';
 import { editNextPlan, fitNextPlan } from '@/domain/plan/next-plan';
 import { planArea } from '@/domain/plan/open-plan';
-import { activeAreas, allWeeks, type Records } from '@/domain/model/records';
 import { answerArea, goToStep, startReview } from '@/domain/review/answers';
+import { receiveDraft, setDraftApplied } from '@/domain/review/draft';
+import { takeHints } from '@/domain/review/hints';
+import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
 
 import { seededRandom } from './seeded-random';
 import { Story } from './story';

@@ -1,12 +1,12 @@
-import { addArea, hasRoom, reactivateArea, stoppedAreas } from '@/domain/goal/areas';
-import { shiftDay, weekContaining, noonOf, type Day } from '@/domain/model/calendar';
 import { confirmNextWeek } from '@/domain/confirm/close-week';
+import { addArea, hasRoom, reactivateArea, stoppedAreas } from '@/domain/goal/areas';
+import { noonOf, shiftDay, weekContaining, type Day } from '@/domain/model/calendar';
 import { CHECKS, IMPACTS } from '@/domain/model/entities';
-import { saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
-import { hintFor } from '@/domain/review/hints';
-import { continuing, editNextPlan, fitNextPlan, nextPlan } from '@/domain/plan/next-plan';
 import { activeAreas, type Records } from '@/domain/model/records';
+import { continuing, editNextPlan, fitNextPlan, nextPlan } from '@/domain/plan/next-plan';
 import { answerArea, answersOf, continuingCount, startReview } from '@/domain/review/answers';
+import { hintFor } from '@/domain/review/hints';
+import { saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
 
 import { seededRandom, type Random } from './seeded-random';
 import { Story } from './story';

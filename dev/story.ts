@@ -1,14 +1,14 @@
-import { noonOf, type Day } from '@/domain/model/calendar';
 import { confirmNextWeek } from '@/domain/confirm/close-week';
-import type { Decision, Verdict } from '@/domain/model/entities';
-import { saveLog, saveOutcome } from '@/domain/week/entries';
-import { asTypedGoal, goalForm, type AreaInput, type GoalInput } from '@/domain/input/forms';
 import { editGoal } from '@/domain/goal/goal';
+import { confirmFirstWeek, firstRecords } from '@/domain/goal/setup';
+import { findTemplate, startingSetup } from '@/domain/goal/templates';
+import { asTypedGoal, goalForm, type AreaInput, type GoalInput } from '@/domain/input/forms';
+import { noonOf, type Day } from '@/domain/model/calendar';
+import type { Decision, Verdict } from '@/domain/model/entities';
 import { activeAreas, type Command, type Now, type Records } from '@/domain/model/records';
 import type { Result } from '@/domain/model/result';
 import { answerArea, startReview } from '@/domain/review/answers';
-import { confirmFirstWeek, firstRecords } from '@/domain/goal/setup';
-import { findTemplate, startingSetup } from '@/domain/goal/templates';
+import { saveLog, saveOutcome } from '@/domain/week/entries';
 
 import { seededRandom, type Random } from './seeded-random';
 
@@ -18,7 +18,7 @@ const noonOn = (today: Day, random: Random): Now => ({
   newId: random.uuid,
 });
 
-/** One user's life with the rules, on a clock that the teller sets. Areas are named by their place. */
+/** Runs commands for one user on a clock that the test sets. Areas are named by their place. */
 export class Story {
   constructor(
     public records: Records,

@@ -1,5 +1,5 @@
-import { entriesOf } from '@/domain/week/entries';
 import { allWeeks } from '@/domain/model/records';
+import { entriesOf } from '@/domain/week/entries';
 import { seededRandom } from '@dev/seeded-random';
 
 import { TODAY } from './support/app';

@@ -38,17 +38,17 @@
           stroke-dasharray 400ms ease-out,
           stroke-dashoffset 400ms ease-out;
       }
-      .gives {
+      .pressable {
         transition: transform 100ms ease-out;
       }
-      .gives:active:not([aria-disabled='true']) {
+      .pressable:active:not([aria-disabled='true']) {
         opacity: 0.8;
         transform: scale(0.98);
       }
-      .appear {
-        animation: appear 200ms ease-out;
+      .fade-in {
+        animation: fade-in 200ms ease-out;
       }
-      @keyframes appear {
+      @keyframes fade-in {
         from {
           opacity: 0.4;
           transform: translateY(12px);

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '@/components/controls/button';
-import { RowCard } from '@/components/layout/card';
-import { Choices } from '@/components/controls/radio-group';
-import { Labelled } from '@/components/fields/text-field';
-import { Dialog } from '@/components/overlays/dialog';
-import { Grid } from '@/components/layout/grid';
 import { SwitchRow } from '@/components/controls/list-row';
-import { succeeded } from '@/features/common/dispatch';
+import { RadioGroup } from '@/components/controls/radio-group';
+import { FieldLabel } from '@/components/fields/text-field';
+import { RowCard } from '@/components/layout/card';
+import { Grid } from '@/components/layout/grid';
+import { Dialog } from '@/components/overlays/dialog';
+import { reportResult } from '@/features/common/dispatch';
 import { swapDocument } from '@/state/saving';
 import { useApp } from '@/state/store';
 
@@ -33,7 +33,7 @@ export function DevPanel() {
   async function loadHistory(closedWeeks: number) {
     close();
     const { today, settings } = useApp.getState();
-    succeeded(await swapDocument({ records: sampleHistory({ today, closedWeeks }), settings }, 'replace'));
+    reportResult(await swapDocument({ records: sampleHistory({ today, closedWeeks }), settings }, 'replace'));
   }
 
   return (
@@ -61,29 +61,29 @@ export function DevPanel() {
             onChange={(isOn) => useFakeStore.setState({ online: isOn })}
           />
         </RowCard>
-        <Labelled label="A purchase ends as">
-          <Choices
+        <FieldLabel label="A purchase ends as">
+          <RadioGroup
             label="A purchase ends as"
             options={PURCHASES}
             cellWidth={100}
             value={nextPurchase}
             onChange={(value) => useFakeStore.setState({ nextPurchase: value })}
           />
-        </Labelled>
-        <Labelled label="Replace all records with a sample history">
+        </FieldLabel>
+        <FieldLabel label="Replace all records with a sample history">
           <Grid cellWidth={80}>
             {Object.entries(HISTORIES).map(([label, weeks]) => (
               <Button
                 key={label}
                 grow
-                look="chip"
-                size="snug"
+                variant="chip"
+                size="compact"
                 label={label}
                 onPress={() => loadHistory(weeks)}
               />
             ))}
           </Grid>
-        </Labelled>
+        </FieldLabel>
       </Dialog>
     </View>
   );

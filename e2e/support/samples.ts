@@ -1,8 +1,8 @@
 import { shiftDay } from '@/domain/model/calendar';
-import { receiveDraft } from '@/domain/review/draft';
-import { saveChangeNote, saveLog } from '@/domain/week/entries';
 import { activeAreas } from '@/domain/model/records';
 import { goToStep, startReview } from '@/domain/review/answers';
+import { receiveDraft } from '@/domain/review/draft';
+import { saveChangeNote, saveLog } from '@/domain/week/entries';
 import { Story } from '@dev/story';
 
 import { TODAY } from './app';

@@ -3,17 +3,17 @@ import type {
   Offer,
   PurchaseOutcome,
   RestoreOutcome,
-  StoreTrouble,
+  StoreFailure,
 } from '@/domain/model/subscription';
 
-/** The app's whole view of a store. No call rejects: trouble is a value. */
+/** The app's whole view of a store. No call rejects: a failure is a value. */
 export interface Billing {
   getEntitlement(): Promise<Entitlement>;
   purchase(): Promise<PurchaseOutcome>;
   restore(): Promise<RestoreOutcome>;
-  getOffer(): Promise<Offer | StoreTrouble>;
+  getOffer(): Promise<Offer | StoreFailure>;
   /** Opens the store's own page for changing or cancelling the subscription. */
-  manage(): Promise<'opened' | StoreTrouble>;
-  /** Hears of changes made outside the app, such as an approved pending purchase. Returns the way to stop. */
+  manage(): Promise<'opened' | StoreFailure>;
+  /** Reports changes made outside the app, such as an approved pending purchase. Returns a function that unsubscribes. */
   onChange(listener: (entitlement: Entitlement) => void): () => void;
 }

@@ -1,7 +1,8 @@
 import { setImmediate as settled } from 'node:timers/promises';
 
-import { aPurchase, mockNativeStore, MONTHLY, PRODUCT_ID, storeError } from '@dev/billing/mock-native-store';
 import { Linking, Platform } from 'react-native';
+
+import { aPurchase, mockNativeStore, MONTHLY, PRODUCT_ID, storeError } from '@dev/billing/mock-native-store';
 
 import type { StorePurchase } from '../../modules/store-billing';
 import { nativeBilling } from './native-billing';

@@ -5,7 +5,7 @@ import type { Entitlement, PurchaseOutcome, RestoreOutcome } from '@/domain/mode
 import type { NativeStore, StorePurchase } from '../../modules/store-billing';
 import type { Billing } from './billing';
 import { entitlementFrom, needsFinishing, offerFrom, outcomeFrom } from './store-answers';
-import { codeOf, meaningOf, troubleOf } from './store-errors';
+import { codeOf, failureOf, outcomeOfError } from './store-errors';
 
 const PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 
@@ -56,14 +56,14 @@ export function nativeBilling(store: NativeStore, productId: string): Billing {
 
   return {
     getEntitlement,
-    getOffer: () => basePlan().then((plan) => (plan ? offerFrom(plan) : 'unavailable'), troubleOf),
-    restore: () => restore().catch(meaningOf),
-    manage: () => manage().catch(troubleOf),
+    getOffer: () => basePlan().then((plan) => (plan ? offerFrom(plan) : 'unavailable'), failureOf),
+    restore: () => restore().catch(outcomeOfError),
+    manage: () => manage().catch(failureOf),
 
     purchase() {
       // A double tap shares one payment sheet.
       purchaseUnderWay ??= buy()
-        .catch(meaningOf)
+        .catch(outcomeOfError)
         .finally(() => (purchaseUnderWay = null));
       return purchaseUnderWay;
     },

@@ -1,5 +1,6 @@
-import { mockNativeStore } from '@dev/billing/mock-native-store';
 import { Platform } from 'react-native';
+
+import { mockNativeStore } from '@dev/billing/mock-native-store';
 
 import type { NativeStore } from '../../modules/store-billing';
 

@@ -1,6 +1,6 @@
-import type { StoreTrouble } from '@/domain/model/subscription';
+import type { StoreFailure } from '@/domain/model/subscription';
 
-export const meaningByCode = {
+export const outcomeByCode = {
   STOREKIT_USER_CANCELLED: 'cancelled',
   STOREKIT_NETWORK_ERROR: 'offline',
   STOREKIT_NOT_AVAILABLE_IN_STOREFRONT: 'unavailable',
@@ -15,23 +15,23 @@ export const meaningByCode = {
   PLAY_ITEM_UNAVAILABLE: 'unavailable',
   PLAY_ITEM_ALREADY_OWNED: 'failed',
   PLAY_ERROR: 'failed',
-} as const satisfies Record<string, 'cancelled' | StoreTrouble>;
+} as const satisfies Record<string, 'cancelled' | StoreFailure>;
 
-export type StoreErrorCode = keyof typeof meaningByCode;
+export type StoreErrorCode = keyof typeof outcomeByCode;
 
 const isKnown = (code: unknown): code is StoreErrorCode =>
-  typeof code === 'string' && Object.hasOwn(meaningByCode, code);
+  typeof code === 'string' && Object.hasOwn(outcomeByCode, code);
 
 export const codeOf = (error: unknown): StoreErrorCode | null =>
   typeof error === 'object' && error !== null && 'code' in error && isKnown(error.code) ? error.code : null;
 
-export function meaningOf(error: unknown): 'cancelled' | StoreTrouble {
+export function outcomeOfError(error: unknown): 'cancelled' | StoreFailure {
   const code = codeOf(error);
-  return code ? meaningByCode[code] : 'failed';
+  return code ? outcomeByCode[code] : 'failed';
 }
 
 /** For calls that give the user nothing to cancel. */
-export function troubleOf(error: unknown): StoreTrouble {
-  const meaning = meaningOf(error);
-  return meaning === 'cancelled' ? 'failed' : meaning;
+export function failureOf(error: unknown): StoreFailure {
+  const outcome = outcomeOfError(error);
+  return outcome === 'cancelled' ? 'failed' : outcome;
 }

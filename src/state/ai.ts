@@ -1,11 +1,11 @@
-import { receiveDraft, setDraftStatus } from '@/domain/review/draft';
 import { allWeeks, type Records, type WeekRecord } from '@/domain/model/records';
+import { receiveDraft, setDraftStatus } from '@/domain/review/draft';
 import { fetchDraft } from '@/supabase/ai-draft';
 
 import { track } from './analytics';
-import { rehearse, run } from './commands';
+import { dryRun, run } from './commands';
 import { changeSettings, commit } from './saving';
-import { tick, useApp } from './store';
+import { refreshClock, useApp } from './store';
 import { isSubscribed } from './subscription';
 
 export { AI_PROVIDER } from '@/supabase/backend';
@@ -14,7 +14,7 @@ export { recordsToSend, type DraftRecords } from '@/supabase/draft-records';
 export const hasAiConsent = (): boolean => useApp.getState().settings.aiConsentAt !== undefined;
 
 export const setAiConsent = (given: boolean): void =>
-  changeSettings({ aiConsentAt: given ? tick().instant : undefined });
+  changeSettings({ aiConsentAt: given ? refreshClock().instant : undefined });
 
 const draftStatus = () => useApp.getState().records?.open.review?.aiDraftStatus ?? 'none';
 
@@ -40,7 +40,7 @@ export async function requestDraft(): Promise<void> {
   stopWatching();
   if (!isAwaited) return;
 
-  const drafted = draft && rehearse(receiveDraft, draft);
+  const drafted = draft && dryRun(receiveDraft, draft);
   if (!drafted?.ok) return void run(setDraftStatus, 'failed');
   // One save, so the free draft is never spent without the draft being kept.
   const { settings } = useApp.getState();

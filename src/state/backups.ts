@@ -7,14 +7,14 @@ import { phoneStore } from '@/storage/phone-store';
 import { track } from './analytics';
 import { sweepLeftovers } from './launch';
 import { changeSettings, swapDocument } from './saving';
-import { emptyDocument, tick, useApp } from './store';
+import { emptyDocument, refreshClock, useApp } from './store';
 
 export { pickBackup } from '@/storage/backup-files';
 
 export async function exportBackup(): Promise<Result<void>> {
   const { records, settings } = useApp.getState();
   if (!records) return refuse('There are no records to export yet.');
-  const { today, instant } = tick();
+  const { today, instant } = refreshClock();
   const shared = await exportFile(`weekvane-backup-${today}.json`, writeBackup(records, settings, instant));
   if (shared.ok) {
     changeSettings({ lastExportedAt: instant });
@@ -25,7 +25,7 @@ export async function exportBackup(): Promise<Result<void>> {
 
 export async function exportRawData(): Promise<Result<void>> {
   const raw = await phoneStore.rawText();
-  return raw.ok ? exportFile(`weekvane-raw-data-${tick().today}.json`, raw.value) : raw;
+  return raw.ok ? exportFile(`weekvane-raw-data-${refreshClock().today}.json`, raw.value) : raw;
 }
 
 export async function restoreBackup(backup: Backup): Promise<Result<void>> {

@@ -3,17 +3,17 @@ import { refuse, type Result } from '@/domain/model/result';
 
 import { track, type ActionType } from './analytics';
 import { commit } from './saving';
-import { tick, useApp } from './store';
+import { refreshClock, useApp } from './store';
 
 /** What a command would make of the records at this moment. Nothing changes. */
-export function rehearse<Input>(command: Command<Input>, input: Input): Result<Records> {
+export function dryRun<Input>(command: Command<Input>, input: Input): Result<Records> {
   const { records } = useApp.getState();
-  return records ? command(records, input, tick()) : refuse('Set up your goal first.');
+  return records ? command(records, input, refreshClock()) : refuse('Set up your goal first.');
 }
 
 /** Runs a command on the records as they are at this tap, then shows and saves the result. */
 export function run<Input>(command: Command<Input>, input: Input, action?: ActionType): Result<Records> {
-  const result = rehearse(command, input);
+  const result = dryRun(command, input);
   if (result.ok) {
     commit({ records: result.value });
     if (action) track(action);

@@ -1,9 +1,9 @@
-import { withoutPendingDraft } from '@/domain/review/draft';
 import { refuse, type Result } from '@/domain/model/result';
+import { withoutPendingDraft } from '@/domain/review/draft';
 import { removeExportedCopies, removePickedCopies } from '@/storage/files';
 import { phoneStore } from '@/storage/phone-store';
 
-import { emptyDocument, tick, useApp } from './store';
+import { emptyDocument, refreshClock, useApp } from './store';
 
 /** Removes slices that nothing points to, and cached copies of backups. */
 export async function sweepLeftovers(): Promise<Result<void>> {
@@ -22,7 +22,7 @@ export async function loadRecords(): Promise<void> {
   if (!loaded.ok) return useApp.setState({ load: { status: 'unreadable', reason: loaded.reason } });
 
   const { document: { records, settings } = emptyDocument(), fellBack } = loaded.value;
-  tick();
+  refreshClock();
   useApp.setState({
     load: { status: 'ready' },
     records: records && withoutPendingDraft(records),

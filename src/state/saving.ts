@@ -8,7 +8,7 @@ import { useApp } from './store';
 let lastJob: Promise<unknown> = Promise.resolve();
 let isSaveWaiting = false;
 
-function afterEarlierJobs<Value>(job: () => Promise<Value>): Promise<Value> {
+function enqueue<Value>(job: () => Promise<Value>): Promise<Value> {
   const done = lastJob.then(job);
   lastJob = done;
   return done;
@@ -18,7 +18,7 @@ function afterEarlierJobs<Value>(job: () => Promise<Value>): Promise<Value> {
 export function saveSoon(): void {
   if (isSaveWaiting) return;
   isSaveWaiting = true;
-  void afterEarlierJobs(async () => {
+  void enqueue(async () => {
     isSaveWaiting = false;
     const { records, settings } = useApp.getState();
     const saved = await phoneStore.save({ records, settings });
@@ -37,7 +37,7 @@ export const changeSettings = (changes: Partial<Settings>): void =>
 
 /** Swaps the whole document. The screens change only once it is safely stored. */
 export const swapDocument = (document: StoredDocument, how: 'replace' | 'erase'): Promise<Result<void>> =>
-  afterEarlierJobs(async () => {
+  enqueue(async () => {
     const stored = await (how === 'erase' ? phoneStore.erase() : phoneStore.replace(document));
     if (stored.ok)
       useApp.setState({ ...document, load: { status: 'ready' }, fellBack: false, saveFailure: undefined });

@@ -1,11 +1,11 @@
-import type { SetupInput } from '@/domain/input/forms';
 import { canRedoSetup, firstRecords } from '@/domain/goal/setup';
+import type { SetupInput } from '@/domain/input/forms';
 
 import { commit } from './saving';
-import { tick, useApp } from './store';
+import { refreshClock, useApp } from './store';
 
 /** Keeps the setup form's answers, or with null forgets them. It never replaces real records. */
 export function setSetup(input: SetupInput | null): void {
   const { records } = useApp.getState();
-  if (canRedoSetup(records)) commit({ records: input && firstRecords(input, records, tick()) });
+  if (canRedoSetup(records)) commit({ records: input && firstRecords(input, records, refreshClock()) });
 }

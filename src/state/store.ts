@@ -30,7 +30,7 @@ export const useApp = create<AppState>(() => {
 export const useToday = (): Day => useApp((state) => state.today);
 
 /** Reads the clock afresh, for the screens too. */
-export function tick(): Now {
+export function refreshClock(): Now {
   const now = readClock();
   useApp.setState({ today: now.today, instant: now.instant });
   return now;

@@ -4,10 +4,10 @@ import { accessAt, withEntitlement, type Access, type Entitlement } from '@/doma
 
 import { track } from './analytics';
 import { commit } from './saving';
-import { tick, useApp } from './store';
+import { refreshClock, useApp } from './store';
 
 let billing: Billing = storeBilling;
-let answersHeard = 0;
+let answerCount = 0;
 
 /** Called before launch by a build that has another store behind the same interface. */
 export function provideBilling(store: Billing): void {
@@ -17,22 +17,22 @@ export function provideBilling(store: Billing): void {
 export const useAccess = (): Access => useApp(({ settings, instant }) => accessAt(settings, instant));
 
 export const isSubscribed = (): boolean =>
-  accessAt(useApp.getState().settings, tick().instant) === 'subscribed';
+  accessAt(useApp.getState().settings, refreshClock().instant) === 'subscribed';
 
-function hear(answer: Entitlement) {
+function cacheEntitlement(answer: Entitlement) {
   if (answer === 'unknown') return;
-  answersHeard += 1;
-  commit({ settings: withEntitlement(useApp.getState().settings, answer, tick().instant) });
+  answerCount += 1;
+  commit({ settings: withEntitlement(useApp.getState().settings, answer, refreshClock().instant) });
 }
 
 export async function checkEntitlement(): Promise<void> {
-  const heardBefore = answersHeard;
+  const countBefore = answerCount;
   const answer = await billing.getEntitlement();
   // A slow check must not undo a purchase that finished meanwhile.
-  if (answersHeard === heardBefore) hear(answer);
+  if (answerCount === countBefore) cacheEntitlement(answer);
 }
 
-export const watchEntitlement = (): (() => void) => billing.onChange(hear);
+export const watchEntitlement = (): (() => void) => billing.onChange(cacheEntitlement);
 
 export const loadOffer = () => billing.getOffer();
 export const manageSubscription = () => billing.manage();
@@ -40,7 +40,7 @@ export const manageSubscription = () => billing.manage();
 export async function subscribe() {
   const outcome = await billing.purchase();
   if (outcome === 'purchased') {
-    hear('active');
+    cacheEntitlement('active');
     track('subscribe');
   }
   return outcome;
@@ -49,7 +49,7 @@ export async function subscribe() {
 export async function restorePurchases() {
   track('restore_purchases');
   const outcome = await billing.restore();
-  if (outcome === 'restored') hear('active');
-  if (outcome === 'nothing') hear('inactive');
+  if (outcome === 'restored') cacheEntitlement('active');
+  if (outcome === 'nothing') cacheEntitlement('inactive');
   return outcome;
 }

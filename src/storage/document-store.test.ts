@@ -23,7 +23,7 @@ async function launch(disk) {
 const found = async (disk) => (await launch(disk.relaunched())).loaded;
 const whole = (document) => ({ ok: true, value: { document, fellBack: false } });
 
-async function holding(...documents) {
+async function withEntriesFrom(...documents) {
   const launched = await launch(new MemoryDisk());
   for (const document of documents) expect(await launched.store.save(document)).toMatchObject({ ok: true });
   return launched;
@@ -41,7 +41,7 @@ test.each([
   async (_, earlier, action, after) => {
     const seen = [];
     for (let writes = 0, wasKilled = true; wasKilled; writes += 1) {
-      const { store, disk } = await holding(...earlier);
+      const { store, disk } = await withEntriesFrom(...earlier);
       disk.writesLeft = writes;
       const { ok } = await store[action](after);
       await store.sweep();
@@ -54,7 +54,7 @@ test.each([
 );
 
 test('a tap writes no closed week, and nothing piles up', async () => {
-  const { store, disk, loaded } = await launch((await holding(BEFORE)).disk);
+  const { store, disk, loaded } = await launch((await withEntriesFrom(BEFORE)).disk);
   const before = new Map(disk.values);
   const story = new Story(loaded.value.document.records, today);
   for (let tap = 0; tap < 5; tap += 1)
@@ -67,7 +67,7 @@ test('a tap writes no closed week, and nothing piles up', async () => {
 test('36,000 logs survive on storage that cannot read a value over 2 MB', async () => {
   const records = sampleHistory({ today, closedWeeks: 520, logsPerWeek: 70 });
   expect(allWeeks(records).flatMap((week) => week.timeLogs).length).toBeGreaterThan(36_000);
-  const { disk } = await holding({ records, settings });
+  const { disk } = await withEntriesFrom({ records, settings });
   expect(await found(disk)).toEqual(whole({ records, settings }));
 });
 
@@ -75,11 +75,11 @@ test.each(['', 'x'])('no slice cuts an emoji in half (offset %j)', async (offset
   const { records } = lived((story) => story.decide());
   const review = { ...records.open.review, evidenceText: offset + '🙂'.repeat(600_000) };
   const document = { records: { ...records, open: { ...records.open, review } }, settings };
-  expect(await found((await holding(document)).disk)).toEqual(whole(document));
+  expect(await found((await withEntriesFrom(document)).disk)).toEqual(whole(document));
 });
 
 test('a full disk fails the save, keeps what was there, and lets it be retried', async () => {
-  const { store, disk } = await holding(BEFORE);
+  const { store, disk } = await withEntriesFrom(BEFORE);
   disk.capacity = disk.size + 100;
   expect((await store.save(LOGGED)).reason).toMatch('full');
   expect(await found(disk)).toEqual(whole(BEFORE));
@@ -89,7 +89,7 @@ test('a full disk fails the save, keeps what was there, and lets it be retried',
 });
 
 test('a restore that does not fit fails whole and gives its room back', async () => {
-  const { store, disk } = await holding(BEFORE);
+  const { store, disk } = await withEntriesFrom(BEFORE);
   const before = new Map(disk.values);
   disk.capacity = disk.size + 20_000;
   expect((await store.replace(OTHER)).ok).toBe(false);
@@ -103,7 +103,7 @@ describe.each([
   ['that breaks the schema', (disk, key) => disk.values.set(key, '[{"id":1}]')],
 ])('with a value %s', (_, damage) => {
   async function damaged(pickKey) {
-    const disk = (await holding(BEFORE, LOGGED)).disk.relaunched();
+    const disk = (await withEntriesFrom(BEFORE, LOGGED)).disk.relaunched();
     const key = pickKey(disk);
     damage(disk, key);
     return { ...(await launch(disk)), key, bytes: new Map(disk.values) };
@@ -140,7 +140,7 @@ describe.each([
 });
 
 test('delete all leaves no record behind, even unlisted or on a full disk, and touches no other key', async () => {
-  const { disk } = await holding(BEFORE, LOGGED);
+  const { disk } = await withEntriesFrom(BEFORE, LOGGED);
   disk.values.set('someone-else', 'kept');
   disk.failsOnce.add(sliceKeys(disk)[1]);
   disk.capacity = disk.size;
@@ -152,13 +152,13 @@ test('delete all leaves no record behind, even unlisted or on a full disk, and t
 });
 
 test('a save that changes only the settings still leaves a version to fall back to', async () => {
-  const { disk } = await holding(LOGGED, { ...LOGGED, settings: EMPTY.settings });
+  const { disk } = await withEntriesFrom(LOGGED, { ...LOGGED, settings: EMPTY.settings });
   disk.unreadable.add(sliceKeys(disk).at(-1));
   expect((await launch(disk)).loaded.value).toEqual({ document: LOGGED, fellBack: true });
 });
 
 test('a second window cannot save over the first one’s newer records', async () => {
-  const first = await holding(BEFORE);
+  const first = await withEntriesFrom(BEFORE);
   const second = await launch(first.disk);
   await first.store.save(LOGGED);
   expect((await second.store.save(OTHER)).reason).toMatch('another window');
@@ -167,7 +167,7 @@ test('a second window cannot save over the first one’s newer records', async (
 });
 
 test('storage that is reset under a running app is written again whole', async () => {
-  const { store, disk } = await holding(BEFORE);
+  const { store, disk } = await withEntriesFrom(BEFORE);
   disk.values.clear();
   await store.save(LOGGED);
   expect(await found(disk)).toEqual(whole(LOGGED));

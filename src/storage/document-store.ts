@@ -37,7 +37,7 @@ export class DocumentStore {
   /** Absent until a load has succeeded, which is what blocks saves over unread data. */
   private pointer?: Pointer;
   /** Pointers whose write failed, but which may have reached the disk all the same. */
-  private doubtful: Pointer[] = [];
+  private unconfirmed: Pointer[] = [];
   private pointerText: string | null = null;
   private written: Written[] = [];
   private erased: string[] = [];
@@ -48,29 +48,29 @@ export class DocumentStore {
     private readonly newId: () => string,
   ) {}
 
-  load = () => this.inTurn(() => this.read(), UNREADABLE);
+  load = () => this.enqueue(() => this.read(), UNREADABLE);
 
   /** Keeps the version before as the one to fall back to. */
-  save = (document: StoredDocument) => this.inTurn(() => this.write(document, 'save'), UNWRITABLE);
+  save = (document: StoredDocument) => this.enqueue(() => this.write(document, 'save'), UNWRITABLE);
 
   /** For a restore. Works after a failed load too, by setting aside all that is there. */
-  replace = (document: StoredDocument) => this.inTurn(() => this.write(document, 'replace'), UNWRITABLE);
+  replace = (document: StoredDocument) => this.enqueue(() => this.write(document, 'replace'), UNWRITABLE);
 
   /** Points at nothing, which fits even on a full disk. `sweep` then removes the slices. */
   erase = () =>
-    this.inTurn(async () => {
+    this.enqueue(async () => {
       const mentioned = keysMentionedIn((await this.storedPointer()) ?? '');
-      await this.point(BLANK_POINTER);
+      await this.writePointer(BLANK_POINTER);
       this.erased = mentioned;
       return accept(undefined);
     }, UNWRITABLE);
 
   /** Every write tidies up after itself. This is for the caller that must know it has worked. */
-  sweep = () => this.inTurn(async () => accept(await this.removeUnnamed()), UNWRITABLE);
+  sweep = () => this.enqueue(async () => accept(await this.removeUnreferenced()), UNWRITABLE);
 
   /** Whatever can be read, as it is, for rescue by hand. */
   rawText = () =>
-    this.inTurn(async () => {
+    this.enqueue(async () => {
       const keys = (await this.disk.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
       const pairs = await Promise.all(
         keys.map(async (key) => [key, await this.disk.getItem(key).catch(() => null)]),
@@ -78,7 +78,7 @@ export class DocumentStore {
       return accept(JSON.stringify(Object.fromEntries(pairs), null, 2));
     }, UNREADABLE);
 
-  private inTurn<Value>(work: () => Promise<Result<Value>>, failure: Result<Value>): Promise<Result<Value>> {
+  private enqueue<Value>(work: () => Promise<Result<Value>>, failure: Result<Value>): Promise<Result<Value>> {
     const result = this.queue.then(work).catch(() => failure);
     this.queue = result;
     return result;
@@ -124,9 +124,9 @@ export class DocumentStore {
     if (!previous && intent === 'save') return UNREADABLE;
     const present = await this.sliceKeys();
     const foundText = await this.storedPointer();
-    if (intent === 'save' && this.isForeign(foundText)) return CHANGED_ELSEWHERE;
+    if (intent === 'save' && this.isFromAnotherWriter(foundText)) return CHANGED_ELSEWHERE;
     // Slices with no pointer read as damage, so a first save begins with a blank one.
-    if (foundText === null && present.length === 0) await this.point(BLANK_POINTER);
+    if (foundText === null && present.length === 0) await this.writePointer(BLANK_POINTER);
 
     const batch = this.newId().slice(-12);
     const fresh: [string, string][] = [];
@@ -155,17 +155,17 @@ export class DocumentStore {
     };
 
     if (fresh.length > 0) await this.writeSlices(fresh);
-    await this.point(pointer);
+    await this.writePointer(pointer);
     this.written = written;
     // The save has happened. What is left here, the next one removes.
-    await this.removeUnnamed().catch(() => undefined);
+    await this.removeUnreferenced().catch(() => undefined);
     return accept(undefined);
   }
 
-  private isForeign = (text: string | null) =>
+  private isFromAnotherWriter = (text: string | null) =>
     text !== null &&
     text !== this.pointerText &&
-    !this.doubtful.some((pointer) => JSON.stringify(pointer) === text);
+    !this.unconfirmed.some((pointer) => JSON.stringify(pointer) === text);
 
   private async writeSlices(slices: [string, string][]) {
     try {
@@ -177,16 +177,16 @@ export class DocumentStore {
     }
   }
 
-  private async point(pointer: Pointer) {
+  private async writePointer(pointer: Pointer) {
     const text = JSON.stringify(pointer);
-    this.doubtful.push(pointer);
+    this.unconfirmed.push(pointer);
     await this.disk.setItem(POINTER_KEY, text);
-    [this.pointer, this.pointerText, this.doubtful] = [pointer, text, []];
+    [this.pointer, this.pointerText, this.unconfirmed] = [pointer, text, []];
   }
 
-  private async removeUnnamed() {
-    if (!this.pointer || this.isForeign(await this.disk.getItem(POINTER_KEY))) return;
-    const named = new Set([this.pointer, ...this.doubtful].flatMap(keysNamedBy));
+  private async removeUnreferenced() {
+    if (!this.pointer || this.isFromAnotherWriter(await this.disk.getItem(POINTER_KEY))) return;
+    const named = new Set([this.pointer, ...this.unconfirmed].flatMap(keysNamedBy));
     const unnamed = [...new Set([...(await this.sliceKeys()), ...this.erased])].filter(
       (key) => !named.has(key),
     );

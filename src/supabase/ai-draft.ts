@@ -1,18 +1,17 @@
-import { fitToBodyLimit, validReply, type DraftRequest } from '@contract/draft';
-
 import type { Draft } from '@/domain/model/entities';
 import { rowFor, type Records, type WeekRecord } from '@/domain/model/records';
+import { fitToBodyLimit, validReply, type DraftRequest } from '@contract/draft';
 
 import { callFunction } from './backend';
 import { recordsToSend, sentId } from './draft-records';
 
 const TIMEOUT_MS = 30_000;
 
-type Asking = Pick<DraftRequest, 'installId' | 'kind'> & { records: Records; weeks: WeekRecord[] };
+type DraftQuery = Pick<DraftRequest, 'installId' | 'kind'> & { records: Records; weeks: WeekRecord[] };
 
 /** A whole, valid draft, or nothing. Aborts `request` itself when time is up. */
 export async function fetchDraft(
-  { installId, kind, records, weeks }: Asking,
+  { installId, kind, records, weeks }: DraftQuery,
   request: AbortController,
 ): Promise<Draft | undefined> {
   const body = fitToBodyLimit({ installId, kind, records: recordsToSend(records, weeks) });

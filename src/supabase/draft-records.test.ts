@@ -1,7 +1,6 @@
-import { draftRequestSchema } from '@contract/draft';
-
-import { saveChangeNote, saveLog } from '@/domain/week/entries';
 import { allWeeks } from '@/domain/model/records';
+import { saveChangeNote, saveLog } from '@/domain/week/entries';
+import { draftRequestSchema } from '@contract/draft';
 import { randomLife } from '@dev/random-life';
 import { sampleHistory } from '@dev/sample-history';
 import { Story } from '@dev/story';

@@ -1,11 +1,10 @@
-import { MAX_NOTES_SENT, MAX_WEEKS_SENT, type DraftRecords } from '@contract/draft';
-
-import type { Verdict } from '@/domain/model/entities';
-import { hasCurrentMeasure, outcomeOf } from '@/domain/week/outcome';
 import { verdictIn } from '@/domain/history/playbook';
+import type { Verdict } from '@/domain/model/entities';
 import type { Records, WeekRecord } from '@/domain/model/records';
 import { answerFor } from '@/domain/review/answers';
+import { hasCurrentMeasure, outcomeOf } from '@/domain/week/outcome';
 import { notesIn, tookPart, weekTime } from '@/domain/week/totals';
+import { MAX_NOTES_SENT, MAX_WEEKS_SENT, type DraftRecords } from '@contract/draft';
 
 export type { DraftRecords };
 
@@ -13,7 +12,7 @@ export type { DraftRecords };
 export const sentId = ({ areas }: Records, areaId: string): string =>
   `a${areas.findIndex(({ id }) => id === areaId) + 1}`;
 
-/** All that leaves the phone for a draft or a summary of these weeks. Each field is named, so nothing rides along. */
+/** All that leaves the phone for a draft or a summary of these weeks. Each field is named, so nothing else is sent. */
 export function recordsToSend(records: Records, range: WeekRecord[]): DraftRecords {
   const { goal } = records;
   const weeks = range.slice(-MAX_WEEKS_SENT);

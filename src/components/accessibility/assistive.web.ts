@@ -11,7 +11,7 @@ export function moveFocusTo(title: HTMLElement): void {
   title.focus({ preventScroll: true });
 }
 
-export const outOfReach = (isCovered: boolean) => ({ inert: isCovered });
+export const inertProps = (isCovered: boolean) => ({ inert: isCovered });
 
 export const onSpaceBar = (press: () => void) => ({
   onKeyDown(event: KeyboardEvent) {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { spokenTime } from '@/domain/format/durations';
 import type { AreaTime } from '@/domain/week/totals';
 
-import { Eased } from '../display/motion';
+import { Transition } from '../display/motion';
 
 export type Share = { id: string; colour: string; minutes: number };
 
@@ -36,21 +36,21 @@ export function PlanProgress({
       aria-label={`${label}: ${spokenTime(loggedMin)} logged of ${spokenTime(plannedMin)} planned`}
       className="h-2 flex-row overflow-hidden rounded-full bg-sunken"
     >
-      <Eased property="width" style={widthOf(Math.min(loggedMin, plannedMin), wholeMin)}>
+      <Transition property="width" style={widthOf(Math.min(loggedMin, plannedMin), wholeMin)}>
         <View className="flex-1 rounded-full" style={{ backgroundColor: colour }} />
-      </Eased>
-      <Eased property="width" style={widthOf(wholeMin - plannedMin, wholeMin)}>
+      </Transition>
+      <Transition property="width" style={widthOf(wholeMin - plannedMin, wholeMin)}>
         <View className="ml-0.5 flex-1 rounded-full opacity-40" style={{ backgroundColor: colour }} />
-      </Eased>
+      </Transition>
     </View>
   );
 }
 
 const Segment = memo(function Segment({ colour, minutes, wholeMin }: Share & { wholeMin: number }) {
   return (
-    <Eased property="width" style={widthOf(minutes, wholeMin)}>
+    <Transition property="width" style={widthOf(minutes, wholeMin)}>
       <View className="mx-px flex-1 rounded-mark" style={{ backgroundColor: colour }} />
-    </Eased>
+    </Transition>
   );
 });
 

@@ -1,7 +1,7 @@
 import { Circle, G, Line, Path } from 'react-native-svg';
 
 import { spanText } from '@/domain/format/days';
-import { briefNumber, counted, numberText } from '@/domain/format/numbers';
+import { briefNumber, countText, numberText } from '@/domain/format/numbers';
 import type { OutcomePoint } from '@/domain/history/timeline';
 
 import { usePalette } from '../theme/use-palette';
@@ -23,7 +23,7 @@ export type OutcomeChartProps = {
 
 function describe({ measureName, points, target, marksNotes }: OutcomeChartProps): string {
   const weeks = points.map((point) => {
-    const notes = marksNotes && point.noteCount > 0 ? `, ${counted(point.noteCount, 'change note')}` : '';
+    const notes = marksNotes && point.noteCount > 0 ? `, ${countText(point.noteCount, 'change note')}` : '';
     return `${spanText(point)}: ${point.value === undefined ? 'not recorded' : numberText(point.value)}${notes}`;
   });
   return [

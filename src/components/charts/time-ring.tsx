@@ -4,8 +4,8 @@ import { Circle, Svg } from 'react-native-svg';
 import { spokenTime, timeText } from '@/domain/format/durations';
 import { sumOf } from '@/domain/model/arithmetic';
 
-import { EasedArc } from '../display/motion';
-import { Words } from '../display/text';
+import { AnimatedArc } from '../display/motion';
+import { Text } from '../display/text';
 import { useTextScale } from '../theme/text-scale';
 import { usePalette } from '../theme/use-palette';
 import type { Share } from './bars';
@@ -35,7 +35,7 @@ export function TimeRing({ shares, plannedMin }: { shares: Share[]; plannedMin: 
         <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle {...RING} stroke={usePalette().sunken} />
           {shares.map(({ id, colour, minutes }, index) => (
-            <EasedArc
+            <AnimatedArc
               key={id}
               {...RING}
               stroke={colour}
@@ -46,8 +46,8 @@ export function TimeRing({ shares, plannedMin }: { shares: Share[]; plannedMin: 
           ))}
         </Svg>
       </View>
-      <Words kind={logged.length > 4 ? 'heading' : 'figure'}>{logged}</Words>
-      <Words kind="caption" tone="quiet">{`of ${timeText(plannedMin)}`}</Words>
+      <Text variant={logged.length > 4 ? 'heading' : 'figure'}>{logged}</Text>
+      <Text variant="caption" tone="quiet">{`of ${timeText(plannedMin)}`}</Text>
     </View>
   );
 }

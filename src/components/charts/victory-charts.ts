@@ -1,4 +1,4 @@
-// Run now, while nobody is waiting, rather than at the first drawing.
+// Loads Victory with this module, not at the first chart.
 import './victory';
 
 export { OutcomeChart } from './outcome-chart';

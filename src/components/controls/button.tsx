@@ -2,44 +2,44 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import { ActivityIndicator } from 'react-native';
 
 import { Icon, type IconName } from '../display/icon';
+import { Text, type Tone } from '../display/text';
 import { usePalette } from '../theme/use-palette';
-import { Touch, type TouchProps } from './pressable';
-import { Words, type Tone } from '../display/text';
+import { Pressable, type PressableProps } from './pressable';
 
 const button = cva('flex-row items-center justify-center', {
   variants: {
-    look: {
-      main: 'bg-clay',
+    variant: {
+      primary: 'bg-clay',
       outline: 'border border-line bg-card',
       chip: 'bg-sunken',
-      wash: 'bg-clay-wash',
-      danger: 'bg-stop',
+      tonal: 'bg-clay-wash',
+      danger: 'bg-danger',
       link: '',
     },
     size: {
       large: 'min-h-14 gap-2 rounded-button px-4 py-2',
       small: 'gap-1.5 rounded-control px-3 py-2',
-      snug: 'gap-1.5 rounded-control py-2',
+      compact: 'gap-1.5 rounded-control py-2',
     },
     isDimmed: { true: 'opacity-40' },
   },
 });
 
-export type ButtonLook = NonNullable<VariantProps<typeof button>['look']>;
+export type ButtonVariant = NonNullable<VariantProps<typeof button>['variant']>;
 
-const TONES: Record<ButtonLook, Tone> = {
-  main: 'on-clay',
+const TONES: Record<ButtonVariant, Tone> = {
+  primary: 'on-clay',
   outline: 'ink',
   chip: 'ink',
-  wash: 'clay',
+  tonal: 'clay',
   danger: 'on-clay',
   link: 'clay',
 };
 
-type ButtonProps = TouchProps & {
+type ButtonProps = PressableProps & {
   label: string;
-  look?: ButtonLook;
-  size?: 'large' | 'small' | 'snug';
+  variant?: ButtonVariant;
+  size?: 'large' | 'small' | 'compact';
   icon?: IconName;
   iconAfter?: IconName;
   isBusy?: boolean;
@@ -47,49 +47,60 @@ type ButtonProps = TouchProps & {
 
 export function Button({
   label,
-  look = 'main',
+  variant = 'primary',
   size = 'large',
   icon,
   iconAfter,
   isBusy,
   disabled,
-  ...touch
+  ...pressable
 }: ButtonProps) {
-  const tone = TONES[look];
+  const tone = TONES[variant];
   return (
-    <Touch
+    <Pressable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      className={button({ look, size })}
-      {...touch}
+      className={button({ variant, size })}
+      {...pressable}
     >
       {isBusy ? (
         <Spinner tone={tone} />
       ) : (
         icon && <Icon name={icon} tone={tone} size={size === 'large' ? 19 : 16} />
       )}
-      <Words kind={size === 'large' ? 'heading' : 'control'} tone={tone} className="shrink text-center">
+      <Text variant={size === 'large' ? 'heading' : 'control'} tone={tone} className="shrink text-center">
         {label}
-      </Words>
+      </Text>
       {iconAfter && <Icon name={iconAfter} tone={tone} />}
-    </Touch>
+    </Pressable>
   );
 }
 
-type IconButtonProps = TouchProps & {
+type IconButtonProps = PressableProps & {
   label: string;
   icon: IconName;
-  look?: ButtonLook;
-  size?: 'large' | 'snug';
+  variant?: ButtonVariant;
+  size?: 'large' | 'compact';
   tone?: Tone;
 };
 
-export function IconButton({ label, icon, look = 'chip', size = 'snug', tone, ...touch }: IconButtonProps) {
+export function IconButton({
+  label,
+  icon,
+  variant = 'chip',
+  size = 'compact',
+  tone,
+  ...pressable
+}: IconButtonProps) {
   return (
-    <Touch aria-label={label} className={button({ look, size, isDimmed: touch.disabled })} {...touch}>
-      <Icon name={icon} tone={tone ?? TONES[look]} />
-    </Touch>
+    <Pressable
+      aria-label={label}
+      className={button({ variant, size, isDimmed: pressable.disabled })}
+      {...pressable}
+    >
+      <Icon name={icon} tone={tone ?? TONES[variant]} />
+    </Pressable>
   );
 }
 

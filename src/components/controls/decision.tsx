@@ -5,8 +5,8 @@ import { DECISION_WORDS } from '@/domain/format/labels';
 import { DECISIONS, type Decision } from '@/domain/model/entities';
 
 import { Badge } from '../display/badge';
-import { Icon, WASHES, type IconName } from '../display/icon';
-import { Choices, type ChoicesProps } from './radio-group';
+import { Icon, TONE_BACKGROUNDS, type IconName } from '../display/icon';
+import { RadioGroup, type RadioGroupProps } from './radio-group';
 
 const ICONS: Record<Decision, IconName> = {
   stop: 'x-circle',
@@ -15,18 +15,18 @@ const ICONS: Record<Decision, IconName> = {
   grow: 'trending-up',
 };
 
-const lookOf = (decision: Decision) => ({
+const appearanceOf = (decision: Decision) => ({
   label: DECISION_WORDS[decision],
   icon: ICONS[decision],
   tone: decision,
 });
 
-const OPTIONS = DECISIONS.map((value) => ({ value, ...lookOf(value) }));
+const OPTIONS = DECISIONS.map((value) => ({ value, ...appearanceOf(value) }));
 
-export const DecisionBadge = ({ decision }: { decision: Decision }) => <Badge {...lookOf(decision)} />;
+export const DecisionBadge = ({ decision }: { decision: Decision }) => <Badge {...appearanceOf(decision)} />;
 
-export const DecisionChoices = (props: Pick<ChoicesProps<Decision>, 'label' | 'value' | 'onChange'>) => (
-  <Choices options={OPTIONS} cellWidth={72} {...props} />
+export const DecisionPicker = (props: Pick<RadioGroupProps<Decision>, 'label' | 'value' | 'onChange'>) => (
+  <RadioGroup options={OPTIONS} cellWidth={72} {...props} />
 );
 
 /** A run of decisions as icons, in equal cells. `label` says the same in words. */
@@ -38,7 +38,7 @@ export function DecisionStrip({ decisions, label }: { decisions: (Decision | und
           key={place}
           className={clsx(
             'h-7 flex-1 items-center justify-center rounded-tile',
-            decision ? WASHES[decision] : 'border border-dashed border-line',
+            decision ? TONE_BACKGROUNDS[decision] : 'border border-dashed border-line',
           )}
         >
           {decision && <Icon name={ICONS[decision]} tone={decision} size={14} />}

@@ -1,4 +1,4 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-export const feelLog = (): void => void impactAsync(ImpactFeedbackStyle.Light);
-export const feelSuccess = (): void => void notificationAsync(NotificationFeedbackType.Success);
+export const tapHaptic = (): void => void impactAsync(ImpactFeedbackStyle.Light);
+export const successHaptic = (): void => void notificationAsync(NotificationFeedbackType.Success);

@@ -2,24 +2,24 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Spinner } from './button';
-import { Icon, IconTile, type IconName, type WashTone } from '../display/icon';
-import { Eased } from '../display/motion';
-import { useIsCramped } from '../theme/widths';
+import { Icon, IconTile, type BackgroundTone, type IconName } from '../display/icon';
+import { Transition } from '../display/motion';
+import { Text } from '../display/text';
 import { MOTION_MS } from '../theme/shape';
-import { Touch } from './pressable';
-import { Words } from '../display/text';
+import { useIsCompact } from '../theme/widths';
+import { Spinner } from './button';
+import { Pressable } from './pressable';
 
-type RowProps = { icon: IconName; label: string; detail?: string; tone?: WashTone };
+type RowProps = { icon: IconName; label: string; detail?: string; tone?: BackgroundTone };
 
-export const PlainRow = ({ icon, label, detail, tone, children }: RowProps & { children?: ReactNode }) => (
+export const ListRow = ({ icon, label, detail, tone, children }: RowProps & { children?: ReactNode }) => (
   <View className="flex-row items-center gap-3 py-2.5">
-    {!useIsCramped() && <IconTile name={icon} tone={tone} />}
+    {!useIsCompact() && <IconTile name={icon} tone={tone} />}
     <View className="flex-1">
-      <Words kind="heading" tone={tone === 'stop' ? 'stop' : 'ink'}>
+      <Text variant="heading" tone={tone === 'danger' ? 'danger' : 'ink'}>
         {label}
-      </Words>
-      {!!detail && <Words kind="detail">{detail}</Words>}
+      </Text>
+      {!!detail && <Text variant="detail">{detail}</Text>}
     </View>
     {children}
   </View>
@@ -30,11 +30,11 @@ export const LinkRow = ({
   isBusy,
   ...row
 }: RowProps & { onPress: () => void; isBusy?: boolean }) => (
-  <Touch onPress={onPress} aria-busy={isBusy} disabled={isBusy}>
-    <PlainRow {...row}>
+  <Pressable onPress={onPress} aria-busy={isBusy} disabled={isBusy}>
+    <ListRow {...row}>
       {isBusy ? <Spinner tone="quiet" /> : <Icon name="chevron-right" tone="quiet" />}
-    </PlainRow>
-  </Touch>
+    </ListRow>
+  </Pressable>
 );
 
 /** The whole row is the switch, which makes it an easy target. */
@@ -43,22 +43,22 @@ export const SwitchRow = ({
   onChange,
   ...row
 }: RowProps & { isOn: boolean; onChange: (isOn: boolean) => void }) => (
-  <Touch role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-    <PlainRow {...row}>
+  <Pressable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
+    <ListRow {...row}>
       <View
         className={clsx(
           'w-12 items-start rounded-full border-2 p-0.5',
           isOn ? 'border-clay bg-clay' : 'border-quiet bg-sunken',
         )}
       >
-        <Eased
+        <Transition
           property="transform"
           ms={MOTION_MS.step}
           style={{ transform: [{ translateX: isOn ? 20 : 0 }] }}
         >
           <View className={clsx('h-5 w-5 rounded-full', isOn ? 'bg-on-clay' : 'bg-quiet')} />
-        </Eased>
+        </Transition>
       </View>
-    </PlainRow>
-  </Touch>
+    </ListRow>
+  </Pressable>
 );

@@ -1,20 +1,20 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable as NativePressable, type PressableProps as NativePressableProps } from 'react-native';
 
-import { Eased } from '../display/motion';
+import { Transition } from '../display/motion';
 import { MOTION_MS } from '../theme/shape';
 
-export type PressSurfaceProps = PressableProps & {
+export type PressFeedbackProps = NativePressableProps & {
   /** Takes an equal share of its row. */
   grow?: boolean;
 };
 
-/** Gives under the finger. */
-export function PressSurface({ grow, className, ...pressable }: PressSurfaceProps) {
+/** Shrinks and dims while it is pressed. */
+export function PressFeedback({ grow, className, ...pressable }: PressFeedbackProps) {
   const [isPressed, setPressed] = useState(false);
   return (
-    <Eased
+    <Transition
       property="transform"
       ms={MOTION_MS.press}
       style={{
@@ -24,12 +24,12 @@ export function PressSurface({ grow, className, ...pressable }: PressSurfaceProp
         transform: [{ scale: isPressed ? 0.98 : 1 }],
       }}
     >
-      <Pressable
+      <NativePressable
         className={clsx(grow && 'grow', className)}
         onPressIn={() => setPressed(true)}
         onPressOut={() => setPressed(false)}
         {...pressable}
       />
-    </Eased>
+    </Transition>
   );
 }

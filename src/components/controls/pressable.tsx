@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { onSpaceBar } from '../accessibility/assistive';
-import { PressSurface, type PressSurfaceProps } from './press-feedback';
+import { PressFeedback, type PressFeedbackProps } from './press-feedback';
 
-export type TouchProps = Omit<PressSurfaceProps, 'children' | 'onPress'> & {
+export type PressableProps = Omit<PressFeedbackProps, 'children' | 'onPress'> & {
   onPress: () => void;
   children?: ReactNode;
 };
 
 /** Everything that can be tapped: at least 44 points each way. */
-export const Touch = ({ role = 'button', className, onPress, ...surface }: TouchProps) => (
-  <PressSurface
+export const Pressable = ({ role = 'button', className, onPress, ...surface }: PressableProps) => (
+  <PressFeedback
     // VoiceOver has no word for a tab.
     role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
     className={clsx('min-h-11 min-w-11', className)}

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 
 import { Icon, type IconName } from '../display/icon';
-import { Words } from '../display/text';
+import { Text } from '../display/text';
 import { Grid } from '../layout/grid';
-import { Touch } from './pressable';
+import { Pressable } from './pressable';
 
-const CHOSEN = {
+const SELECTED = {
   page: 'border-ink bg-ink',
   stop: 'border-stop bg-stop-wash',
   keep: 'border-keep bg-keep-wash',
@@ -18,10 +18,10 @@ export type Option<Value> = {
   label: string;
   spoken?: string;
   icon?: IconName;
-  tone?: keyof typeof CHOSEN;
+  tone?: keyof typeof SELECTED;
 };
 
-export type ChoicesProps<Value> = {
+export type RadioGroupProps<Value> = {
   label: string;
   options: readonly Option<Value>[];
   /** Nothing is chosen until the user chooses. */
@@ -29,42 +29,42 @@ export type ChoicesProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-type ChoiceProps<Value> = { option: Option<Value>; isChosen: boolean; onChoose: (value: Value) => void };
+type RadioProps<Value> = { option: Option<Value>; isSelected: boolean; onSelect: (value: Value) => void };
 
-function Choice<Value>({ option, isChosen, onChoose }: ChoiceProps<Value>) {
+function Radio<Value>({ option, isSelected, onSelect }: RadioProps<Value>) {
   const { value, label, spoken, icon, tone: chosenTone = 'page' } = option;
-  const tone = isChosen ? chosenTone : 'ink';
+  const tone = isSelected ? chosenTone : 'ink';
   return (
-    <Touch
+    <Pressable
       grow
       role="radio"
-      aria-checked={isChosen}
+      aria-checked={isSelected}
       aria-label={spoken ?? label}
-      onPress={() => onChoose(value)}
+      onPress={() => onSelect(value)}
       className={clsx(
         'flex-row items-center justify-center gap-1 rounded-control border-2 py-1.5',
-        isChosen ? CHOSEN[chosenTone] : 'border-sunken bg-sunken',
+        isSelected ? SELECTED[chosenTone] : 'border-sunken bg-sunken',
       )}
     >
       {icon && <Icon name={icon} tone={tone} size={15} />}
-      <Words kind="control" tone={tone} className="shrink text-center">
+      <Text variant="control" tone={tone} className="shrink text-center">
         {label}
-      </Words>
-    </Touch>
+      </Text>
+    </Pressable>
   );
 }
 
-export function Choices<Value>({
+export function RadioGroup<Value>({
   label,
   options,
   value,
   onChange,
   cellWidth,
-}: ChoicesProps<Value> & { cellWidth: number }) {
+}: RadioGroupProps<Value> & { cellWidth: number }) {
   return (
     <Grid role="radiogroup" aria-label={label} cellWidth={cellWidth}>
       {options.map((option) => (
-        <Choice key={option.label} option={option} isChosen={option.value === value} onChoose={onChange} />
+        <Radio key={option.label} option={option} isSelected={option.value === value} onSelect={onChange} />
       ))}
     </Grid>
   );

@@ -2,20 +2,20 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Icon } from '../display/icon';
-import { Words } from '../display/text';
-import { useIsCramped } from '../theme/widths';
-import { Touch } from './pressable';
-import type { ChoicesProps } from './radio-group';
+import { Text } from '../display/text';
+import { useIsCompact } from '../theme/widths';
+import { Pressable } from './pressable';
+import type { RadioGroupProps } from './radio-group';
 
 /** Two or three options in one track. As `tabs` it switches views rather than setting a value. */
-export function Segments<Value>({
+export function SegmentedControl<Value>({
   label,
   options,
   value,
   onChange,
   as = 'radios',
-}: ChoicesProps<Value> & { as?: 'radios' | 'tabs' }) {
-  const isStacked = useIsCramped();
+}: RadioGroupProps<Value> & { as?: 'radios' | 'tabs' }) {
+  const isStacked = useIsCompact();
   return (
     <View
       role={as === 'tabs' ? 'tablist' : 'radiogroup'}
@@ -23,25 +23,25 @@ export function Segments<Value>({
       className={clsx('rounded-button bg-sunken p-1', !isStacked && 'flex-row')}
     >
       {options.map((option) => {
-        const isChosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <View key={option.label} className={isStacked ? undefined : 'flex-1'}>
-            <Touch
+            <Pressable
               {...(as === 'tabs'
-                ? { role: 'tab', 'aria-selected': isChosen }
-                : { role: 'radio', 'aria-checked': isChosen })}
+                ? { role: 'tab', 'aria-selected': isSelected }
+                : { role: 'radio', 'aria-checked': isSelected })}
               aria-label={option.spoken ?? option.label}
               onPress={() => onChange(option.value)}
               className={clsx(
                 'flex-row items-center justify-center gap-1.5 rounded-control border px-1 py-1.5',
-                isChosen ? 'border-line bg-raised' : 'border-transparent bg-sunken',
+                isSelected ? 'border-line bg-raised' : 'border-transparent bg-sunken',
               )}
             >
               {option.icon && <Icon name={option.icon} tone="quiet" size={14} />}
-              <Words kind="control" tone={isChosen ? 'ink' : 'quiet'} className="shrink text-center">
+              <Text variant="control" tone={isSelected ? 'ink' : 'quiet'} className="shrink text-center">
                 {option.label}
-              </Words>
-            </Touch>
+              </Text>
+            </Pressable>
           </View>
         );
       })}

@@ -6,17 +6,20 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon, WASHES, type IconName, type WashTone } from '../display/icon';
-import { Words } from '../display/text';
+import { Icon, TONE_BACKGROUNDS, type BackgroundTone, type IconName } from '../display/icon';
+import { Text } from '../display/text';
 
 export { GestureHandlerRootView as SwipeRoot } from 'react-native-gesture-handler';
 
-const Revealed = ({ icon, label, tone }: { icon: IconName; label: string; tone: WashTone }) => (
-  <View aria-hidden className={clsx('w-24 items-center justify-center rounded-button', WASHES[tone])}>
+const SwipeAction = ({ icon, label, tone }: { icon: IconName; label: string; tone: BackgroundTone }) => (
+  <View
+    aria-hidden
+    className={clsx('w-24 items-center justify-center rounded-button', TONE_BACKGROUNDS[tone])}
+  >
     <Icon name={icon} tone={tone} />
-    <Words kind="caption" tone={tone}>
+    <Text variant="caption" tone={tone}>
       {label}
-    </Words>
+    </Text>
   </View>
 );
 
@@ -31,8 +34,8 @@ export function SwipeRow({ id, onEdit, onDelete, children }: Props) {
       testID={id}
       leftThreshold={72}
       rightThreshold={72}
-      renderLeftActions={() => <Revealed icon="edit-2" label="Edit" tone="keep" />}
-      renderRightActions={() => <Revealed icon="trash-2" label="Delete" tone="stop" />}
+      renderLeftActions={() => <SwipeAction icon="edit-2" label="Edit" tone="keep" />}
+      renderRightActions={() => <SwipeAction icon="trash-2" label="Delete" tone="danger" />}
       onSwipeableOpen={(direction) => {
         row.current?.close();
         if (direction === SwipeDirection.RIGHT) onEdit();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { FocusArea } from '@/domain/model/entities';
 
 import { useTextScale } from '../theme/text-scale';
-import { Words } from './text';
+import { Text } from './text';
 
 export const Dot = ({ colour }: { colour: string }) => (
   <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: colour }} />
@@ -21,9 +21,9 @@ export const AreaName = ({ area, children }: { area: FocusArea; children?: React
       style={{ width: LEAST_NAME_WIDTH * useTextScale() }}
     >
       <Dot colour={area.colour} />
-      <Words kind="heading" className="shrink">
+      <Text variant="heading" className="shrink">
         {area.name}
-      </Words>
+      </Text>
     </View>
     <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-2">{children}</View>
   </View>
@@ -34,9 +34,9 @@ export const Legend = ({ areas }: { areas: FocusArea[] }) => (
     {areas.map(({ id, colour, name }) => (
       <View key={id} className="max-w-full flex-row items-center gap-1.5">
         <Dot colour={colour} />
-        <Words kind="detail" className="shrink">
+        <Text variant="detail" className="shrink">
           {name}
-        </Words>
+        </Text>
       </View>
     ))}
   </View>

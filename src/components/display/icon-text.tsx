@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
-import { Words, type Tone } from './text';
+import { Text, type Tone } from './text';
 
-/** A quiet line with an icon. */
-export const Aside = ({
+/** A line of secondary text after an icon. */
+export const IconText = ({
   icon,
   tone = 'quiet',
   children,
@@ -18,8 +18,8 @@ export const Aside = ({
     <View className="pt-0.5">
       <Icon name={icon} tone={tone} size={15} />
     </View>
-    <Words kind="detail" tone={tone} className="shrink">
+    <Text variant="detail" tone={tone} className="shrink">
       {children}
-    </Words>
+    </Text>
   </View>
 );

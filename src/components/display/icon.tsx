@@ -7,18 +7,21 @@ import type { Tone } from './text';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
-/** The tones that have a tint of their own to sit on. */
-export const WASHES = {
+/** The background that goes with each tone. */
+export const TONE_BACKGROUNDS = {
   ink: 'bg-sunken',
   quiet: 'bg-sunken',
   clay: 'bg-clay-wash',
+  danger: 'bg-danger-wash',
+  warning: 'bg-warning-wash',
+  success: 'bg-success-wash',
   stop: 'bg-stop-wash',
   keep: 'bg-keep-wash',
   test: 'bg-test-wash',
   grow: 'bg-grow-wash',
 };
 
-export type WashTone = keyof typeof WASHES;
+export type BackgroundTone = keyof typeof TONE_BACKGROUNDS;
 
 export function Icon({ name, size = 18, tone = 'ink' }: { name: IconName; size?: number; tone?: Tone }) {
   return <Feather aria-hidden name={name} size={size} color={usePalette()[tone]} />;
@@ -27,21 +30,21 @@ export function Icon({ name, size = 18, tone = 'ink' }: { name: IconName; size?:
 export function IconTile({
   name,
   tone = 'clay',
-  isDisc,
+  isRound,
 }: {
   name: IconName;
-  tone?: WashTone;
-  isDisc?: boolean;
+  tone?: BackgroundTone;
+  isRound?: boolean;
 }) {
   return (
     <View
       className={clsx(
         'items-center justify-center',
-        WASHES[tone],
-        isDisc ? 'h-14 w-14 rounded-full' : 'h-11 w-11 rounded-control',
+        TONE_BACKGROUNDS[tone],
+        isRound ? 'h-14 w-14 rounded-full' : 'h-11 w-11 rounded-control',
       )}
     >
-      <Icon name={name} tone={tone} size={isDisc ? 24 : 20} />
+      <Icon name={name} tone={tone} size={isRound ? 24 : 20} />
     </View>
   );
 }

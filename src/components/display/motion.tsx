@@ -10,12 +10,12 @@ import { Circle, type CircleProps } from 'react-native-svg';
 
 import { MOTION_MS } from '../theme/shape';
 
-export type MovingProps = Pick<ViewProps, 'style' | 'children'>;
-export type EasedProps = MovingProps & { property: 'transform' | 'width'; ms?: number };
+export type MotionProps = Pick<ViewProps, 'style' | 'children'>;
+export type TransitionProps = MotionProps & { property: 'transform' | 'width'; ms?: number };
 export type ArcProps = CircleProps & { start: number; length: number; circumference: number };
 
 /** Eases to each new value of one style. It takes no class names: style a view inside it. */
-export function Eased({ property, ms = MOTION_MS.value, style, children }: EasedProps) {
+export function Transition({ property, ms = MOTION_MS.value, style, children }: TransitionProps) {
   const transitionDuration = useReducedMotion() ? 0 : ms;
   return (
     <Animated.View
@@ -31,11 +31,11 @@ export function Eased({ property, ms = MOTION_MS.value, style, children }: Eased
 
 const RISE = FadeInDown.duration(MOTION_MS.step);
 
-export const Appear = (props: MovingProps) => <Animated.View entering={RISE} {...props} />;
+export const FadeIn = (props: MotionProps) => <Animated.View entering={RISE} {...props} />;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-export function EasedArc({ start, length, circumference, ...circle }: ArcProps) {
+export function AnimatedArc({ start, length, circumference, ...circle }: ArcProps) {
   const timing = { duration: MOTION_MS.value };
   const shownStart = useDerivedValue(() => withTiming(start, timing));
   const shownLength = useDerivedValue(() => withTiming(length, timing));

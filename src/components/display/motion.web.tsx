@@ -1,17 +1,17 @@
 import { View, type ViewStyle } from 'react-native';
 import { Circle } from 'react-native-svg';
 
-import type { ArcProps, EasedProps, MovingProps } from './motion';
 import { MOTION_MS } from '../theme/shape';
+import type { ArcProps, MotionProps, TransitionProps } from './motion';
 
 // The browser's own transitions, with the rules in public/index.html, keep Reanimated out of the web build.
 
-export function Eased({ property, ms = MOTION_MS.value, style, children }: EasedProps) {
+export function Transition({ property, ms = MOTION_MS.value, style, children }: TransitionProps) {
   return <View style={[style, { transition: `${property} ${ms}ms ease-out` } as ViewStyle]}>{children}</View>;
 }
 
-export const Appear = (props: MovingProps) => <View className="appear" {...props} />;
+export const FadeIn = (props: MotionProps) => <View className="fade-in" {...props} />;
 
-export const EasedArc = ({ start, length, circumference, ...circle }: ArcProps) => (
+export const AnimatedArc = ({ start, length, circumference, ...circle }: ArcProps) => (
   <Circle {...circle} strokeDasharray={[length, circumference]} strokeDashoffset={-start} />
 );

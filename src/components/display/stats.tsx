@@ -2,21 +2,21 @@ import { View } from 'react-native';
 
 import { spokenTime, timeText } from '@/domain/format/durations';
 
-import { Words } from './text';
+import { Text } from './text';
 
-export type Figure = { value: string; label: string; spoken?: string };
+export type Stat = { value: string; label: string; spoken?: string };
 
-export const NO_FIGURE = { value: '–', spoken: '' };
+export const NO_STAT = { value: '–', spoken: '' };
 
-export const timeFigure = (minutes: number, label: string): Figure => ({
+export const timeStat = (minutes: number, label: string): Stat => ({
   value: timeText(minutes),
   spoken: spokenTime(minutes),
   label,
 });
 
-export const Figures = ({ figures }: { figures: Figure[] }) => (
+export const Stats = ({ stats }: { stats: Stat[] }) => (
   <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-    {figures.map(({ value, label, spoken }, place) => (
+    {stats.map(({ value, label, spoken }, place) => (
       <View
         key={place}
         accessible
@@ -24,8 +24,8 @@ export const Figures = ({ figures }: { figures: Figure[] }) => (
         aria-label={`${spoken ?? value} ${label}`}
         className="max-w-full grow"
       >
-        <Words kind="figure">{value}</Words>
-        <Words kind="detail">{label}</Words>
+        <Text variant="figure">{value}</Text>
+        <Text variant="detail">{label}</Text>
       </View>
     ))}
   </View>

@@ -1,11 +1,11 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { Ref } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 // A browser lets a long word push out of a row unless the text may shrink to nothing.
-const words = cva('min-w-0', {
+const textClasses = cva('min-w-0', {
   variants: {
-    kind: {
+    variant: {
       hero: 'font-display text-hero',
       title: 'font-display text-title',
       headline: 'font-heavy text-hero',
@@ -25,6 +25,9 @@ const words = cva('min-w-0', {
       page: 'text-page',
       clay: 'text-clay',
       'on-clay': 'text-on-clay',
+      danger: 'text-danger',
+      warning: 'text-warning',
+      success: 'text-success',
       stop: 'text-stop',
       keep: 'text-keep',
       test: 'text-test',
@@ -33,22 +36,22 @@ const words = cva('min-w-0', {
   },
 });
 
-type Variants = VariantProps<typeof words>;
+type Variants = VariantProps<typeof textClasses>;
 export type Tone = NonNullable<Variants['tone']>;
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export function Words({
-  kind = 'body',
+export function Text({
+  variant = 'body',
   tone,
   className,
   ...text
-}: TextProps & Variants & { ref?: Ref<Text> }) {
-  const usualTone = kind === 'detail' || kind === 'eyebrow' ? 'quiet' : 'ink';
+}: TextProps & Variants & { ref?: Ref<NativeText> }) {
+  const usualTone = variant === 'detail' || variant === 'eyebrow' ? 'quiet' : 'ink';
   return (
-    <Text
-      className={words({ kind, tone: tone ?? usualTone, className })}
-      style={kind === 'figure' || kind === 'amount' ? TABULAR : undefined}
+    <NativeText
+      className={textClasses({ variant, tone: tone ?? usualTone, className })}
+      style={variant === 'figure' || variant === 'amount' ? TABULAR : undefined}
       {...text}
     />
   );

@@ -2,18 +2,18 @@ import { View } from 'react-native';
 
 import { Button } from '../controls/button';
 import { IconTile, type IconName } from '../display/icon';
-import { Words } from '../display/text';
+import { Text } from '../display/text';
 
 type Props = { icon: IconName; message: string; action: string; onPress: () => void };
 
-export const NothingYet = ({ icon, message, action, onPress }: Props) => (
+export const EmptyState = ({ icon, message, action, onPress }: Props) => (
   <View className="items-center gap-3 px-4 py-5">
-    <IconTile name={icon} isDisc />
-    <Words tone="quiet" className="text-center">
+    <IconTile name={icon} isRound />
+    <Text tone="quiet" className="text-center">
       {message}
-    </Words>
+    </Text>
     <View className="max-w-full">
-      <Button look="wash" size="small" label={action} onPress={onPress} />
+      <Button variant="tonal" size="small" label={action} onPress={onPress} />
     </View>
   </View>
 );

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { Pressable } from '../controls/pressable';
 import { Dot } from '../display/area-name';
-import { Touch } from '../controls/pressable';
-import { Words } from '../display/text';
-import { FieldNote, Labelled } from './text-field';
+import { Text } from '../display/text';
+import { FieldLabel, FieldNote } from './text-field';
 
 type Props = {
   areas: { id: string; name: string; colour?: string }[];
@@ -14,11 +14,11 @@ type Props = {
 };
 
 export const AreaField = ({ areas, value, error, onChange }: Props) => (
-  <Labelled label="Focus area">
+  <FieldLabel label="Focus area">
     <View role="radiogroup" aria-label="Focus area" className="flex-row flex-wrap gap-2">
       {areas.map(({ id, name, colour }) => (
         <View key={id} className="max-w-full">
-          <Touch
+          <Pressable
             role="radio"
             aria-checked={id === value}
             onPress={() => onChange(id)}
@@ -28,13 +28,13 @@ export const AreaField = ({ areas, value, error, onChange }: Props) => (
             )}
           >
             {!!colour && <Dot colour={colour} />}
-            <Words kind="control" tone={id === value ? 'page' : 'ink'} className="shrink">
+            <Text variant="control" tone={id === value ? 'page' : 'ink'} className="shrink">
               {name}
-            </Words>
-          </Touch>
+            </Text>
+          </Pressable>
         </View>
       ))}
     </View>
     <FieldNote error={error} />
-  </Labelled>
+  </FieldLabel>
 );

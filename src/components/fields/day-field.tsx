@@ -1,8 +1,8 @@
 import { shiftDay, type Day } from '@/domain/model/calendar';
 
-import { Choices } from '../controls/radio-group';
+import { RadioGroup } from '../controls/radio-group';
 import { DayPicker, type DayPickerProps } from './day-picker';
-import { FieldNote, Labelled } from './text-field';
+import { FieldLabel, FieldNote } from './text-field';
 
 export function DayField({ today, error, ...picker }: DayPickerProps & { today: Day; error?: string }) {
   const shortcuts = [
@@ -11,9 +11,9 @@ export function DayField({ today, error, ...picker }: DayPickerProps & { today: 
   ].filter(({ value }) => value >= picker.range.min && value <= picker.range.max);
 
   return (
-    <Labelled label="Date">
+    <FieldLabel label="Date">
       {shortcuts.length > 0 && (
-        <Choices
+        <RadioGroup
           label="Day"
           options={shortcuts}
           cellWidth={90}
@@ -23,6 +23,6 @@ export function DayField({ today, error, ...picker }: DayPickerProps & { today: 
       )}
       <DayPicker {...picker} />
       <FieldNote error={error} />
-    </Labelled>
+    </FieldLabel>
   );
 }

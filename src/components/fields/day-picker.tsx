@@ -6,9 +6,9 @@ import { namedDayText } from '@/domain/format/days';
 import { dayOf, noonOf, type Day } from '@/domain/model/calendar';
 import type { DayRange } from '@/domain/week/dates';
 
-import { Touch } from '../controls/pressable';
+import { Pressable } from '../controls/pressable';
 import { Icon } from '../display/icon';
-import { Words } from '../display/text';
+import { Text } from '../display/text';
 import { usePalette } from '../theme/use-palette';
 
 export type DayPickerProps = { value: Day; range: DayRange; onChange: (day: Day) => void };
@@ -22,15 +22,15 @@ export function DayPicker({ value, range, onChange }: DayPickerProps) {
   };
   return (
     <>
-      <Touch
+      <Pressable
         aria-label={`Date, ${namedDayText(value)}`}
         aria-expanded={isOpen}
         onPress={toggle}
         className="flex-row items-center gap-2 rounded-control border border-line px-3 py-2.5"
       >
-        <Words className="flex-1">{namedDayText(value)}</Words>
+        <Text className="flex-1">{namedDayText(value)}</Text>
         <Icon name="calendar" tone="quiet" />
-      </Touch>
+      </Pressable>
       {isOpen && (
         <DateTimePicker
           mode="date"

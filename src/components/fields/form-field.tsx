@@ -5,14 +5,14 @@ import { TextField, type TextFieldProps } from './text-field';
 type Props<Typed extends FieldValues, Read> = TextFieldProps & {
   control: Control<Typed, unknown, Read>;
   name: FieldPathByValue<Typed, string>;
-  /** What the field understood of the text so far. */
-  echo?: (text: string) => string | undefined;
+  /** A hint made from the text typed so far. */
+  hintFor?: (text: string) => string | undefined;
 };
 
 export function FormField<Typed extends FieldValues, Read>({
   control,
   name,
-  echo,
+  hintFor,
   hint,
   onChangeText,
   ...text
@@ -31,7 +31,7 @@ export function FormField<Typed extends FieldValues, Read>({
       }}
       onBlur={onBlur}
       error={fieldState.error?.message}
-      hint={echo?.(value) ?? hint}
+      hint={hintFor?.(value) ?? hint}
       {...text}
     />
   );

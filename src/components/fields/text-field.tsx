@@ -3,9 +3,9 @@ import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnounced } from '../accessibility/use-announced';
+import { Text } from '../display/text';
 import { useReportFocus } from '../layout/keyboard-scroll-view';
 import { usePalette } from '../theme/use-palette';
-import { Words } from '../display/text';
 
 /** iOS's decimal pad has no minus and no colon, and Android's number pad has no letters for "1h 30m". */
 export const KEYPADS = {
@@ -20,21 +20,21 @@ export const KEYPADS = {
   },
 } satisfies Record<string, TextInputProps>;
 
-/** Under a field: its error, or else what it understood. */
+/** Under a field: its error, or else its hint. */
 export function FieldNote({ error, hint }: { error?: string; hint?: string }) {
   const alert = useAnnounced(error);
   const note = error ?? hint;
   if (!note) return null;
   return (
-    <Words key={error ? 'error' : 'hint'} kind="detail" tone={error ? 'stop' : 'quiet'} {...alert}>
+    <Text key={error ? 'error' : 'hint'} variant="detail" tone={error ? 'danger' : 'quiet'} {...alert}>
       {note}
-    </Words>
+    </Text>
   );
 }
 
-export const Labelled = ({ label, children }: { label: string; children: ReactNode }) => (
+export const FieldLabel = ({ label, children }: { label: string; children: ReactNode }) => (
   <View className="gap-1.5">
-    <Words kind="detail">{label}</Words>
+    <Text variant="detail">{label}</Text>
     {children}
   </View>
 );
@@ -43,13 +43,13 @@ export type InputProps = TextInputProps & {
   ref?: Ref<TextInput>;
   label: string;
   isInvalid?: boolean;
-  isFigure?: boolean;
+  isNumeric?: boolean;
 };
 
 const PROSE = 'border px-3 py-2.5 font-regular text-body';
 
-/** The box alone. With `multiline` it grows with its text. */
-export function Input({ label, isInvalid, isFigure, onFocus, onBlur, ...input }: InputProps) {
+/** A text box with no visible label. With `multiline` it grows with its text. */
+export function Input({ label, isInvalid, isNumeric, onFocus, onBlur, ...input }: InputProps) {
   const box = useRef<View>(null);
   const [isFocused, setFocused] = useState(false);
   const reportFocus = useReportFocus();
@@ -59,9 +59,9 @@ export function Input({ label, isInvalid, isFigure, onFocus, onBlur, ...input }:
     <View ref={box} collapsable={false}>
       {input.multiline && (
         // Unseen text of the same shape gives the box its height on every platform.
-        <Words aria-hidden className="min-h-11 border px-3 py-2.5 opacity-0 web:invisible">
+        <Text aria-hidden className="min-h-11 border px-3 py-2.5 opacity-0 web:invisible">
           {`${input.value || input.placeholder || ''}\u200b`}
-        </Words>
+        </Text>
       )}
       <TextInput
         aria-label={label}
@@ -71,9 +71,9 @@ export function Input({ label, isInvalid, isFigure, onFocus, onBlur, ...input }:
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={clsx(
           'min-h-11 w-full rounded-control bg-page text-ink',
-          isFigure ? 'border px-1 py-2 text-center font-heavy text-heading' : PROSE,
+          isNumeric ? 'border px-1 py-2 text-center font-heavy text-heading' : PROSE,
           input.multiline && 'absolute h-full overflow-hidden',
-          isInvalid ? 'border-stop' : restingBorder,
+          isInvalid ? 'border-danger' : restingBorder,
         )}
         onFocus={(event) => {
           setFocused(true);
@@ -95,9 +95,9 @@ export type TextFieldProps = InputProps & { error?: string; hint?: string };
 
 export const TextField = ({ error, hint, ...input }: TextFieldProps) => (
   <View className="w-full">
-    <Labelled label={input.label}>
+    <FieldLabel label={input.label}>
       <Input isInvalid={error !== undefined} {...input} />
       <FieldNote error={error} hint={hint} />
-    </Labelled>
+    </FieldLabel>
   </View>
 );

@@ -23,4 +23,4 @@ export const RowCard = ({ children }: { children: ReactNode }) => (
   </View>
 );
 
-export const Rule = () => <View className="h-px bg-line" />;
+export const Divider = () => <View className="h-px bg-line" />;

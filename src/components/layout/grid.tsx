@@ -1,12 +1,12 @@
 import { Children, isValidElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useTextRoom } from '../theme/widths';
+import { useTextWidth } from '../theme/widths';
 
 /** Equal cells in one row, or in even rows where the text would have less than `cellWidth` each. */
 export function Grid({ cellWidth, children, ...view }: ViewProps & { cellWidth: number }) {
   const cells = Children.toArray(children).filter(isValidElement);
-  const fitting = Math.max(1, Math.floor(useTextRoom() / cellWidth));
+  const fitting = Math.max(1, Math.floor(useTextWidth() / cellWidth));
   const columns = Math.ceil(cells.length / Math.ceil(cells.length / fitting));
   // A hair under the exact share, which rounding could push onto the next line.
   const width = `${99.99 / columns}%` as const;

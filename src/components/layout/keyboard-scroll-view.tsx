@@ -9,7 +9,13 @@ const FocusedField = createContext<(field: View | null) => void>(() => undefined
 /** A field reports itself on focus, and null on blur, so that it is kept above the keyboard. */
 export const useReportFocus = () => use(FocusedField);
 
-export function Scroller({ children, bottomSpace = 16 }: { children: ReactNode; bottomSpace?: number }) {
+export function KeyboardScrollView({
+  children,
+  bottomSpace = 16,
+}: {
+  children: ReactNode;
+  bottomSpace?: number;
+}) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const view = useRef({ field: null as View | null, offset: 0, height: 0 });

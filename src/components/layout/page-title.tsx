@@ -1,16 +1,16 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View, type Text } from 'react-native';
+import { View, type Text as NativeText } from 'react-native';
 
 import { moveFocusTo } from '../accessibility/assistive';
-import { useIsCramped } from '../theme/widths';
-import { Words } from '../display/text';
+import { Text } from '../display/text';
+import { useIsCompact } from '../theme/widths';
 
 const Eyebrow = ({ children, isHeading }: { children: string; isHeading?: boolean }) => (
   <View className="shrink flex-row items-center gap-2 px-1">
     <View className="h-0.5 w-[18px] rounded-full bg-ember" />
-    <Words kind="eyebrow" className="shrink" {...(isHeading && { role: 'heading', 'aria-level': 2 })}>
+    <Text variant="eyebrow" className="shrink" {...(isHeading && { role: 'heading', 'aria-level': 2 })}>
       {children}
-    </Words>
+    </Text>
   </View>
 );
 
@@ -30,7 +30,7 @@ export function PageTitle({
   takesFocus = true,
   children,
 }: TitleProps & { children?: ReactNode }) {
-  const heading = useRef<Text>(null);
+  const heading = useRef<NativeText>(null);
   useEffect(() => {
     if (takesFocus && heading.current) moveFocusTo(heading.current);
   }, [takesFocus]);
@@ -39,21 +39,21 @@ export function PageTitle({
     <View className="gap-1">
       {!!eyebrow && <Eyebrow>{eyebrow}</Eyebrow>}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Words
+        <Text
           ref={heading}
           role="heading"
           aria-level={1}
-          kind={useIsCramped() ? 'figure' : 'title'}
+          variant={useIsCompact() ? 'figure' : 'title'}
           className="shrink px-1"
         >
           {title}
-        </Words>
+        </Text>
         {children}
       </View>
       {!!lead && (
-        <Words kind="detail" className="px-1">
+        <Text variant="detail" className="px-1">
           {lead}
-        </Words>
+        </Text>
       )}
     </View>
   );

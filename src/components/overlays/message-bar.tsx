@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { useAnnounced } from '../accessibility/use-announced';
-import { Appear } from '../display/motion';
+import { Pressable } from '../controls/pressable';
+import { FadeIn } from '../display/motion';
+import { Text } from '../display/text';
 import { SHADOWS } from '../theme/shape';
-import { Touch } from '../controls/pressable';
-import { Words } from '../display/text';
 import { clearMessage, useMessage } from './messages';
 
 /** Floats `above` points over wherever it is placed, and takes no room. */
@@ -19,18 +19,18 @@ export function MessageBar({ above }: { above: number }) {
   };
   return (
     <View className="absolute w-full max-w-column self-center px-4" style={{ bottom: above + 8 }}>
-      <Appear>
+      <FadeIn>
         <View className="flex-row items-center rounded-button bg-ink pl-4" style={SHADOWS.floating}>
-          <Words kind="control" tone="page" className="flex-1 py-3" {...alert}>
+          <Text variant="control" tone="page" className="flex-1 py-3" {...alert}>
             {message.text}
-          </Words>
-          <Touch onPress={act} className="items-center justify-center px-4">
-            <Words kind="amount" tone="page" className="underline">
+          </Text>
+          <Pressable onPress={act} className="items-center justify-center px-4">
+            <Text variant="amount" tone="page" className="underline">
               {message.action?.label ?? 'OK'}
-            </Words>
-          </Touch>
+            </Text>
+          </Pressable>
         </View>
-      </Appear>
+      </FadeIn>
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/button';
+import { KeyboardScrollView } from '../layout/keyboard-scroll-view';
 import { PageTitle, type TitleProps } from '../layout/page-title';
 import { GUTTER } from '../theme/shape';
-import { Scroller } from '../layout/keyboard-scroll-view';
 
 export type PanelProps = TitleProps & { children?: ReactNode; footer: ReactNode; onClose?: () => void };
 
@@ -17,7 +17,7 @@ export function Panel({ children, footer, onClose, ...title }: PanelProps) {
       className="w-full max-w-column shrink self-center overflow-hidden rounded-t-card border border-b-0 border-line bg-page pt-4"
       style={{ marginTop: top + GUTTER, paddingBottom: Math.max(bottom, GUTTER) }}
     >
-      <Scroller>
+      <KeyboardScrollView>
         <View className="flex-row items-start gap-2">
           <View className="flex-1 pt-1">
             <PageTitle {...title} />
@@ -25,7 +25,7 @@ export function Panel({ children, footer, onClose, ...title }: PanelProps) {
           {onClose && <IconButton icon="x" label="Close" onPress={onClose} />}
         </View>
         {children}
-      </Scroller>
+      </KeyboardScrollView>
       <View className="gap-2 px-4 pt-1">{footer}</View>
     </View>
   );

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-import { Button, type ButtonLook } from '../controls/button';
-import { Words } from '../display/text';
+import { Button, type ButtonVariant } from '../controls/button';
+import { Text } from '../display/text';
 import { Dialog } from './dialog';
 
 type Question = { title: string; message: string; dismiss?: string };
-type Reply = { label: string; look?: ButtonLook };
+type Reply = { label: string; variant?: ButtonVariant };
 type Asked = Question & { replies: Reply[]; onSettled: (reply?: Reply) => void };
 
 const useQuestion = create<{ asked?: Asked; isOpen: boolean; reply?: Reply }>(() => ({ isOpen: false }));
@@ -26,7 +26,7 @@ export function ask<Option extends Reply>(
   });
 }
 
-export const agreesTo = async (question: Question, reply: Reply): Promise<boolean> =>
+export const confirm = async (question: Question, reply: Reply): Promise<boolean> =>
   (await ask(question, [reply])) === reply;
 
 function answer(reply?: Reply) {
@@ -50,9 +50,9 @@ export function QuestionHost() {
   const footer = (
     <>
       {asked.replies.map((reply) => (
-        <Button key={reply.label} label={reply.label} look={reply.look} onPress={() => answer(reply)} />
+        <Button key={reply.label} label={reply.label} variant={reply.variant} onPress={() => answer(reply)} />
       ))}
-      <Button look="outline" label={asked.dismiss ?? 'Cancel'} onPress={answer} />
+      <Button variant="outline" label={asked.dismiss ?? 'Cancel'} onPress={answer} />
     </>
   );
   return (
@@ -64,9 +64,9 @@ export function QuestionHost() {
       onDismiss={() => answer()}
       onHidden={settle}
     >
-      <Words tone="quiet" className="px-1">
+      <Text tone="quiet" className="px-1">
         {asked.message}
-      </Words>
+      </Text>
     </Dialog>
   );
 }

@@ -4,8 +4,8 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '../controls/button';
-import { useTextRoom } from '../theme/widths';
-import { agreesTo } from '../overlays/questions';
+import { confirm } from '../overlays/questions';
+import { useTextWidth } from '../theme/widths';
 
 /** A screen opened by a link has nothing behind it, so it goes home. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -14,22 +14,22 @@ export const BackButton = () => <IconButton icon="chevron-left" label="Back" onP
 
 /** A step's main button with Back beside it, as an icon where the words would not fit. */
 export function StepButtons({ onBack, children }: { onBack?: () => void; children: ReactNode }) {
-  const isTight = useTextRoom() < 280;
+  const isTight = useTextWidth() < 280;
   return (
     <View className="flex-row items-center gap-2">
       {onBack && isTight && (
-        <IconButton look="outline" size="large" icon="chevron-left" label="Back" onPress={onBack} />
+        <IconButton variant="outline" size="large" icon="chevron-left" label="Back" onPress={onBack} />
       )}
-      {onBack && !isTight && <Button look="outline" label="Back" onPress={onBack} />}
+      {onBack && !isTight && <Button variant="outline" label="Back" onPress={onBack} />}
       {children}
     </View>
   );
 }
 
-export const agreesToDiscard = (): Promise<boolean> =>
-  agreesTo(
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm(
     { title: 'Discard what you typed?', message: 'It has not been saved.', dismiss: 'Keep editing' },
-    { label: 'Discard', look: 'danger' },
+    { label: 'Discard', variant: 'danger' },
   );
 
 /**
@@ -40,7 +40,7 @@ export function useSaveAndLeave(hasUnsaved: boolean) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   usePreventRemove(hasUnsaved, async ({ data }) => {
-    if (isSaved.current || (await agreesToDiscard())) navigation.dispatch(data.action);
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return (save: () => boolean, leave = goBack) => {

@@ -2,12 +2,12 @@ import { createContext, use, useState, type ReactElement, type ReactNode } from 
 import { FlatList, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardScrollView } from '../layout/keyboard-scroll-view';
 import { COLUMN_WIDTH, GUTTER, TAB_BAR_HEIGHT } from '../theme/shape';
 import { Frame } from './frame';
-import { Scroller } from '../layout/keyboard-scroll-view';
 
-/** What the app must say on whichever screen is showing, such as a failed save. */
-export const StandingNotice = createContext<ReactNode>(null);
+/** A banner shown on every screen, such as that for a failed save. */
+export const BannerContext = createContext<ReactNode>(null);
 
 type FrameProps = {
   /** Pinned above the content. */
@@ -29,7 +29,7 @@ function ScreenFrame({ header, footer, isUnderTabBar, children }: FrameProps) {
   return (
     <Frame role="main" className="flex-1 bg-page" messagesAbove={footer ? footerHeight : bottomSpace}>
       <View className="w-full max-w-column gap-2 self-center px-4 pb-2" style={{ paddingTop: top + 12 }}>
-        {use(StandingNotice)}
+        {use(BannerContext)}
         {header && <View className="flex-row items-center justify-between gap-3">{header}</View>}
       </View>
       {children}
@@ -51,9 +51,9 @@ export function Screen({ page, children, ...frame }: FrameProps & { page?: strin
   const bottomSpace = useBottomSpace(frame.isUnderTabBar);
   return (
     <ScreenFrame {...frame}>
-      <Scroller key={page} bottomSpace={frame.footer ? GUTTER : bottomSpace + GUTTER}>
+      <KeyboardScrollView key={page} bottomSpace={frame.footer ? GUTTER : bottomSpace + GUTTER}>
         {children}
-      </Scroller>
+      </KeyboardScrollView>
     </ScreenFrame>
   );
 }

@@ -1,8 +1,8 @@
-import { Appear } from '../display/motion';
+import { FadeIn } from '../display/motion';
 import { Backdrop } from '../overlays/backdrop';
+import { Panel, type PanelProps } from '../overlays/panel';
 import { Frame } from './frame';
 import { goBack } from './leaving';
-import { Panel, type PanelProps } from '../overlays/panel';
 
 /** The frame of a route that is presented over the screen it came from. */
 export const Sheet = (panel: Omit<PanelProps, 'onClose'>) => (
@@ -15,8 +15,8 @@ export const Sheet = (panel: Omit<PanelProps, 'onClose'>) => (
     onAccessibilityEscape={goBack}
   >
     <Backdrop onPress={goBack} />
-    <Appear style={{ flexShrink: 1 }}>
+    <FadeIn style={{ flexShrink: 1 }}>
       <Panel {...panel} onClose={goBack} />
-    </Appear>
+    </FadeIn>
   </Frame>
 );

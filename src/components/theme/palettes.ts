@@ -22,9 +22,7 @@ const light = {
   'grow-wash': '#E3F3EA',
 };
 
-export type Palette = typeof light;
-
-const dark: Palette = {
+const dark: typeof light = {
   page: '#0E1B2E',
   card: '#1B2A42',
   sunken: '#142238',
@@ -47,5 +45,18 @@ const dark: Palette = {
   'grow-wash': '#1A4147',
 };
 
+// Status colours share the decisions' hues.
+const withStatusColours = (colours: typeof light) => ({
+  ...colours,
+  danger: colours.stop,
+  'danger-wash': colours['stop-wash'],
+  warning: colours.test,
+  'warning-wash': colours['test-wash'],
+  success: colours.grow,
+  'success-wash': colours['grow-wash'],
+});
+
+export type Palette = ReturnType<typeof withStatusColours>;
+
 /** The only place where the theme's colours are written. Class names, charts and navigation all read it. */
-export const PALETTES = { light, dark };
+export const PALETTES = { light: withStatusColours(light), dark: withStatusColours(dark) };

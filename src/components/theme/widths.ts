@@ -9,8 +9,8 @@ const CARD_INSET = 17;
 export const useCardWidth = (): number =>
   Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (GUTTER + CARD_INSET);
 
-/** The same width as text sees it: large text leaves less room. */
-export const useTextRoom = (): number => useCardWidth() / useTextScale();
+/** The card width divided by the text scale, since large text leaves less room. */
+export const useTextWidth = (): number => useCardWidth() / useTextScale();
 
 /** Whether things that sit side by side should be stacked instead. */
-export const useIsCramped = (): boolean => useTextRoom() < 220;
+export const useIsCompact = (): boolean => useTextWidth() < 220;

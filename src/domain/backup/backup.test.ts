@@ -3,11 +3,11 @@ import { randomLife } from '@dev/random-life';
 import { seededRandom } from '@dev/seeded-random';
 import { Story } from '@dev/story';
 
-import { readBackup, writeBackup } from './backup';
-import { restoredDocument, unexportedReviews } from './policy';
-import { evidenceText } from '../wording/evidence';
 import { freshSettings } from '../model/records';
 import { answersOf } from '../review/answers';
+import { evidenceText } from '../wording/evidence';
+import { readBackup, writeBackup } from './backup';
+import { restoredDocument, unexportedReviews } from './policy';
 
 const AT = '2027-01-07T17:00:00.000Z';
 const SALES = JSON.stringify(sales);

@@ -1,8 +1,6 @@
 import * as z from 'zod/mini';
 
 import { safeColour } from '../model/area-colours';
-import { fieldFault, historyFault } from './faults';
-import { BACKUP_VERSION, backupFileSchema, type BackupFile } from './format';
 import type { Settings } from '../model/entities';
 import {
   allWeeks,
@@ -13,6 +11,8 @@ import {
   type WeekRecord,
 } from '../model/records';
 import { accept, refuse, type Result } from '../model/result';
+import { BACKUP_VERSION, backupFileSchema, type BackupFile } from './format';
+import { fieldError, historyError } from './validation';
 
 export const MAX_BACKUP_BYTES = 50_000_000;
 export const BACKUP_TOO_LARGE = refuse(
@@ -108,10 +108,10 @@ export function readBackup(text: string): Result<Backup> {
     return refuse('This backup is from a newer Weekvane. Please update the app to restore it.');
 
   const { data: file, error } = z.compile(backupFileSchema).safeParse(json.value, { reportInput: true });
-  if (!file) return damaged(error.issues.slice(0, 1).map(fieldFault).join());
+  if (!file) return damaged(error.issues.slice(0, 1).map(fieldError).join());
 
   file.weeks.sort((a, b) => compareText(a.startDate, b.startDate));
-  const fault = historyFault(file);
+  const fault = historyError(file);
   if (fault) return damaged(fault);
   const records = toRecords(file);
   return records ? accept({ records, settings: file.settings, exportedAt: file.exportedAt }) : NOT_A_BACKUP;

@@ -1,12 +1,12 @@
 import { Story } from '@dev/story';
 
-import { confirmNextWeek, confirmNotes } from './close-week';
+import { recentSlots } from '../history/timeline';
+import { allWeeks } from '../model/records';
+import { calendarNote, recordableDays, reviewableDays } from '../week/dates';
 import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '../week/entries';
 import { comparisonText, readOutcome } from '../week/outcome';
-import { allWeeks } from '../model/records';
-import { recentSlots } from '../history/timeline';
 import { totalLogged, weekTime } from '../week/totals';
-import { calendarNote, recordableDays, reviewableDays } from '../week/dates';
+import { confirmNextWeek, confirmNotes } from './close-week';
 
 const planOf = (week) => week.allocations.map((allocation) => allocation.plannedMin);
 const openSpan = ({ records: { open } }) => `${open.startDate} ${open.endDate}`;

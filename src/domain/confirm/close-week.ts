@@ -1,5 +1,5 @@
 import { dayText, namedDayText } from '../format/days';
-import { counted } from '../format/numbers';
+import { countText } from '../format/numbers';
 import { withAreas } from '../goal/areas';
 import { AREA_LIMIT_MESSAGE } from '../input/forms';
 import { laterWeekFor, type Day, type Span } from '../model/calendar';
@@ -31,7 +31,7 @@ export function confirmNotes(records: Records, today: Day): string[] {
     !hasBegun(next, today) &&
       `The new week opens now and starts on ${namedDayText(next.startDate)}. What you record before then counts toward it.`,
     late.length > 0 &&
-      `${counted(late.length, 'record')} dated after ${dayText(open.endDate)} will move to ${destination}.`,
+      `${countText(late.length, 'record')} dated after ${dayText(open.endDate)} will move to ${destination}.`,
     bridgeNote(next),
   ].filter((note) => typeof note === 'string');
 }
@@ -77,7 +77,11 @@ function savedComparison(records: Records, weekId: string, now: Now): PlanCompar
 }
 
 /** `week`, holding those of `source`'s entries that belong to it. */
-function holding(week: WeekRecord, source: WeekRecord, belongs: (entry: Dated) => boolean): WeekRecord {
+function withEntriesFrom(
+  week: WeekRecord,
+  source: WeekRecord,
+  belongs: (entry: Dated) => boolean,
+): WeekRecord {
   const taken = <Item extends Dated>(items: Item[]) =>
     items.filter(belongs).map((item) => ({ ...item, weekId: week.id }));
   return {
@@ -102,7 +106,7 @@ function missedWeeks(records: Records, next: Span, now: Now): WeekRecord[] {
         ...newWeek({ goal, span, state: 'closed', plan: open.allocations }, now),
         budgetMin: budgetOf(records, open),
       };
-      return holding(week, open, ({ date }) => date >= span.startDate && date <= span.endDate);
+      return withEntriesFrom(week, open, ({ date }) => date >= span.startDate && date <= span.endDate);
     });
 }
 
@@ -129,11 +133,11 @@ export const confirmNextWeek: Command = (records, _, now) => {
     ),
     closed: [
       ...records.closed,
-      holding(reviewed, open, (entry) => !isLate(open, entry)),
+      withEntriesFrom(reviewed, open, (entry) => !isLate(open, entry)),
       ...missedWeeks(records, span, now),
     ],
     open: {
-      ...holding(next, open, ({ date }) => date >= span.startDate),
+      ...withEntriesFrom(next, open, ({ date }) => date >= span.startDate),
       confirmedAt: now.instant,
       ...(progressOf(records).comparison && { comparison: savedComparison(records, next.id, now) }),
     },

@@ -1,4 +1,4 @@
-import { counted } from './numbers';
+import { countText } from './numbers';
 
 function hoursAndMinutes(total: number, hoursText: (n: number) => string, restText: (n: number) => string) {
   const hours = Math.floor(total / 60);
@@ -19,6 +19,6 @@ export const timeText = (minutes: number): string =>
 export const spokenTime = (minutes: number): string =>
   hoursAndMinutes(
     minutes,
-    (n) => counted(n, 'hour'),
-    (n) => counted(n, 'minute'),
+    (n) => countText(n, 'hour'),
+    (n) => countText(n, 'minute'),
   );

@@ -1,6 +1,6 @@
 import { spanText } from './days';
 import { spokenTime, timeText } from './durations';
-import { amountText, briefNumber, signed } from './numbers';
+import { amountText, briefNumber, signedText } from './numbers';
 
 test('durations read short in figures and whole to a screen reader', () => {
   expect([0, 45, 60, 270].map(timeText)).toEqual(['0m', '45m', '1h', '4h 30m']);
@@ -8,7 +8,7 @@ test('durations read short in figures and whole to a screen reader', () => {
 });
 
 test('a change has its sign, and zero has none', () => {
-  expect([2, -2, 0, -0].map((value) => signed(value))).toEqual(['+2', '−2', '0', '0']);
+  expect([2, -2, 0, -0].map((value) => signedText(value))).toEqual(['+2', '−2', '0', '0']);
 });
 
 test.each([

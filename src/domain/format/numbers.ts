@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 
 import { clamp } from '../model/arithmetic';
-import { inSentence } from './text';
+import { isolateRtl } from './text';
 
 const grouped = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 15 });
 
@@ -25,10 +25,10 @@ export function briefNumber(value: number): string {
 }
 
 /** "1 week", "3 weeks". */
-export const counted = (count: number, noun: string): string =>
+export const countText = (count: number, noun: string): string =>
   `${numberText(count)} ${pluralize(noun, count)}`;
 
-export function signed(value: number, write: (size: number) => string = numberText): string {
+export function signedText(value: number, write: (size: number) => string = numberText): string {
   if (value === 0) return write(0);
   return `${value > 0 ? '+' : '−'}${write(Math.abs(value))}`;
 }
@@ -45,5 +45,5 @@ export function amountText(value: number, unit: string): string {
   if (unit === '' || unit === '%') return `${numberText(value)}${unit}`;
   // Short units such as "ms" or "fps" only look like plurals.
   const isPluralWord = /^[a-z -]{3,}s$/.test(unit) && /[aeiou]/.test(unit);
-  return `${numberText(value)} ${value === 1 && isPluralWord ? pluralize.singular(unit) : inSentence(unit)}`;
+  return `${numberText(value)} ${value === 1 && isPluralWord ? pluralize.singular(unit) : isolateRtl(unit)}`;
 }

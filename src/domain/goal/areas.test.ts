@@ -1,9 +1,9 @@
 import { Story } from '@dev/story';
 
-import { addArea, editArea, reactivateArea } from './areas';
 import { AREA_LIMIT_MESSAGE } from '../input/forms';
-import { measureOf, newestOutcome, readOutcome } from '../week/outcome';
 import { allWeeks } from '../model/records';
+import { measureOf, newestOutcome, readOutcome } from '../week/outcome';
+import { addArea, editArea, reactivateArea } from './areas';
 
 const add = (story, name, starting = 'now') => story.try(addArea, { name, hypothesis: '', starting });
 

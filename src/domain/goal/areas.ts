@@ -1,10 +1,10 @@
+import { AREA_LIMIT_MESSAGE, isSameName, REPEATED_NAME_MESSAGE, type AreaInput } from '../input/forms';
 import { freeColour } from '../model/area-colours';
 import type { FocusArea } from '../model/entities';
-import { AREA_LIMIT_MESSAGE, isSameName, REPEATED_NAME_MESSAGE, type AreaInput } from '../input/forms';
 import { MAX_ACTIVE_AREAS } from '../model/limits';
-import { planArea } from '../plan/open-plan';
 import { activeAreas, findArea, type Command, type Now, type Records } from '../model/records';
 import { accept, refuse, type Refusal, type Result } from '../model/result';
+import { planArea } from '../plan/open-plan';
 import { changeProgress, continuingCount, progressOf } from '../review/answers';
 
 /** An area starts at once, or joins with next week's plan when the review is confirmed. */
@@ -27,7 +27,7 @@ export function newArea(
   };
 }
 
-/** The list with these areas added, or put in place of their older selves. */
+/** The list with these areas added, or replacing those with the same id. */
 export const withAreas = (areas: FocusArea[], changed: FocusArea[]): FocusArea[] =>
   [...areas.filter((area) => !findArea({ areas: changed }, area.id)), ...changed].sort(
     (a, b) => a.order - b.order,
@@ -43,10 +43,10 @@ export const stoppedAreas = (records: Records): FocusArea[] =>
   knownAreas(records).filter((area) => area.status === 'stopped');
 
 function nameClash(records: Records, name: string, ownId?: string): Refusal | undefined {
-  const namesake = knownAreas(records).find((area) => area.id !== ownId && isSameName(area.name, name));
-  if (!namesake) return undefined;
+  const sameName = knownAreas(records).find((area) => area.id !== ownId && isSameName(area.name, name));
+  if (!sameName) return undefined;
   return refuse(
-    namesake.status === 'stopped' ? 'A stopped area already has this name.' : REPEATED_NAME_MESSAGE,
+    sameName.status === 'stopped' ? 'A stopped area already has this name.' : REPEATED_NAME_MESSAGE,
   );
 }
 

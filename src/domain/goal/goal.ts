@@ -1,9 +1,9 @@
-import type { Goal } from '../model/entities';
 import type { GoalInput } from '../input/forms';
-import { goalAsOfWeek } from '../week/new-week';
-import { measureOf } from '../week/outcome';
+import type { Goal } from '../model/entities';
 import type { Command, Records, WeekRecord } from '../model/records';
 import { accept } from '../model/result';
+import { goalSnapshot } from '../week/new-week';
+import { measureOf } from '../week/outcome';
 import { budgetOf } from '../week/totals';
 
 /** Such an edit needs an answer: the same number renamed, or a different one? */
@@ -12,14 +12,14 @@ export const changesMeasure = (goal: Goal, edit: GoalInput): boolean =>
   edit.measureUnit !== goal.measureUnit ||
   edit.resetsWeekly !== (goal.resetsWeekly ?? false);
 
-/** The week with what it showed until now written into it. It is the same object if nothing was missing. */
-function pinned(records: Records, week: WeekRecord): WeekRecord {
+/** The week with its measure and budget stored on it. It is the same object if nothing was missing. */
+function withGoalSnapshot(records: Records, week: WeekRecord): WeekRecord {
   const shown = { ...measureOf(records.goal, week), budgetMin: budgetOf(records, week) };
-  const isPinned =
+  const isUpToDate =
     week.budgetMin === shown.budgetMin &&
     week.measureName === shown.measureName &&
     week.measureUnit === shown.measureUnit;
-  return isPinned ? week : { ...week, ...shown };
+  return isUpToDate ? week : { ...week, ...shown };
 }
 
 export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (records, edit) => {
@@ -29,10 +29,10 @@ export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (re
   return accept({
     ...records,
     goal,
-    closed: records.closed.map((week) => pinned(records, week)),
+    closed: records.closed.map((week) => withGoalSnapshot(records, week)),
     open: {
       ...open,
-      ...goalAsOfWeek(goal),
+      ...goalSnapshot(goal),
       budgetMin: budgetOf(records, open),
       outcomeEntries: edit.isNewMeasure
         ? open.outcomeEntries.map((entry) => ({ formerMeasure, ...entry }))

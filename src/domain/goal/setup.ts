@@ -1,11 +1,11 @@
-import { fitToBudget } from '../plan/allocation';
-import { newArea } from './areas';
+import type { SetupInput } from '../input/forms';
 import { weekContaining } from '../model/calendar';
 import type { FocusArea } from '../model/entities';
-import type { SetupInput } from '../input/forms';
-import { newWeek } from '../week/new-week';
 import { ENTRY_LISTS, withOpenWeek, type Command, type Now, type Records } from '../model/records';
 import { accept } from '../model/result';
+import { fitToBudget } from '../plan/allocation';
+import { newWeek } from '../week/new-week';
+import { newArea } from './areas';
 import { findTemplate, startingWeight } from './templates';
 
 /** The first records: the goal, its areas, and a first week whose plan awaits confirmation. */
@@ -15,7 +15,7 @@ export function firstRecords(input: SetupInput, earlier: Records | null, now: No
   const areas: FocusArea[] = [];
   for (const area of input.areas) areas.push(newArea({ goal, areas }, area, now));
 
-  // Going back to mend a word keeps the hours already set.
+  // Going back to fix a typo keeps the hours already set.
   const kept = earlier?.areas.length === areas.length ? earlier.open.allocations : [];
   const weights = areas.map(({ id, name }, place) => ({
     areaId: id,

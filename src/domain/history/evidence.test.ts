@@ -2,10 +2,10 @@ import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
 import { shiftDay } from '../model/calendar';
+import { comparisonText, reachesTarget, readOutcome, trendOf } from '../week/outcome';
+import { DISCLAIMER, evidenceText, patternSentence } from '../wording/evidence';
 import { pearson } from './correlation';
 import { evidenceFor } from './evidence';
-import { DISCLAIMER, evidenceText, patternSentence } from '../wording/evidence';
-import { comparisonText, reachesTarget, readOutcome, trendOf } from '../week/outcome';
 
 /** Lives and closes one week for each [minutes on the first area, outcome]. */
 function live(story, weeks) {

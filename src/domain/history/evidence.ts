@@ -1,11 +1,11 @@
 import { exactChange } from '../model/arithmetic';
 import { dayOfInstant, daysBetween, isBridge } from '../model/calendar';
-import { pearson } from './correlation';
 import type { FocusArea, Goal } from '../model/entities';
-import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
+import { memoize } from '../model/memoize';
 import { activeAreas, type Records, type WeekRecord } from '../model/records';
-import { remember } from '../model/memoize';
+import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
 import { areaTime, tookPart, totalLogged, type AreaTime } from '../week/totals';
+import { pearson } from './correlation';
 
 export const MIN_CLOSED_WEEKS = 4;
 const CLEAR_R = 0.3;
@@ -57,11 +57,11 @@ function patternOf(pairs: Pair[]): Pattern {
 }
 
 // A pattern rests on closed weeks alone, so it is worked out once however the open week changes.
-const patternsIn = remember((closed: WeekRecord[]) =>
-  remember((goal: Goal) => {
+const patternsIn = memoize((closed: WeekRecord[]) =>
+  memoize((goal: Goal) => {
     const weeks = comparableWeeks({ goal, closed });
     const changes = weeklyChanges(goal, weeks);
-    return remember((area: FocusArea) => {
+    return memoize((area: FocusArea) => {
       if (weeks.length < MIN_CLOSED_WEEKS) return undefined;
       const firstWeek = firstWeekOf(area, closed);
       const pairs = changes

@@ -1,9 +1,9 @@
 import type { Review, ReviewArea } from '../model/entities';
-import { remember } from '../model/memoize';
+import { memoize } from '../model/memoize';
 import { rowFor, type Records } from '../model/records';
 
 /** Completed reviews, newest first. */
-export const pastReviews = remember((closed: Records['closed']): Review[] =>
+export const pastReviews = memoize((closed: Records['closed']): Review[] =>
   closed.flatMap((week) => week.review ?? []).reverse(),
 );
 

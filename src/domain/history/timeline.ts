@@ -1,7 +1,7 @@
 import { DAYS_IN_WEEK, shiftDay, weeksApart, type Span } from '../model/calendar';
 import type { Goal } from '../model/entities';
-import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
 import type { WeekRecord } from '../model/records';
+import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
 import { notesIn } from '../week/totals';
 
 /** How many weeks a multi-week review can span. */

@@ -1,6 +1,6 @@
 import { spokenTime } from '../format/durations';
 import { NUMBER_LOCALE } from '../format/numbers';
-import { BUDGET_MIN, GRID_MIN, LOG_MIN, PLANNED_MIN } from '../model/limits';
+import { BUDGET_MINUTES, GRID_MINUTES, LOG_MINUTES, PLANNED_MINUTES } from '../model/limits';
 import { accept, refuse, type Result } from '../model/result';
 import { readNumber } from './number-reader';
 import { MAX_TYPED_LENGTH, plainText } from './plain-text';
@@ -8,9 +8,9 @@ import { MAX_TYPED_LENGTH, plainText } from './plain-text';
 /** What a field takes: its range and step in minutes, and what a bare number means. */
 export type DurationField = { min: number; max: number; stepMin: number; bareUnit: 'minutes' | 'hours' };
 
-export const LOG_FIELD: DurationField = { ...LOG_MIN, stepMin: 1, bareUnit: 'minutes' };
-export const PLAN_FIELD: DurationField = { ...PLANNED_MIN, stepMin: 1, bareUnit: 'minutes' };
-export const BUDGET_FIELD: DurationField = { ...BUDGET_MIN, stepMin: GRID_MIN, bareUnit: 'hours' };
+export const LOG_FIELD: DurationField = { ...LOG_MINUTES, stepMin: 1, bareUnit: 'minutes' };
+export const PLAN_FIELD: DurationField = { ...PLANNED_MINUTES, stepMin: 1, bareUnit: 'minutes' };
+export const BUDGET_FIELD: DurationField = { ...BUDGET_MINUTES, stepMin: GRID_MINUTES, bareUnit: 'hours' };
 
 const AMOUNT = '([\\d.,]*\\d)';
 const HOURS = ' ?(?:h|hrs?|hours?)\\.?';

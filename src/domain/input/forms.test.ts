@@ -1,5 +1,5 @@
-import { areaListForm, goalForm } from './forms';
 import { ROLE_TEMPLATES, startingSetup } from '../goal/templates';
+import { areaListForm, goalForm } from './forms';
 
 const sales = startingSetup(ROLE_TEMPLATES[0]);
 const errorsOf = ({ error }) =>

@@ -7,22 +7,22 @@ import { MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
 import type { Result } from '../model/result';
 import { BUDGET_FIELD, LOG_FIELD, readDuration } from './duration-reader';
 import { readNumber } from './number-reader';
-import { tidyLine } from './plain-text';
+import { collapseSpaces } from './plain-text';
 
 export const AREA_LIMIT_MESSAGE = `You can have up to ${MAX_ACTIVE_AREAS} active focus areas. Stopping one in a review makes room.`;
 export const REPEATED_NAME_MESSAGE = 'You already have an area with this name.';
 
 /** Names that differ only in case, spacing or how an accent is encoded are the same name. */
 export const isSameName = (a: string, b: string): boolean =>
-  tidyLine(a).normalize('NFKC').toLowerCase() === tidyLine(b).normalize('NFKC').toLowerCase();
+  collapseSpaces(a).normalize('NFKC').toLowerCase() === collapseSpaces(b).normalize('NFKC').toLowerCase();
 
 const atMost = (max: number) =>
   z.maxLength(max, { error: ({ input }) => `Use at most ${max} characters. This has ${input?.length}.` });
 const prose = (max: number) => z.string().check(z.trim(), atMost(max));
-const line = (max: number) => z.string().check(z.overwrite(tidyLine), atMost(max));
+const line = (max: number) => z.string().check(z.overwrite(collapseSpaces), atMost(max));
 
 /** The value that a reader understood, or else its reason as the error of the field at `path`. */
-function understood<Value>(read: Result<Value>, form: z.core.ParsePayload, path: string[] = []): Value {
+function valueOrIssue<Value>(read: Result<Value>, form: z.core.ParsePayload, path: string[] = []): Value {
   if (read.ok) return read.value;
   form.issues.push({ code: 'custom', message: read.reason, input: form.value, path });
   return z.NEVER;
@@ -31,7 +31,7 @@ function understood<Value>(read: Result<Value>, form: z.core.ParsePayload, path:
 const typed = (read: (text: string) => Result<number>) =>
   z.pipe(
     z.string(),
-    z.transform((text, field) => understood(read(text), field)),
+    z.transform((text, field) => valueOrIssue(read(text), field)),
   );
 
 export const readOptionalNumber = (text: string, unit: string): Result<number | undefined> =>
@@ -53,8 +53,8 @@ const goalFields = z.object({
 
 const readFigures = (goal: z.output<typeof goalFields>, form: z.core.ParsePayload) => ({
   ...goal,
-  baseline: understood(readOptionalNumber(goal.baseline, goal.measureUnit), form, ['baseline']),
-  target: understood(readOptionalNumber(goal.target, goal.measureUnit), form, ['target']),
+  baseline: valueOrIssue(readOptionalNumber(goal.baseline, goal.measureUnit), form, ['baseline']),
+  target: valueOrIssue(readOptionalNumber(goal.target, goal.measureUnit), form, ['target']),
 });
 
 // The figures need the unit, so they are read across fields. `when` shows their errors along with the others.

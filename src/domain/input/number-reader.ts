@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 
-import { MAX_TYPED_LENGTH, plainText } from './plain-text';
 import { accept, refuse, type Result } from '../model/result';
+import { MAX_TYPED_LENGTH, plainText } from './plain-text';
 
 const MAX_DIGITS = 15;
 const SYMBOL = '[a-z]{0,2}\\$|[%¢-¥฿\u20a0-\u20bf]|usd|eur|gbp|jpy|cny|inr|chf|cad|aud|kr\\.?|zł';

@@ -24,4 +24,4 @@ export const plainText = (text: string): string =>
     .trim()
     .toLowerCase();
 
-export const tidyLine = (text: string): string => text.replace(/[\s\u200b]+/g, ' ').trim();
+export const collapseSpaces = (text: string): string => text.replace(/[\s\u200b]+/g, ' ').trim();

@@ -7,12 +7,12 @@ import { spokenTime, timeText } from '../format/durations';
 import { BUDGET_FIELD, PLAN_FIELD, readDuration } from './duration-reader';
 import { readNumber } from './number-reader';
 
-const understood = (expected) =>
+const valueOrIssue = (expected) =>
   expected === null ? { ok: false, reason: expect.stringMatching(/\w{3}/) } : { ok: true, value: expected };
 
 describe('durations', () => {
   test.each(durations)('"$text" is $expected', ({ text, expected }) => {
-    expect(readDuration(text)).toEqual(understood(expected));
+    expect(readDuration(text)).toEqual(valueOrIssue(expected));
   });
 
   test.each([
@@ -38,7 +38,7 @@ describe('durations', () => {
     '1 hr & 30 min',
     '1.5h/week',
   ])('%j is 90 minutes', (text) => {
-    expect(readDuration(text)).toEqual(understood(90));
+    expect(readDuration(text)).toEqual(valueOrIssue(90));
   });
 
   test.each([
@@ -65,7 +65,7 @@ describe('durations', () => {
     expect(readDuration('7.1', BUDGET_FIELD).reason).toMatch('quarter hours');
     expect(readDuration('0.5', BUDGET_FIELD).reason).toMatch('at least 1 hour');
     expect(readDuration('101', BUDGET_FIELD).reason).toMatch('at most 100 hours');
-    expect(readDuration('0', PLAN_FIELD)).toEqual(understood(0));
+    expect(readDuration('0', PLAN_FIELD)).toEqual(valueOrIssue(0));
   });
 
   test('whatever the app writes, it reads back', () => {
@@ -80,7 +80,7 @@ describe('durations', () => {
 
 describe('numbers', () => {
   test.each(numbers)('"$text" in $locale is $expected', ({ text, locale, expected }) => {
-    expect(readNumber(text, locale)).toEqual(understood(expected));
+    expect(readNumber(text, locale)).toEqual(valueOrIssue(expected));
   });
 
   test.each([
@@ -116,7 +116,7 @@ describe('numbers', () => {
     ['0x10', null],
     ['12345678901234567', null],
   ])('%j is %p', (text, expected) => {
-    expect(readNumber(text, 'en-US')).toEqual(understood(expected));
+    expect(readNumber(text, 'en-US')).toEqual(valueOrIssue(expected));
   });
 
   test('a mark that the locale does not use is not guessed at', () => {
@@ -149,7 +149,7 @@ describe('numbers', () => {
       fc.property(locales, fc.integer(), fc.nat(4), (locale, digits, places) => {
         const value = Number(`${digits}e-${places}`);
         const text = new Intl.NumberFormat(locale, { maximumFractionDigits: 4 }).format(value);
-        expect(readNumber(text, locale)).toEqual(understood(value));
+        expect(readNumber(text, locale)).toEqual(valueOrIssue(value));
       }),
       { seed: 11, numRuns: 1500 },
     );

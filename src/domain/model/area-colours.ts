@@ -15,8 +15,8 @@ const AREA_COLOURS = [
 /** A colour that no active area has, and of those the least used. */
 export function freeColour(areas: FocusArea[]): string {
   const use = (colour: string) => {
-    const wearers = areas.filter((area) => area.colour === colour);
-    return wearers.some((area) => area.status === 'active') ? Infinity : wearers.length;
+    const owners = areas.filter((area) => area.colour === colour);
+    return owners.some((area) => area.status === 'active') ? Infinity : owners.length;
   };
   return AREA_COLOURS.reduce<string>(
     (best, colour) => (use(colour) < use(best) ? colour : best),

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { BUDGET_MIN, LOG_MIN, MAX_LENGTH, PLANNED_MIN } from './limits';
+import { BUDGET_MINUTES, LOG_MINUTES, MAX_LENGTH, PLANNED_MINUTES } from './limits';
 
 export const DECISIONS = ['stop', 'keep', 'test', 'grow'] as const;
 export const CHECKS = ['held', 'partly', 'not_held', 'too_early'] as const;
@@ -22,7 +22,7 @@ export const goalSchema = z.object({
   measureUnit: text(MAX_LENGTH.measureUnit),
   baseline: z.optional(z.number()),
   target: z.optional(z.number()),
-  weeklyBudgetMin: minutes(BUDGET_MIN),
+  weeklyBudgetMin: minutes(BUDGET_MINUTES),
   weekStartDay: z.literal(WEEKDAYS),
   roleTemplateId: z.optional(z.string()),
   createdAt: instant,
@@ -49,12 +49,12 @@ export const weekSchema = z.object({
   endDate: day,
   state: z.enum(['planning', 'active', 'in_review', 'closed']),
   confirmedAt: z.optional(instant),
-  budgetMin: z.optional(minutes(BUDGET_MIN)),
+  budgetMin: z.optional(minutes(BUDGET_MINUTES)),
   measureName: z.optional(text(MAX_LENGTH.measureName)),
   measureUnit: z.optional(text(MAX_LENGTH.measureUnit)),
 });
 
-const planLineSchema = z.object({ areaId: id, plannedMin: minutes(PLANNED_MIN) });
+const planLineSchema = z.object({ areaId: id, plannedMin: minutes(PLANNED_MINUTES) });
 
 export const allocationSchema = z.object({
   id,
@@ -68,7 +68,7 @@ export const timeLogSchema = z.object({
   weekId: id,
   areaId: id,
   date: day,
-  minutes: minutes(LOG_MIN),
+  minutes: minutes(LOG_MINUTES),
   note: z.optional(text(MAX_LENGTH.note)),
   createdAt: instant,
 });
@@ -113,7 +113,7 @@ const planName = z.enum(['A', 'B']);
 
 const progressSchema = z.object({
   step: z.enum(REVIEW_STEPS),
-  // Only what the user chose. A draft lies underneath, so undoing it touches none of this.
+  // Only what the user chose. The draft is kept apart, so undoing it leaves these alone.
   answers: z.array(z.object({ areaId: id, ...z.partial(verdictSchema).shape })),
   draft: z.optional(z.object({ ...draftSchema.shape, applied: z.boolean() })),
   // Areas added or brought back for next week. They become active only at confirm.

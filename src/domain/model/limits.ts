@@ -1,11 +1,11 @@
 export const MAX_ACTIVE_AREAS = 5;
 
 /** Plans and budgets move in steps of this many minutes. */
-export const GRID_MIN = 15;
+export const GRID_MINUTES = 15;
 
-export const LOG_MIN = { min: 1, max: 960 } as const;
-export const BUDGET_MIN = { min: 60, max: 6000 } as const;
-export const PLANNED_MIN = { min: 0, max: BUDGET_MIN.max } as const;
+export const LOG_MINUTES = { min: 1, max: 960 } as const;
+export const BUDGET_MINUTES = { min: 60, max: 6000 } as const;
+export const PLANNED_MINUTES = { min: 0, max: BUDGET_MINUTES.max } as const;
 
 /** The longest text of each kind, in characters. */
 export const MAX_LENGTH = {

@@ -1,8 +1,8 @@
-/** Caches a figure for as long as its immutable source lives, so that old weeks are worked out once. */
-export function remember<Source extends object, Figure>(work: (source: Source) => Figure) {
-  const known = new WeakMap<Source, Figure>();
-  return (source: Source): Figure => {
-    if (!known.has(source)) known.set(source, work(source));
-    return known.get(source) as Figure;
+/** Caches by the identity of an immutable argument, so that old weeks are worked out once. */
+export function memoize<Key extends object, Value>(compute: (key: Key) => Value) {
+  const cache = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key) as Value;
   };
 }

@@ -1,8 +1,8 @@
 import { randomLife } from '@dev/random-life';
 
-import { sumOf } from './arithmetic';
 import { entriesOf } from '../week/entries';
 import { evidenceText } from '../wording/evidence';
+import { sumOf } from './arithmetic';
 import { activeAreas, allWeeks, weekRecordSchema } from './records';
 
 test.each(Array.from({ length: 30 }, (_, seed) => seed))(

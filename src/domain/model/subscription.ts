@@ -5,9 +5,9 @@ import type { Settings } from './entities';
 /** `unknown` is no answer at all: the store could not be reached, or there is no store here. */
 export type Entitlement = 'active' | 'inactive' | 'unknown';
 
-export type StoreTrouble = 'offline' | 'failed' | 'unavailable';
-export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | StoreTrouble;
-export type RestoreOutcome = 'restored' | 'nothing' | 'cancelled' | StoreTrouble;
+export type StoreFailure = 'offline' | 'failed' | 'unavailable';
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | StoreFailure;
+export type RestoreOutcome = 'restored' | 'nothing' | 'cancelled' | StoreFailure;
 
 /** The renewal price as the store words it, and how often it is charged. */
 export type Offer = { price: string; period: { count: number; unit: 'day' | 'week' | 'month' | 'year' } };

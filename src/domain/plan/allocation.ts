@@ -1,10 +1,10 @@
 import { sumOf } from '../model/arithmetic';
 import type { Decision } from '../model/entities';
-import { GRID_MIN } from '../model/limits';
+import { GRID_MINUTES } from '../model/limits';
 import { totalPlanned } from '../week/totals';
 
-export const TEST_CAP_MIN = 120;
-const FIRST_TEST_MIN = 60;
+export const TEST_CAP_MINUTES = 120;
+const FIRST_TEST_MINUTES = 60;
 
 export type DecidedArea = { areaId: string; previousMin: number; decision: Decision };
 
@@ -27,7 +27,7 @@ type Planned = { plannedMin: number };
 function startingMinutes({ previousMin, decision }: DecidedArea): number {
   if (decision === 'stop') return 0;
   if (decision !== 'test') return previousMin;
-  return previousMin === 0 ? FIRST_TEST_MIN : Math.min(previousMin, TEST_CAP_MIN);
+  return previousMin === 0 ? FIRST_TEST_MINUTES : Math.min(previousMin, TEST_CAP_MINUTES);
 }
 
 export const freedMinutes = (areas: DecidedArea[]): number =>
@@ -42,15 +42,15 @@ export function fitToBudget<Row extends Planned>(rows: Row[], budgetMin: number)
   if (plannedMin === budgetMin) return rows;
 
   // In whole numbers, so that equal losses compare as equal.
-  const stepSize = GRID_MIN * (plannedMin || rows.length);
+  const stepSize = GRID_MINUTES * (plannedMin || rows.length);
   const shares = rows.map((row) => {
     const scaled = budgetMin * (plannedMin ? row.plannedMin : 1);
-    return { row, minutes: Math.floor(scaled / stepSize) * GRID_MIN, lost: scaled % stepSize };
+    return { row, minutes: Math.floor(scaled / stepSize) * GRID_MINUTES, lost: scaled % stepSize };
   });
 
   let leftMin = budgetMin - sumOf(shares, (share) => share.minutes);
   for (const share of [...shares].sort((a, b) => b.lost - a.lost)) {
-    const extraMin = Math.min(GRID_MIN, leftMin);
+    const extraMin = Math.min(GRID_MINUTES, leftMin);
     share.minutes += extraMin;
     leftMin -= extraMin;
   }
@@ -67,7 +67,7 @@ function shareOut(areas: DecidedArea[], budgetMin: number): PreviewRow[] {
     const shareOf = (minutes: number) => (takers.includes(area) ? minutes / takers.length : 0);
     const startMin = startingMinutes(area);
     const gainMin = shareOf(freedMin + spareMin);
-    const plannedMin = Math.round((startMin + gainMin) / GRID_MIN) * GRID_MIN;
+    const plannedMin = Math.round((startMin + gainMin) / GRID_MINUTES) * GRID_MINUTES;
     const freedShareMin = Math.round(shareOf(freedMin));
     const spareShareMin = Math.round(gainMin) - freedShareMin;
     const roundingMin = plannedMin - startMin - Math.round(gainMin);
@@ -83,7 +83,7 @@ function meetBudget(rows: PreviewRow[], budgetMin: number): PreviewRow[] {
     .filter((row) => row.decision !== 'stop')
     .sort((a, b) => b.plannedMin - a.plannedMin || claim(b) - claim(a));
   if (!largest) return rows;
-  if (gapMin < 0 && largest.plannedMin + gapMin < GRID_MIN) return fitToBudget(rows, budgetMin);
+  if (gapMin < 0 && largest.plannedMin + gapMin < GRID_MINUTES) return fitToBudget(rows, budgetMin);
   return rows.map((row) => (row === largest ? { ...row, plannedMin: row.plannedMin + gapMin } : row));
 }
 
@@ -100,4 +100,4 @@ export const previewAllocation = (areas: DecidedArea[], budgetMin: number): Prev
 
 /** The next value on the grid, up or down. */
 export const stepOnGrid = (minutes: number, direction: 1 | -1): number =>
-  Math.max(0, ((direction > 0 ? Math.floor : Math.ceil)(minutes / GRID_MIN) + direction) * GRID_MIN);
+  Math.max(0, ((direction > 0 ? Math.floor : Math.ceil)(minutes / GRID_MINUTES) + direction) * GRID_MINUTES);

@@ -1,8 +1,8 @@
-import { fitToBudget, stepOnGrid } from './allocation';
 import type { PlanLine, PlanName, Progress } from '../model/entities';
-import { atBudget, nextPlan } from './next-plan';
 import { rowFor, type Command, type Records } from '../model/records';
 import { changeProgress, progressOf } from '../review/answers';
+import { fitToBudget, stepOnGrid } from './allocation';
+import { atBudget, nextPlan } from './next-plan';
 
 export const MIN_AREAS_TO_COMPARE = 2;
 

@@ -2,7 +2,7 @@ import { timeText } from '../format/durations';
 import { listText } from '../format/text';
 import { sumOf } from '../model/arithmetic';
 import type { Records } from '../model/records';
-import { beforeBalancing, freedMinutes, TEST_CAP_MIN, type PreviewRow } from './allocation';
+import { beforeBalancing, freedMinutes, TEST_CAP_MINUTES, type PreviewRow } from './allocation';
 import { nextPlan, previewRows, withCutSpread, type PlanRow } from './next-plan';
 
 export const freedByDecisions = (records: Records): number =>
@@ -14,7 +14,7 @@ function origin(records: Records, { isJoining, preview }: PlanRow): string {
     return `${isJoining ? 'Joins as a test' : 'A test from nothing'}, with ${timeText(startMin)}`;
   }
   if (startMin < previousMin)
-    return `Was ${timeText(previousMin)}. A test is capped at ${timeText(TEST_CAP_MIN)}`;
+    return `Was ${timeText(previousMin)}. A test is capped at ${timeText(TEST_CAP_MINUTES)}`;
 
   const givers = previewRows(records).filter((row) => row.preview.startMin < row.preview.previousMin);
   const freedFrom = `freed from ${listText(givers.map((row) => row.area.name))}`;
@@ -33,7 +33,7 @@ function origin(records: Records, { isJoining, preview }: PlanRow): string {
 }
 
 const isOverTestCap = ({ decision, balancingMin, plannedMin }: PreviewRow) =>
-  decision === 'test' && balancingMin > 0 && plannedMin > TEST_CAP_MIN;
+  decision === 'test' && balancingMin > 0 && plannedMin > TEST_CAP_MINUTES;
 
 /** How a row of next week's plan came to its number. */
 export function explainRow(records: Records, row: PlanRow): string {
@@ -55,7 +55,7 @@ export function explainRow(records: Records, row: PlanRow): string {
 
 export type Remedy = 'leaveUnplanned' | 'spreadCut';
 
-/** The way out to offer where meeting the budget has bent a row away from its decision. */
+/** What to offer when meeting the budget gave a row more or less than its decision called for. */
 export function remedyFor(records: Records, row: PlanRow): Remedy | undefined {
   if (row.source !== 'review') return undefined;
   if (isOverTestCap(row.preview)) return 'leaveUnplanned';

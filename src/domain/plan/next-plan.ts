@@ -1,7 +1,7 @@
 import { spokenTime } from '../format/durations';
 import { allocationSchema, type FocusArea, type PlanLine, type PlanName } from '../model/entities';
-import { PLANNED_MIN } from '../model/limits';
-import { remember } from '../model/memoize';
+import { PLANNED_MINUTES } from '../model/limits';
+import { memoize } from '../model/memoize';
 import { rowFor, type Command, type Now, type Records } from '../model/records';
 import { refuse } from '../model/result';
 import { answersOf, changeProgress, progressOf } from '../review/answers';
@@ -13,13 +13,13 @@ export type PlanRow = SourcedLine & { area: FocusArea; isJoining: boolean; previ
 
 export const isPlannable = (minutes: number): boolean =>
   allocationSchema.shape.plannedMin.safeParse(minutes).success;
-export const UNPLANNABLE = refuse(`Plan whole minutes, up to ${spokenTime(PLANNED_MIN.max)}.`);
+export const UNPLANNABLE = refuse(`Plan whole minutes, up to ${spokenTime(PLANNED_MINUTES.max)}.`);
 
 export const continuing = (rows: PlanRow[]): PlanRow[] =>
   rows.filter((row) => row.preview.decision !== 'stop');
 
 /** The plan that the decisions give. An area still undecided counts as kept. */
-export const previewRows = remember((records: Records): PlanRow[] => {
+export const previewRows = memoize((records: Records): PlanRow[] => {
   const decided = [
     ...answersOf(records).map(({ area, decision = 'keep' }) => ({ area, decision, isJoining: false })),
     ...progressOf(records).joining.map((area) => ({ area, decision: 'test' as const, isJoining: true })),
@@ -54,7 +54,7 @@ export const atBudget = (records: Records, plan: PlanLine[]): PlanLine[] =>
 export const sourceOf = (name: PlanName) => `compare${name}` as const;
 
 /** The plan on screen: the preview, under the user's hand edits or the compared plan they chose. */
-export const nextPlan = remember((records: Records): PlanRow[] => {
+export const nextPlan = memoize((records: Records): PlanRow[] => {
   const { planEdits, comparison } = progressOf(records);
   const overrides = comparison?.chosen ? atBudget(records, comparison[comparison.chosen]) : planEdits;
   const source = comparison?.chosen ? sourceOf(comparison.chosen) : 'manual';

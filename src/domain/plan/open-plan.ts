@@ -1,6 +1,4 @@
-import { fitToBudget } from './allocation';
 import type { PlanLine } from '../model/entities';
-import { isPlannable, UNPLANNABLE } from './next-plan';
 import {
   activeAreas,
   findArea,
@@ -12,6 +10,8 @@ import {
 } from '../model/records';
 import { accept, refuse } from '../model/result';
 import { areaTime, budgetOf } from '../week/totals';
+import { fitToBudget } from './allocation';
+import { isPlannable, UNPLANNABLE } from './next-plan';
 
 /** Sets one area's planned minutes in the open week, by hand. */
 export const planArea: Command<PlanLine> = (records, { areaId, plannedMin }, now) => {

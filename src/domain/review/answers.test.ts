@@ -1,9 +1,9 @@
 import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
+import { answersOf, goToStep, progressOf, startReview } from './answers';
 import { hasFreeDraft, receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
 import { hintFor, takeHints } from './hints';
-import { answersOf, goToStep, progressOf, startReview } from './answers';
 
 const inReview = () => Story.setUp('2027-01-10').do(startReview);
 const firstAnswer = (story) => answersOf(story.records)[0];

@@ -1,3 +1,4 @@
+import { AREA_LIMIT_MESSAGE } from '../input/forms';
 import {
   REVIEW_STEPS,
   type FocusArea,
@@ -7,15 +8,14 @@ import {
   type ReviewStep,
   type Verdict,
 } from '../model/entities';
-import { AREA_LIMIT_MESSAGE } from '../input/forms';
 import { MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
+import { memoize } from '../model/memoize';
 import { activeAreas, rowFor, withOpenWeek, type Command, type Now, type Records } from '../model/records';
-import { remember } from '../model/memoize';
 import { accept, refuse, type Result } from '../model/result';
 
 export type Answer = Partial<Verdict> & {
   area: FocusArea;
-  /** What the user chose. The fields beside it add the draft's suggestion wherever this is silent. */
+  /** What the user chose. The other fields fall back to the draft where this is unanswered. */
   own: Partial<Verdict>;
   suggestion?: ReviewArea;
   aiSuggested: boolean;
@@ -36,7 +36,7 @@ const savedProgress = ({ open: { review } }: Records): Progress =>
   review?.progress ?? { step: 'outcome', answers: review?.perAreaJson ?? [], joining: [], planEdits: [] };
 
 /** One answer for each active area, however far it has got. */
-export const answersOf = remember((records: Records): Answer[] => {
+export const answersOf = memoize((records: Records): Answer[] => {
   const { answers, draft } = savedProgress(records);
   return activeAreas(records).map((area) => {
     const own: Partial<Verdict> = rowFor(answers, area.id) ?? {};

@@ -17,7 +17,7 @@ export function hasFreeDraft({ closed }: Pick<Records, 'closed'>, { freeAiDraftU
 export const setDraftStatus: Command<Review['aiDraftStatus']> = (records, aiDraftStatus, now) =>
   changeReview(records, { aiDraftStatus }, now);
 
-/** Nobody is waiting any longer for a request found pending at launch or in a backup. */
+/** A request found pending at launch or in a backup will never be answered. */
 export function withoutPendingDraft(records: Records): Records {
   const { review } = records.open;
   return review?.aiDraftStatus === 'pending'

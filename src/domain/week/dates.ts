@@ -1,5 +1,5 @@
 import { namedDayText } from '../format/days';
-import { counted } from '../format/numbers';
+import { countText } from '../format/numbers';
 import {
   dayOfInstant,
   daysBetween,
@@ -36,7 +36,7 @@ export function timingText(week: Span, today: Day): string {
   const untilStart = daysBetween(today, week.startDate);
   if (untilStart > 0) return untilStart === 1 ? 'Starts tomorrow' : `Starts in ${untilStart} days`;
   const untilEnd = daysBetween(today, week.endDate);
-  if (untilEnd < 0) return untilEnd === -1 ? 'Ended yesterday' : `Ended ${counted(-untilEnd, 'day')} ago`;
+  if (untilEnd < 0) return untilEnd === -1 ? 'Ended yesterday' : `Ended ${countText(-untilEnd, 'day')} ago`;
   return untilEnd === 0 ? 'Last day' : `${untilEnd + 1} days left`;
 }
 

@@ -8,22 +8,22 @@ export const allocate = (weekId: string, plan: SourcedLine[], now: Now): Allocat
   plan.map(({ areaId, plannedMin, source }) => ({ id: now.newId(), weekId, areaId, plannedMin, source }));
 
 /** What a week keeps of the goal, so that later edits do not rewrite history. */
-export const goalAsOfWeek = ({ weeklyBudgetMin, measureName, measureUnit }: Goal) => ({
+export const goalSnapshot = ({ weeklyBudgetMin, measureName, measureUnit }: Goal) => ({
   budgetMin: weeklyBudgetMin,
   measureName,
   measureUnit,
 });
 
-type Opening = { goal: Goal; span: Span; state: Week['state']; plan: SourcedLine[] };
+type NewWeek = { goal: Goal; span: Span; state: Week['state']; plan: SourcedLine[] };
 
-export function newWeek({ goal, span, state, plan }: Opening, now: Now): WeekRecord {
+export function newWeek({ goal, span, state, plan }: NewWeek, now: Now): WeekRecord {
   const id = now.newId();
   return {
     id,
     goalId: goal.id,
     ...span,
     state,
-    ...goalAsOfWeek(goal),
+    ...goalSnapshot(goal),
     allocations: allocate(id, plan, now),
     timeLogs: [],
     changeNotes: [],

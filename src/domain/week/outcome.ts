@@ -1,5 +1,5 @@
 import { dayText } from '../format/days';
-import { amountText, counted, numberText, signed } from '../format/numbers';
+import { amountText, countText, numberText, signedText } from '../format/numbers';
 import { exactChange } from '../model/arithmetic';
 import { weeksApart, type Day } from '../model/calendar';
 import type { Goal, OutcomeEntry, Week } from '../model/entities';
@@ -62,16 +62,16 @@ export function readOutcome(records: Records, week: WeekRecord): OutcomeReading 
 export function comparisonText({ isFirstWeek, before, change }: OutcomeReading): string {
   if (!before) return isFirstWeek ? NO_PREVIOUS_WEEK : 'No earlier value recorded';
   if (before.weeksAgo === 1) return `${numberText(before.value)} the week before`;
-  const gap = counted(before.weeksAgo, 'week');
+  const gap = countText(before.weeksAgo, 'week');
   return change === undefined
     ? `${numberText(before.value)} on ${dayText(before.endDate)} (${gap} before)`
-    : `${signed(change)} since ${dayText(before.endDate)} (${gap})`;
+    : `${signedText(change)} since ${dayText(before.endDate)} (${gap})`;
 }
 
 /** "9 meetings · +2". A change across missed weeks says how many. */
 export function chipText(value: number, unit: string, { change, before }: OutcomeReading): string {
-  const gap = before && before.weeksAgo > 1 ? ` in ${counted(before.weeksAgo, 'week')}` : '';
-  return `${amountText(value, unit)}${change ? ` · ${signed(change)}${gap}` : ''}`;
+  const gap = before && before.weeksAgo > 1 ? ` in ${countText(before.weeksAgo, 'week')}` : '';
+  return `${amountText(value, unit)}${change ? ` · ${signedText(change)}${gap}` : ''}`;
 }
 
 /** The newest value of the current measure, whichever week it is in. */

@@ -1,7 +1,7 @@
 import { timeText } from '../format/durations';
 import { sum, sumOf } from '../model/arithmetic';
 import type { FocusArea } from '../model/entities';
-import { remember } from '../model/memoize';
+import { memoize } from '../model/memoize';
 import { rowFor, type Dated, type Records, type WeekRecord } from '../model/records';
 
 /** Made after the open week ended. It stays out of that week's review, and moves on at confirm. */
@@ -10,7 +10,7 @@ export const isLate = (week: WeekRecord, entry: Dated): boolean =>
 
 export const notesIn = (week: WeekRecord) => week.changeNotes.filter((note) => !isLate(week, note));
 
-const minutesByArea = remember((week: WeekRecord) => {
+const minutesByArea = memoize((week: WeekRecord) => {
   const [logged, late] = [new Map<string, number>(), new Map<string, number>()];
   for (const log of week.timeLogs) {
     const totals = isLate(week, log) ? late : logged;

@@ -1,6 +1,6 @@
 import { timeText } from '../format/durations';
-import { amountText, counted, percentText, signed } from '../format/numbers';
-import { inSentence } from '../format/text';
+import { amountText, countText, percentText, signedText } from '../format/numbers';
+import { isolateRtl } from '../format/text';
 import { isConstant, MIN_PAIRS } from '../history/correlation';
 import { evidenceFor, type AreaEvidence, type Pattern } from '../history/evidence';
 import type { Goal } from '../model/entities';
@@ -27,7 +27,7 @@ function movement({ resetsWeekly }: Goal, { label, pairs }: Pattern): string {
 /** What was compared, over how many weeks, and how little that proves. */
 export function patternSentence(goal: Goal, pattern: Pattern): string {
   const { label, r, pairs } = pattern;
-  const weeks = counted(pairs.length, 'week');
+  const weeks = countText(pairs.length, 'week');
   if (pairs.length < MIN_PAIRS) {
     return `Comparing time here with the outcome takes ${MIN_PAIRS} weeks with a known change. It has ${weeks} so far.`;
   }
@@ -40,7 +40,7 @@ export function patternSentence(goal: Goal, pattern: Pattern): string {
   const finding =
     label === 'unclear'
       ? 'Time here and the change in the outcome did not line up'
-      : `${inSentence(goal.measureName)} ${movement(goal, pattern)} in weeks with more time here`;
+      : `${isolateRtl(goal.measureName)} ${movement(goal, pattern)} in weeks with more time here`;
   return `${finding}. This rests on ${weeks}, and chance can do this.`;
 }
 
@@ -58,8 +58,8 @@ function outcomeSentence(records: Records): string {
   const reading = readOutcome(records, records.open);
   const value = reading.value === undefined ? 'not recorded' : amountText(reading.value, measureUnit);
   const change =
-    reading.change !== undefined && reading.before?.weeksAgo === 1 ? ` (${signed(reading.change)})` : '';
-  return `${inSentence(measureName)}: ${value}${change}. ${comparisonText(reading)}.`;
+    reading.change !== undefined && reading.before?.weeksAgo === 1 ? ` (${signedText(reading.change)})` : '';
+  return `${isolateRtl(measureName)}: ${value}${change}. ${comparisonText(reading)}.`;
 }
 
 export function evidenceSentence(goal: Goal, evidence: AreaEvidence): string {
@@ -73,7 +73,7 @@ export const evidenceText = (records: Records): string =>
   [
     outcomeSentence(records),
     ...evidenceFor(records).map(
-      (evidence) => `${inSentence(evidence.area.name)}: ${evidenceSentence(records.goal, evidence)}`,
+      (evidence) => `${isolateRtl(evidence.area.name)}: ${evidenceSentence(records.goal, evidence)}`,
     ),
     DISCLAIMER,
   ].join('\n');

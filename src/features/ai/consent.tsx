@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Disclosure } from '@/components/controls/disclosure';
 import { Icon, type IconName } from '@/components/display/icon';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { RowCard } from '@/components/layout/card';
 import { Dialog } from '@/components/overlays/dialog';
 import { timeText } from '@/domain/format/durations';
@@ -33,23 +33,23 @@ const WhatIsSent = ({ sent }: { sent: DraftRecords }) => (
       {countsOf(sent).map(([icon, label, count]) => (
         <View key={label} accessible className="flex-row items-center gap-3 py-3">
           <Icon name={icon} tone="quiet" />
-          <Words className="flex-1">{label}</Words>
-          <Words kind="amount">{count}</Words>
+          <Text className="flex-1">{label}</Text>
+          <Text variant="amount">{count}</Text>
         </View>
       ))}
     </RowCard>
     <View className="px-1">
-      <Words kind="detail">Your goal’s title and the notes on your logs are never sent.</Words>
+      <Text variant="detail">Your goal’s title and the notes on your logs are never sent.</Text>
       <Disclosure
         summary={
-          <Words kind="control" tone="clay">
+          <Text variant="control" tone="clay">
             See exactly what is sent
-          </Words>
+          </Text>
         }
       >
-        <Words selectable kind="detail" className="rounded-control bg-card p-3">
+        <Text selectable variant="detail" className="rounded-control bg-card p-3">
           {JSON.stringify(sent, null, 2)}
-        </Words>
+        </Text>
       </Disclosure>
     </View>
   </>
@@ -85,7 +85,7 @@ export function useAiConsent({ eyebrow, title, agree }: Wording) {
       footer={
         <>
           <Button label={agree} onPress={agreeAndSend} />
-          <Button look="link" size="small" label="Not now" onPress={close} />
+          <Button variant="link" size="small" label="Not now" onPress={close} />
         </>
       }
     >

@@ -1,11 +1,11 @@
 import { Button, IconButton } from '@/components/controls/button';
 import { Notice } from '@/components/feedback/notice';
-import { useIsCramped } from '@/components/theme/widths';
-import { setDraftApplied } from '@/domain/review/draft';
+import { useIsCompact } from '@/components/theme/widths';
 import type { Review } from '@/domain/model/entities';
+import { setDraftApplied } from '@/domain/review/draft';
 import { cancelDraft } from '@/state/ai';
 
-import { attemptDecision } from '../common/dispatch';
+import { dispatchDecision } from '../common/dispatch';
 import { FailureNotice, WaitingNotice } from './request-notices';
 import type { DraftAccess } from './use-draft';
 
@@ -14,12 +14,12 @@ type Props = { review?: Review; access: DraftAccess; onStart: () => void };
 export function DraftButton({ review, access, onStart }: Props) {
   const isBusy = review?.aiDraftStatus === 'pending';
   const button = {
-    look: 'wash',
+    variant: 'tonal',
     icon: access === 'locked' ? 'lock' : 'zap',
     label: 'AI draft',
     onPress: onStart,
   } as const;
-  return useIsCramped() ? (
+  return useIsCompact() ? (
     <IconButton {...button} disabled={isBusy} />
   ) : (
     <Button {...button} size="small" isBusy={isBusy} />
@@ -45,7 +45,7 @@ export function DraftNotice({ review, access, onStart }: Props) {
           actions={[
             {
               label: draft.applied ? 'Undo draft' : 'Bring it back',
-              onPress: () => attemptDecision(setDraftApplied, !draft.applied),
+              onPress: () => dispatchDecision(setDraftApplied, !draft.applied),
             },
           ]}
         />

@@ -3,7 +3,7 @@ import { DRAFT_UNAVAILABLE } from '@/domain/review/draft';
 
 export const WaitingNotice = ({ message, onCancel }: { message: string; onCancel: () => void }) => (
   <Notice
-    isNews
+    isAlert
     tone="clay"
     icon="spinner"
     message={message}
@@ -13,8 +13,8 @@ export const WaitingNotice = ({ message, onCancel }: { message: string; onCancel
 
 export const FailureNotice = ({ onRetry }: { onRetry: () => void }) => (
   <Notice
-    isNews
-    tone="test"
+    isAlert
+    tone="warning"
     icon="cloud-off"
     message={DRAFT_UNAVAILABLE}
     actions={[{ label: 'Retry', onPress: onRetry }]}

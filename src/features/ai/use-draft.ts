@@ -1,5 +1,5 @@
-import { hasFreeDraft } from '@/domain/review/draft';
 import { allWeeks, type Records } from '@/domain/model/records';
+import { hasFreeDraft } from '@/domain/review/draft';
 import { requestDraft } from '@/state/ai';
 import { useApp } from '@/state/store';
 import { useAccess } from '@/state/subscription';

@@ -1,8 +1,8 @@
 import { showMessage } from '@/components/overlays/messages';
-import { agreesTo, ask } from '@/components/overlays/questions';
+import { ask, confirm } from '@/components/overlays/questions';
 import type { Backup } from '@/domain/backup/backup';
 import { fullDayText } from '@/domain/format/days';
-import { counted } from '@/domain/format/numbers';
+import { countText } from '@/domain/format/numbers';
 import { listText } from '@/domain/format/text';
 import { sumOf } from '@/domain/model/arithmetic';
 import { dayOfInstant } from '@/domain/model/calendar';
@@ -10,20 +10,20 @@ import { allWeeks } from '@/domain/model/records';
 import { deleteAllData, exportBackup, pickBackup, restoreBackup } from '@/state/backups';
 import { useApp } from '@/state/store';
 
-import { succeeded } from '../common/dispatch';
+import { reportResult } from '../common/dispatch';
 
-export const exportRecords = (): Promise<boolean> => exportBackup().then(succeeded);
+export const exportRecords = (): Promise<boolean> => exportBackup().then(reportResult);
 
 function contentsOf({ records, exportedAt }: Backup): string {
   const weeks = allWeeks(records);
   const counts = [
-    counted(weeks.length, 'week'),
-    counted(records.areas.length, 'focus area'),
-    counted(
+    countText(weeks.length, 'week'),
+    countText(records.areas.length, 'focus area'),
+    countText(
       sumOf(weeks, (week) => week.timeLogs.length),
       'log',
     ),
-    counted(
+    countText(
       sumOf(weeks, (week) => week.changeNotes.length),
       'change note',
     ),
@@ -45,14 +45,14 @@ export async function restoreFromFile(): Promise<void> {
   if (!backup) return;
 
   const agreed = await (useApp.getState().records
-    ? agreesTo(
+    ? confirm(
         {
           title: 'Replace your data?',
           message: `${contentsOf(backup)} Restoring it replaces all records on this phone.`,
         },
-        { label: 'Replace and restore', look: 'danger' },
+        { label: 'Replace and restore', variant: 'danger' },
       )
-    : agreesTo({ title: 'Restore this backup?', message: contentsOf(backup) }, { label: 'Restore' }));
+    : confirm({ title: 'Restore this backup?', message: contentsOf(backup) }, { label: 'Restore' }));
   if (!agreed) return;
 
   const restored = await restoreBackup(backup);
@@ -76,7 +76,7 @@ const DELETE_QUESTIONS = [
 
 export async function deleteEverything(): Promise<void> {
   for (const { label, ...question } of DELETE_QUESTIONS) {
-    if (!(await agreesTo({ ...question, dismiss: 'Keep my data' }, { label, look: 'danger' }))) return;
+    if (!(await confirm({ ...question, dismiss: 'Keep my data' }, { label, variant: 'danger' }))) return;
   }
-  if (succeeded(await deleteAllData())) showMessage('All data was deleted from this phone.');
+  if (reportResult(await deleteAllData())) showMessage('All data was deleted from this phone.');
 }

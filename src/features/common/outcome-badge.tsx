@@ -2,7 +2,7 @@ import { Badge } from '@/components/display/badge';
 import type { Goal } from '@/domain/model/entities';
 import { trendOf } from '@/domain/week/outcome';
 
-const TONES = { better: 'grow', worse: 'test', level: 'ink' } as const;
+const TONES = { better: 'success', worse: 'warning', level: 'ink' } as const;
 
 /** The arrow follows the number; the colour follows whether that is good news. */
 export function OutcomeBadge({ goal, change = 0, label }: { goal: Goal; change?: number; label: string }) {

@@ -6,7 +6,7 @@ import { useApp } from '@/state/store';
 
 type Navigation = { isFocused(): boolean; addListener(event: 'focus', listener: () => void): () => void };
 
-function whileInFront(navigation: Navigation) {
+function focusedRecordsSource(navigation: Navigation) {
   let shown = useApp.getState().records;
   return {
     subscribe(onChange: () => void) {
@@ -27,7 +27,7 @@ function whileInFront(navigation: Navigation) {
  */
 export function useFromRecords<Part>(select: (records: Records) => Part): Part {
   const navigation = useNavigation();
-  const [source] = useState(() => whileInFront(navigation));
+  const [source] = useState(() => focusedRecordsSource(navigation));
   return useSyncExternalStore(source.subscribe, () => select(source.read()));
 }
 

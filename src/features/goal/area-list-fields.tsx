@@ -2,10 +2,10 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/button';
-import { Card } from '@/components/layout/card';
+import { Text } from '@/components/display/text';
 import { FormField } from '@/components/fields/form-field';
+import { Card } from '@/components/layout/card';
 import { showMessage } from '@/components/overlays/messages';
-import { Words } from '@/components/display/text';
 import { AREA_LIMIT_MESSAGE, type AreaInput, type AreaList } from '@/domain/input/forms';
 import { MAX_ACTIVE_AREAS } from '@/domain/model/limits';
 
@@ -36,10 +36,10 @@ export function AreaListFields({ control, typedAreas }: Props) {
       {fields.map(({ id }, index) => (
         <Card key={id} role="group" aria-label={`Focus area ${index + 1}`}>
           <View className="-my-2.5 -mr-2.5 min-h-11 flex-row items-center justify-between">
-            <Words kind="eyebrow">{`Focus area ${index + 1}`}</Words>
+            <Text variant="eyebrow">{`Focus area ${index + 1}`}</Text>
             {fields.length > 1 && (
               <IconButton
-                look="link"
+                variant="link"
                 tone="quiet"
                 icon="trash-2"
                 label={`Remove focus area ${index + 1}`}
@@ -63,7 +63,7 @@ export function AreaListFields({ control, typedAreas }: Props) {
         </Card>
       ))}
       <Button
-        look="outline"
+        variant="outline"
         size="small"
         icon="plus"
         label="Add a focus area"

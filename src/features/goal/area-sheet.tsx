@@ -3,16 +3,16 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AreaName } from '@/components/display/area-name';
 import { Button } from '@/components/controls/button';
-import { RowCard } from '@/components/layout/card';
+import { AreaName } from '@/components/display/area-name';
 import { FormField } from '@/components/fields/form-field';
-import { agreesToDiscard, useSaveAndLeave } from '@/components/screens/leaving';
-import { Sheet } from '@/components/screens/sheet';
+import { RowCard } from '@/components/layout/card';
 import { SectionTitle } from '@/components/layout/page-title';
+import { confirmDiscard, useSaveAndLeave } from '@/components/screens/leaving';
+import { Sheet } from '@/components/screens/sheet';
 import { addArea, editArea, reactivateArea, stoppedAreas } from '@/domain/goal/areas';
-import type { FocusArea } from '@/domain/model/entities';
 import { areaForm, isSameName } from '@/domain/input/forms';
+import type { FocusArea } from '@/domain/model/entities';
 import { findArea, type Command } from '@/domain/model/records';
 import { run } from '@/state/commands';
 
@@ -51,11 +51,11 @@ export function AreaSheet() {
   const bringBack = ({ id, name }: FocusArea, newGuess?: string) =>
     finish(reactivateArea, { areaId: id, starting, newGuess }, name);
   async function bringBackInstead(old: FocusArea) {
-    if (!isDirty || (await agreesToDiscard())) bringBack(old);
+    if (!isDirty || (await confirmDiscard())) bringBack(old);
   }
 
   const stopped = area ? [] : stoppedAreas(records);
-  const namesake = stopped.find(({ name }) => isSameName(name, typedName));
+  const sameName = stopped.find(({ name }) => isSameName(name, typedName));
   return (
     <Sheet
       title={area ? 'Edit focus area' : 'Add a focus area'}
@@ -63,13 +63,13 @@ export function AreaSheet() {
       footer={<Button label={area ? 'Save' : 'Add area'} onPress={save} />}
     >
       <FormField control={control} name="name" label="Name" placeholder={AREA_PLACEHOLDERS.name} />
-      {namesake && (
+      {sameName && (
         <Button
-          look="wash"
+          variant="tonal"
           size="small"
           icon="rotate-ccw"
-          label={`Reactivate ${namesake.name}`}
-          onPress={handleSubmit(({ hypothesis }) => bringBack(namesake, hypothesis))}
+          label={`Reactivate ${sameName.name}`}
+          onPress={handleSubmit(({ hypothesis }) => bringBack(sameName, hypothesis))}
         />
       )}
       <FormField
@@ -87,8 +87,8 @@ export function AreaSheet() {
               <View key={old.id} className="py-1">
                 <AreaName area={old}>
                   <Button
-                    look="link"
-                    size="snug"
+                    variant="link"
+                    size="compact"
                     label="Bring back"
                     aria-label={`Bring back ${old.name}`}
                     onPress={() => bringBackInstead(old)}

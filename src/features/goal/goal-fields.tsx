@@ -2,11 +2,11 @@ import { Controller, useController, useWatch, type UseFormReturn } from 'react-h
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/button';
-import { Choices } from '@/components/controls/radio-group';
-import { Segments } from '@/components/controls/segmented-control';
+import { RadioGroup } from '@/components/controls/radio-group';
+import { SegmentedControl } from '@/components/controls/segmented-control';
 import { FormField } from '@/components/fields/form-field';
-import { FieldNote, Input, KEYPADS, Labelled } from '@/components/fields/text-field';
-import { Card, Rule } from '@/components/layout/card';
+import { FieldLabel, FieldNote, Input, KEYPADS } from '@/components/fields/text-field';
+import { Card, Divider } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { WEEKDAY_NAMES } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
@@ -14,7 +14,7 @@ import { BUDGET_FIELD, readDuration } from '@/domain/input/duration-reader';
 import type { GoalInput, TypedGoal } from '@/domain/input/forms';
 import { clamp } from '@/domain/model/arithmetic';
 
-import { echoAmount, echoDuration } from '../common/input-hints';
+import { amountHint, durationHint } from '../common/input-hints';
 
 type Props = { form: UseFormReturn<TypedGoal, unknown, GoalInput> };
 
@@ -41,7 +41,7 @@ function MeasureCard({ form: { control, setValue }, onFigureTyped }: MeasureProp
     control,
     name,
     placeholder: 'Optional',
-    echo: echoAmount(unit),
+    hintFor: amountHint(unit),
     onChangeText: () => onFigureTyped(name),
     ...KEYPADS.number,
   });
@@ -69,7 +69,7 @@ function MeasureCard({ form: { control, setValue }, onFigureTyped }: MeasureProp
         control={control}
         name="lowerIsBetter"
         render={({ field }) => (
-          <Segments
+          <SegmentedControl
             label="Direction"
             options={DIRECTIONS}
             value={field.value}
@@ -82,7 +82,12 @@ function MeasureCard({ form: { control, setValue }, onFigureTyped }: MeasureProp
         name="resetsWeekly"
         render={({ field }) => (
           <View className="gap-1.5">
-            <Segments label="Kind of number" options={KINDS} value={field.value} onChange={field.onChange} />
+            <SegmentedControl
+              label="Kind of number"
+              options={KINDS}
+              value={field.value}
+              onChange={field.onChange}
+            />
             <FieldNote
               hint={
                 field.value
@@ -109,13 +114,13 @@ function BudgetField({ form: { control } }: Props) {
     onChange(timeText(clamp((budget.ok ? budget.value : 0) + minutes, BUDGET_FIELD)));
   }
   return (
-    <Labelled label="Time each week">
+    <FieldLabel label="Time each week">
       <View className="flex-row items-center gap-2">
         <IconButton icon="minus" label="One hour less" onPress={() => stepBy(-60)} />
         <View className="flex-1">
           <Input
             ref={ref}
-            isFigure
+            isNumeric
             selectTextOnFocus
             label="Time each week"
             value={text}
@@ -128,9 +133,9 @@ function BudgetField({ form: { control } }: Props) {
       </View>
       <FieldNote
         error={error}
-        hint={`${echoDuration(text, BUDGET_FIELD) ?? '1 to 100 hours'} a week for this goal`}
+        hint={`${durationHint(text, BUDGET_FIELD) ?? '1 to 100 hours'} a week for this goal`}
       />
-    </Labelled>
+    </FieldLabel>
   );
 }
 
@@ -139,20 +144,20 @@ export const GoalFields = ({ form, onFigureTyped }: MeasureProps) => (
     <MeasureCard form={form} onFigureTyped={onFigureTyped} />
     <Card>
       <BudgetField form={form} />
-      <Rule />
+      <Divider />
       <Controller
         control={form.control}
         name="weekStartDay"
         render={({ field }) => (
-          <Labelled label="Week starts on">
-            <Choices
+          <FieldLabel label="Week starts on">
+            <RadioGroup
               label="Week starts on"
               options={START_DAYS}
               cellWidth={54}
               value={field.value}
               onChange={field.onChange}
             />
-          </Labelled>
+          </FieldLabel>
         )}
       />
     </Card>

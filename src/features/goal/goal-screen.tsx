@@ -3,19 +3,19 @@ import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/controls/button';
-import { BackButton, useSaveAndLeave } from '@/components/screens/leaving';
-import { ask } from '@/components/overlays/questions';
-import { Screen } from '@/components/screens/screen';
 import { PageTitle } from '@/components/layout/page-title';
-import { asTypedGoal, goalForm } from '@/domain/input/forms';
+import { ask } from '@/components/overlays/questions';
+import { BackButton, useSaveAndLeave } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
 import { changesMeasure, editGoal } from '@/domain/goal/goal';
+import { asTypedGoal, goalForm } from '@/domain/input/forms';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
 import { GoalFields, type FigureName } from './goal-fields';
 
 const RENAMED = { label: 'The same number, renamed', isNewMeasure: false };
-const DIFFERENT = { label: 'A different number', look: 'outline', isNewMeasure: true } as const;
+const DIFFERENT = { label: 'A different number', variant: 'outline', isNewMeasure: true } as const;
 const MEASURE_QUESTION = {
   title: 'Is it the same number?',
   message:
@@ -35,7 +35,7 @@ export function GoalScreen() {
     // A figure left untouched belongs to the old number, and would make nonsense of a new one.
     const figure = (name: FigureName) => (isNewMeasure && !typedFigures.has(name) ? undefined : edited[name]);
     const changed = { ...edited, baseline: figure('baseline'), target: figure('target') };
-    saveAndLeave(() => attempt(editGoal, { goal: changed, isNewMeasure }, 'edit_goal'));
+    saveAndLeave(() => dispatch(editGoal, { goal: changed, isNewMeasure }, 'edit_goal'));
   });
 
   return (

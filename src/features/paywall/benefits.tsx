@@ -1,11 +1,11 @@
-import { RowCard } from '@/components/layout/card';
+import { ListRow } from '@/components/controls/list-row';
 import type { IconName } from '@/components/display/icon';
-import { PlainRow } from '@/components/controls/list-row';
 import { Notice } from '@/components/feedback/notice';
-import { MIN_AREAS_TO_COMPARE } from '@/domain/plan/comparison';
-import type { Records } from '@/domain/model/records';
-import { continuingCount } from '@/domain/review/answers';
+import { RowCard } from '@/components/layout/card';
 import { RANGE_WEEKS } from '@/domain/history/timeline';
+import type { Records } from '@/domain/model/records';
+import { MIN_AREAS_TO_COMPARE } from '@/domain/plan/comparison';
+import { continuingCount } from '@/domain/review/answers';
 
 import type { Benefit } from './gate';
 
@@ -46,10 +46,10 @@ export function Benefits({ records, wanted }: { records: Records; wanted?: strin
   const wantedFirst = [...BENEFITS].sort((a, b) => Number(b.id === wanted) - Number(a.id === wanted));
   return (
     <>
-      {!!caveat && <Notice tone="test" icon="info" message={caveat} />}
+      {!!caveat && <Notice tone="warning" icon="info" message={caveat} />}
       <RowCard>
         {wantedFirst.map(({ id, ...benefit }) => (
-          <PlainRow key={id} {...benefit} />
+          <ListRow key={id} {...benefit} />
         ))}
       </RowCard>
     </>

@@ -4,10 +4,10 @@ import { isSubscribed } from '@/state/subscription';
 
 export type Benefit = 'draft' | 'compare' | 'trends';
 
-let interrupted: (() => void) | undefined;
+let pendingAction: (() => void) | undefined;
 
-export function openPaywall(benefit?: Benefit, carryOn?: () => void): void {
-  interrupted = carryOn;
+export function openPaywall(benefit?: Benefit, resume?: () => void): void {
+  pendingAction = resume;
   router.navigate({ pathname: '/paywall', params: { benefit } });
 }
 
@@ -17,8 +17,8 @@ export function withPlus(benefit: Benefit, action: () => void): void {
   else openPaywall(benefit, action);
 }
 
-export function carryOnAfterPaywall(): void {
-  const action = interrupted;
-  interrupted = undefined;
+export function resumeAfterPaywall(): void {
+  const action = pendingAction;
+  pendingAction = undefined;
   action?.();
 }

@@ -4,21 +4,21 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/button';
-import { feelSuccess } from '@/components/controls/haptics';
-import { Aside } from '@/components/display/icon-text';
-import { Words } from '@/components/display/text';
+import { successHaptic } from '@/components/controls/haptics';
+import { IconText } from '@/components/display/icon-text';
+import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { PageTitle } from '@/components/layout/page-title';
 import { showMessage } from '@/components/overlays/messages';
 import { goBack } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
-import { counted } from '@/domain/format/numbers';
-import type { Offer, StoreTrouble } from '@/domain/model/subscription';
+import { countText } from '@/domain/format/numbers';
+import type { Offer, StoreFailure } from '@/domain/model/subscription';
 import { checkEntitlement, loadOffer, restorePurchases, subscribe, useAccess } from '@/state/subscription';
 
 import { useRecords } from '../common/use-records';
 import { Benefits } from './benefits';
-import { carryOnAfterPaywall } from './gate';
+import { resumeAfterPaywall } from './gate';
 import { PlusPicture } from './plus-picture';
 import { STALE_MESSAGE, STORE_MESSAGES } from './store-messages';
 
@@ -27,23 +27,23 @@ const PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
 
 const openPage = (url: string) => openURL(url).catch(() => showMessage('That page could not be opened.'));
 
-const periodText = ({ period: { count, unit } }: Offer) => (count === 1 ? unit : counted(count, unit));
+const periodText = ({ period: { count, unit } }: Offer) => (count === 1 ? unit : countText(count, unit));
 
 const Price = ({ offer }: { offer: Offer }) => (
-  <Words kind="strong" tone="quiet" className="text-center">
-    <Words kind="figure">{offer.price}</Words>
+  <Text variant="strong" tone="quiet" className="text-center">
+    <Text variant="figure">{offer.price}</Text>
     {` every ${periodText(offer)}`}
-  </Words>
+  </Text>
 );
 
 const RenewalTerms = ({ offer }: { offer: Offer }) => (
-  <Aside icon="repeat">
+  <IconText icon="repeat">
     {`Charged to your store account, and renewed every ${periodText(offer)} until you cancel. Cancel in the store at least a day before it renews.`}
-  </Aside>
+  </IconText>
 );
 
 function useOffer() {
-  const [offer, setOffer] = useState<Offer | StoreTrouble>();
+  const [offer, setOffer] = useState<Offer | StoreFailure>();
   useEffect(() => {
     if (!offer) void loadOffer().then(setOffer);
   }, [offer]);
@@ -62,9 +62,9 @@ export function PaywallScreen() {
   const isDone = useIsFocused() && access === 'subscribed';
   useEffect(() => {
     if (!isDone) return;
-    feelSuccess();
+    successHaptic();
     goBack();
-    carryOnAfterPaywall();
+    resumeAfterPaywall();
   }, [isDone]);
 
   async function askStore(task: 'buy' | 'restore') {
@@ -74,8 +74,8 @@ export function PaywallScreen() {
     setWorking(undefined);
   }
 
-  const trouble = typeof offer === 'string' ? offer : undefined;
-  const message = answer ?? (trouble && STORE_MESSAGES[trouble]);
+  const failure = typeof offer === 'string' ? offer : undefined;
+  const message = answer ?? (failure && STORE_MESSAGES[failure]);
   const tryAgain = () => {
     setAnswer(undefined);
     askAgain();
@@ -87,9 +87,9 @@ export function PaywallScreen() {
       header={<IconButton icon="x" label="Close" onPress={goBack} />}
       footer={
         <>
-          {!!message && <Notice isNews tone="test" icon="info" message={message} />}
+          {!!message && <Notice isAlert tone="warning" icon="info" message={message} />}
           {typeof offer === 'object' && <Price offer={offer} />}
-          {!trouble && (
+          {!failure && (
             <Button
               label="Subscribe"
               isBusy={!offer || working === 'buy'}
@@ -97,9 +97,9 @@ export function PaywallScreen() {
               onPress={() => askStore('buy')}
             />
           )}
-          {trouble && trouble !== 'unavailable' && <Button label="Try again" onPress={tryAgain} />}
+          {failure && failure !== 'unavailable' && <Button label="Try again" onPress={tryAgain} />}
           <Button
-            look="link"
+            variant="link"
             size="small"
             label="Restore purchases"
             isBusy={working === 'restore'}
@@ -110,26 +110,28 @@ export function PaywallScreen() {
       }
     >
       <PageTitle eyebrow="Weekvane Plus" title="See more in every week" />
-      {access === 'stale' && <Notice tone="test" icon="wifi-off" message={STALE_MESSAGE} />}
+      {access === 'stale' && <Notice tone="warning" icon="wifi-off" message={STALE_MESSAGE} />}
       <PlusPicture />
       <Benefits records={records} wanted={benefit} />
       <View className="gap-2 px-1">
-        <Aside icon="check">Logging, the weekly review, planning, your Playbook and backups stay free.</Aside>
+        <IconText icon="check">
+          Logging, the weekly review, planning, your Playbook and backups stay free.
+        </IconText>
         {typeof offer === 'object' && <RenewalTerms offer={offer} />}
         <View className="flex-row flex-wrap gap-x-5">
           {!!TERMS_URL && (
             <Button
               role="link"
-              look="link"
-              size="snug"
+              variant="link"
+              size="compact"
               label="Terms of Use"
               onPress={() => openPage(TERMS_URL)}
             />
           )}
           <Button
             role="link"
-            look="link"
-            size="snug"
+            variant="link"
+            size="compact"
             label="Privacy Policy"
             onPress={() => (PRIVACY_URL ? openPage(PRIVACY_URL) : router.navigate('/privacy'))}
           />

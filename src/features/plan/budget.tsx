@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Badge } from '@/components/display/badge';
-import { Words } from '@/components/display/text';
-import { agreesTo } from '@/components/overlays/questions';
+import { Text } from '@/components/display/text';
+import { confirm } from '@/components/overlays/questions';
 import { timeText } from '@/domain/format/durations';
 import { budgetGapText } from '@/domain/plan/explanation';
 
@@ -17,13 +17,13 @@ export function BudgetLine({ totalMin, budgetMin }: Total) {
       aria-live="polite"
       className="flex-row flex-wrap items-center justify-between gap-x-2 px-1"
     >
-      <Words kind="detail">
-        <Words kind="heading">{timeText(totalMin)}</Words>
+      <Text variant="detail">
+        <Text variant="heading">{timeText(totalMin)}</Text>
         {` of ${timeText(budgetMin)} budget`}
-      </Words>
+      </Text>
       <Badge
         label={gap ?? 'On budget'}
-        tone={gap ? 'test' : 'grow'}
+        tone={gap ? 'warning' : 'success'}
         icon={gap ? 'alert-triangle' : 'check'}
       />
     </View>
@@ -31,9 +31,9 @@ export function BudgetLine({ totalMin, budgetMin }: Total) {
 }
 
 /** A total off the budget is allowed, after a warning that gives the difference. */
-export async function acceptsTotal({ totalMin, budgetMin }: Total): Promise<boolean> {
+export async function confirmTotal({ totalMin, budgetMin }: Total): Promise<boolean> {
   const gap = budgetGapText(totalMin, budgetMin);
   if (!gap) return true;
   const message = `This plan comes to ${timeText(totalMin)}, and your budget is ${timeText(budgetMin)}.`;
-  return agreesTo({ title: gap, message, dismiss: 'Keep editing' }, { label: 'Confirm anyway' });
+  return confirm({ title: gap, message, dismiss: 'Keep editing' }, { label: 'Confirm anyway' });
 }

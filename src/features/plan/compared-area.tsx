@@ -4,8 +4,8 @@ import { announce } from '@/components/accessibility/assistive';
 import { IconButton } from '@/components/controls/button';
 import { DecisionBadge } from '@/components/controls/decision';
 import { AreaName } from '@/components/display/area-name';
-import { Aside } from '@/components/display/icon-text';
-import { Words } from '@/components/display/text';
+import { IconText } from '@/components/display/icon-text';
+import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { spokenTime, timeText } from '@/domain/format/durations';
@@ -13,13 +13,13 @@ import type { Decision, FocusArea, PlanName } from '@/domain/model/entities';
 import { stepOnGrid } from '@/domain/plan/allocation';
 import { stepComparedPlan } from '@/domain/plan/comparison';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 
 type SideProps = { name: PlanName; area: FocusArea; minutes: number; budgetMin: number };
 
 function Side({ name, area, minutes, budgetMin }: SideProps) {
   function step(direction: 1 | -1) {
-    if (attempt(stepComparedPlan, { name, areaId: area.id, direction }))
+    if (dispatch(stepComparedPlan, { name, areaId: area.id, direction }))
       announce(spokenTime(stepOnGrid(minutes, direction)));
   }
   return (
@@ -29,8 +29,8 @@ function Side({ name, area, minutes, budgetMin }: SideProps) {
       className="flex-1 gap-2 rounded-button border border-line bg-page p-2"
     >
       <View className="flex-row items-center justify-between px-1">
-        <Words kind="eyebrow">{name}</Words>
-        <Words kind="heading">{timeText(minutes)}</Words>
+        <Text variant="eyebrow">{name}</Text>
+        <Text variant="heading">{timeText(minutes)}</Text>
       </View>
       <View className="flex-row gap-2">
         <IconButton
@@ -66,16 +66,16 @@ export const ComparedArea = ({ area, decision, A, B, budgetMin, evidence, notes,
       <AreaName area={area}>
         <DecisionBadge decision={decision} />
       </AreaName>
-      <Words kind="caption" tone={A === B ? 'quiet' : 'clay'}>
+      <Text variant="caption" tone={A === B ? 'quiet' : 'clay'}>
         {A === B ? 'The same in both' : `${timeText(Math.abs(B - A))} ${B > A ? 'more' : 'less'} in B`}
-      </Words>
+      </Text>
     </View>
     <Grid cellWidth={110}>
       <Side name="A" area={area} minutes={A} budgetMin={budgetMin} />
       <Side name="B" area={area} minutes={B} budgetMin={budgetMin} />
     </Grid>
-    <Aside icon="bar-chart-2">{evidence}</Aside>
-    {!!notes && <Aside icon="edit-3">{notes}</Aside>}
-    {!!action && <Aside icon="arrow-right">{action}</Aside>}
+    <IconText icon="bar-chart-2">{evidence}</IconText>
+    {!!notes && <IconText icon="edit-3">{notes}</IconText>}
+    {!!action && <IconText icon="arrow-right">{action}</IconText>}
   </Card>
 );

@@ -10,16 +10,16 @@ import { useTextScale } from '@/components/theme/text-scale';
 import { spokenTime, timeText } from '@/domain/format/durations';
 import { PLAN_FIELD, readDuration } from '@/domain/input/duration-reader';
 import type { FocusArea, PlanLine } from '@/domain/model/entities';
-import { GRID_MIN } from '@/domain/model/limits';
+import { GRID_MINUTES } from '@/domain/model/limits';
 import type { Command } from '@/domain/model/records';
 import type { Result } from '@/domain/model/result';
 import { stepOnGrid } from '@/domain/plan/allocation';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 
 const FIELD_WIDTH = 82;
 
-const echoOf = (typed: Result<number>) => (typed.ok ? spokenTime(typed.value) : typed.reason);
+const hintOf = (typed: Result<number>) => (typed.ok ? spokenTime(typed.value) : typed.reason);
 
 type Typing = { text: string; startedFromMin: number; gaveMin: number; isDone?: boolean };
 
@@ -45,7 +45,7 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
 
   function set(minutes: number) {
     setTyping(undefined);
-    attempt(plan, { areaId: area.id, plannedMin: minutes });
+    dispatch(plan, { areaId: area.id, plannedMin: minutes });
   }
 
   function step(direction: 1 | -1) {
@@ -60,7 +60,7 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
     const read = readDuration(text, PLAN_FIELD);
     const gaveMin = read.ok ? read.value : startedFromMin;
     setTyping({ text, startedFromMin, gaveMin });
-    attempt(plan, { areaId: area.id, plannedMin: gaveMin });
+    dispatch(plan, { areaId: area.id, plannedMin: gaveMin });
   }
 
   return (
@@ -69,7 +69,7 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
         {badge}
         <View style={{ width: FIELD_WIDTH * useTextScale() }}>
           <Input
-            isFigure
+            isNumeric
             selectTextOnFocus
             label={`Time for ${area.name}`}
             value={typing?.text ?? timeText(plannedMin)}
@@ -80,7 +80,7 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
           />
         </View>
       </AreaName>
-      <FieldNote error={error} hint={typed ? echoOf(typed) : explanation} />
+      <FieldNote error={error} hint={typed ? hintOf(typed) : explanation} />
       <View className="flex-row items-center gap-3">
         <IconButton
           icon="minus"
@@ -92,7 +92,7 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
           label={`Share of the week for ${area.name}`}
           value={Math.min(plannedMin, budgetMin)}
           spokenValue={spokenTime(plannedMin)}
-          range={{ min: 0, max: budgetMin, step: GRID_MIN }}
+          range={{ min: 0, max: budgetMin, step: GRID_MINUTES }}
           colour={area.colour}
           onChange={set}
         />

@@ -14,7 +14,7 @@ import { explainRow, remedyFor } from '@/domain/plan/explanation';
 import { fitNextPlan, nextPlan, resetNextPlan } from '@/domain/plan/next-plan';
 import { totalPlanned } from '@/domain/week/totals';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
 import { NextPlanRow } from './next-plan-row';
 import { PlanBar } from './plan-bar';
@@ -53,27 +53,27 @@ function PlanActions({ records }: { records: Records }) {
           {isOffBudget && (
             <Button
               grow
-              look="outline"
+              variant="outline"
               size="small"
               icon="minimize-2"
               label="Fit to budget"
-              onPress={() => attempt(fitNextPlan, undefined)}
+              onPress={() => dispatch(fitNextPlan, undefined)}
             />
           )}
           <Button
             grow
-            look="outline"
+            variant="outline"
             size="small"
             icon="rotate-ccw"
             label="Reset to preview"
-            onPress={() => attempt(resetNextPlan, undefined)}
+            onPress={() => dispatch(resetNextPlan, undefined)}
           />
         </Grid>
       )}
       <View className="items-start px-1">
         <Button
-          look="link"
-          size="snug"
+          variant="link"
+          size="compact"
           icon="plus"
           label="Add or bring back an area"
           onPress={canAdd ? addForNextWeek : () => showMessage(AREA_LIMIT_MESSAGE)}

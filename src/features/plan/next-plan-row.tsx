@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
-import { DecisionBadge, DecisionChoices } from '@/components/controls/decision';
-import { Touch } from '@/components/controls/pressable';
+import { DecisionBadge, DecisionPicker } from '@/components/controls/decision';
+import { Pressable } from '@/components/controls/pressable';
 import { AreaName } from '@/components/display/area-name';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS } from '@/domain/format/labels';
 import { withdrawArea } from '@/domain/goal/areas';
@@ -15,7 +15,7 @@ import type { Remedy } from '@/domain/plan/explanation';
 import { editNextPlan, leaveRestUnplanned, spreadCut } from '@/domain/plan/next-plan';
 import { answerArea } from '@/domain/review/answers';
 
-import { attempt, attemptDecision } from '../common/dispatch';
+import { dispatch, dispatchDecision } from '../common/dispatch';
 import { MinutesEditor } from './minutes-editor';
 
 const REMEDIES: Record<Remedy | 'withdraw', { label: string; command: Command<string> }> = {
@@ -47,20 +47,20 @@ export function NextPlanRow({
 
   function decide(chosen: Decision) {
     setDeciding(false);
-    void attemptDecision(answerArea, { areaId: area.id, decision: chosen });
+    void dispatchDecision(answerArea, { areaId: area.id, decision: chosen });
   }
 
   const badge = isJoining ? (
     <DecisionBadge decision={decision} />
   ) : (
-    <Touch
+    <Pressable
       aria-label={`${DECISION_WORDS[decision]}. Change the decision for ${area.name}`}
       aria-expanded={isDeciding}
       onPress={() => setDeciding(!isDeciding)}
       className="justify-center"
     >
       <DecisionBadge decision={decision} />
-    </Touch>
+    </Pressable>
   );
   const offers = [remedy, isJoining ? ('withdraw' as const) : undefined].flatMap((offer) =>
     offer ? REMEDIES[offer] : [],
@@ -69,12 +69,12 @@ export function NextPlanRow({
     <>
       {isDeciding && (
         <View className="pt-1.5">
-          <DecisionChoices label={`Decision for ${area.name}`} value={decision} onChange={decide} />
+          <DecisionPicker label={`Decision for ${area.name}`} value={decision} onChange={decide} />
         </View>
       )}
       {offers.map(({ label, command }) => (
         <View key={label} className="items-start">
-          <Button look="link" size="snug" label={label} onPress={() => attempt(command, area.id)} />
+          <Button variant="link" size="compact" label={label} onPress={() => dispatch(command, area.id)} />
         </View>
       ))}
     </>
@@ -85,11 +85,11 @@ export function NextPlanRow({
       <View role="group" aria-label={area.name} className="pb-3 pt-2">
         <AreaName area={area}>
           {badge}
-          <Words kind="heading" tone="quiet" className="w-[82px] text-center">
+          <Text variant="heading" tone="quiet" className="w-[82px] text-center">
             {timeText(0)}
-          </Words>
+          </Text>
         </AreaName>
-        <Words kind="detail">{explanation}</Words>
+        <Text variant="detail">{explanation}</Text>
         {below}
       </View>
     );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { feelSuccess } from '@/components/controls/haptics';
-import { Segments } from '@/components/controls/segmented-control';
+import { successHaptic } from '@/components/controls/haptics';
+import { SegmentedControl } from '@/components/controls/segmented-control';
 import { Notice } from '@/components/feedback/notice';
 import { PageTitle } from '@/components/layout/page-title';
 import { showMessage } from '@/components/overlays/messages';
-import { agreesTo } from '@/components/overlays/questions';
+import { confirm } from '@/components/overlays/questions';
 import { useHardwareBack } from '@/components/screens/hardware-back';
 import { StepButtons } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
@@ -19,10 +19,10 @@ import { totalPlanned } from '@/domain/week/totals';
 import { useApp, useToday } from '@/state/store';
 import { useAccess } from '@/state/subscription';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
 import { withPlus } from '../paywall/gate';
-import { acceptsTotal, BudgetLine } from './budget';
+import { BudgetLine, confirmTotal } from './budget';
 import { ConfirmButton } from './confirm-button';
 import { addForNextWeek, NextPlanEditor } from './next-plan-editor';
 import { ChoosePlanButtons, PlanCompare } from './plan-compare';
@@ -33,18 +33,18 @@ async function askForAnArea() {
     message: 'A week needs at least one. Tap a Stop label to keep that area, or add or bring back another.',
     dismiss: 'Keep one instead',
   };
-  if (await agreesTo(question, { label: 'Add or bring back an area' })) addForNextWeek();
+  if (await confirm(question, { label: 'Add or bring back an area' })) addForNextWeek();
 }
 
-async function confirm() {
+async function confirmPlan() {
   const { records } = useApp.getState();
   if (records?.open.state !== 'in_review') return;
   const plan = continuing(nextPlan(records));
   if (plan.length === 0) return askForAnArea();
-  if (!(await acceptsTotal({ totalMin: totalPlanned(plan), budgetMin: records.goal.weeklyBudgetMin })))
+  if (!(await confirmTotal({ totalMin: totalPlanned(plan), budgetMin: records.goal.weeklyBudgetMin })))
     return;
-  if (!attempt(confirmNextWeek, undefined, 'confirm_week')) return;
-  feelSuccess();
+  if (!dispatch(confirmNextWeek, undefined, 'confirm_week')) return;
+  successHaptic();
   showMessage('Review saved. Your new week is ready.');
 }
 
@@ -66,7 +66,7 @@ function ViewTabs({
     },
   ];
   return (
-    <Segments
+    <SegmentedControl
       as="tabs"
       label="View"
       options={views}
@@ -126,7 +126,7 @@ export function NextWeekStep({ onBack }: { onBack: () => void }) {
     <>
       <RunningTotal />
       <StepButtons onBack={onBack}>
-        <ConfirmButton label="Confirm next week" onPress={confirm} />
+        <ConfirmButton label="Confirm next week" onPress={confirmPlan} />
       </StepButtons>
     </>
   );

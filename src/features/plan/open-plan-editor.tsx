@@ -5,7 +5,7 @@ import { activeAreas, type Records } from '@/domain/model/records';
 import { fitOpenPlan, planArea } from '@/domain/plan/open-plan';
 import { areaTime, budgetOf, totalPlanned } from '@/domain/week/totals';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { MinutesEditor } from './minutes-editor';
 import { PlanBar } from './plan-bar';
 
@@ -32,11 +32,11 @@ export function OpenPlanEditor({ records }: { records: Records }) {
       </RowCard>
       {totalMin !== budgetMin && (
         <Button
-          look="outline"
+          variant="outline"
           size="small"
           icon="minimize-2"
           label="Fit to budget"
-          onPress={() => attempt(fitOpenPlan, undefined)}
+          onPress={() => dispatch(fitOpenPlan, undefined)}
         />
       )}
     </>

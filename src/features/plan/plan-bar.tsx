@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { SplitBar } from '@/components/charts/bars';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { useTextScale } from '@/components/theme/text-scale';
 import { spokenTime } from '@/domain/format/durations';
 import type { FocusArea } from '@/domain/model/entities';
@@ -20,7 +20,7 @@ export function PlanBar({ label, rows, wholeMin }: Props) {
       className="flex-row flex-wrap items-center"
     >
       <View style={{ width: LABEL_WIDTH * useTextScale() }}>
-        <Words kind="detail">{label}</Words>
+        <Text variant="detail">{label}</Text>
       </View>
       <View className="grow basis-[160px]">
         <SplitBar

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
-import { Aside } from '@/components/display/icon-text';
-import { NothingYet } from '@/components/feedback/empty-state';
+import { IconText } from '@/components/display/icon-text';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { Card } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
-import { agreesTo } from '@/components/overlays/questions';
+import { confirm } from '@/components/overlays/questions';
 import { timeText } from '@/domain/format/durations';
 import { evidenceFor } from '@/domain/history/evidence';
 import type { PlanName } from '@/domain/model/entities';
@@ -23,7 +23,7 @@ import { notesIn } from '@/domain/week/totals';
 import { DISCLAIMER, evidenceSentence } from '@/domain/wording/evidence';
 import { useApp } from '@/state/store';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
 import { ComparedArea } from './compared-area';
 import { addForNextWeek } from './next-plan-editor';
@@ -37,7 +37,7 @@ export function PlanCompare() {
   const records = useRecords();
   if (!canCompare(records)) {
     return (
-      <NothingYet
+      <EmptyState
         icon="columns"
         message="Comparing takes two areas to move time between."
         action="Add or bring back an area"
@@ -68,12 +68,12 @@ export function PlanCompare() {
             wholeMin={goal.weeklyBudgetMin}
           />
         ))}
-        <Aside icon="lock">{`Both stay at ${timeText(goal.weeklyBudgetMin)}. More for one area comes from the others.`}</Aside>
+        <IconText icon="lock">{`Both stay at ${timeText(goal.weeklyBudgetMin)}. More for one area comes from the others.`}</IconText>
         {plans.chosen && (
-          <Aside
+          <IconText
             icon="check-circle"
             tone="clay"
-          >{`Plan ${plans.chosen} is in use, so changing it changes your plan.`}</Aside>
+          >{`Plan ${plans.chosen} is in use, so changing it changes your plan.`}</IconText>
         )}
       </Card>
       {rows.map((row) => {
@@ -91,14 +91,14 @@ export function PlanCompare() {
         );
       })}
       <View className="items-start gap-1 px-1">
-        <Aside icon="info">{`Neither plan predicts a result. ${DISCLAIMER}`}</Aside>
+        <IconText icon="info">{`Neither plan predicts a result. ${DISCLAIMER}`}</IconText>
         {canRestart && (
           <Button
-            look="link"
-            size="snug"
+            variant="link"
+            size="compact"
             icon="rotate-ccw"
             label="Start again from your plan"
-            onPress={() => attempt(restartComparison, undefined)}
+            onPress={() => dispatch(restartComparison, undefined)}
           />
         )}
       </View>
@@ -113,9 +113,9 @@ async function choose(name: PlanName): Promise<boolean> {
     message: `Your plan has hours that are in neither A nor B. Plan ${name} will take their place.`,
     dismiss: 'Keep my edits',
   };
-  if (records && hasUncomparedEdits(records) && !(await agreesTo(question, { label: 'Replace them' })))
+  if (records && hasUncomparedEdits(records) && !(await confirm(question, { label: 'Replace them' })))
     return false;
-  return attempt(choosePlan, name, 'choose_plan');
+  return dispatch(choosePlan, name, 'choose_plan');
 }
 
 export function ChoosePlanButtons({ onDone }: { onDone: () => void }) {

@@ -3,21 +3,21 @@ import { View } from 'react-native';
 
 import { DecisionBadge } from '@/components/controls/decision';
 import { AreaName } from '@/components/display/area-name';
-import { Aside } from '@/components/display/icon-text';
-import { Figures, NO_FIGURE, timeFigure } from '@/components/display/stats';
-import { Words } from '@/components/display/text';
+import { IconText } from '@/components/display/icon-text';
+import { NO_STAT, Stats, timeStat } from '@/components/display/stats';
+import { Text } from '@/components/display/text';
 import { Card, RowCard } from '@/components/layout/card';
 import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { BackButton } from '@/components/screens/leaving';
 import { ListScreen } from '@/components/screens/screen';
 import { dayText, spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
-import { amountText, signed } from '@/domain/format/numbers';
+import { amountText, signedText } from '@/domain/format/numbers';
 import { areaWeek } from '@/domain/history/playbook';
 import type { PlanComparison } from '@/domain/model/entities';
 import { rowFor, type Records, type WeekRecord } from '@/domain/model/records';
 import { bridgeNote } from '@/domain/week/dates';
-import { diaryOf } from '@/domain/week/entry-list';
+import { entryListOf } from '@/domain/week/entry-list';
 import { measureOf, readOutcome } from '@/domain/week/outcome';
 import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
 import { DISCLAIMER } from '@/domain/wording/evidence';
@@ -26,7 +26,7 @@ import { useToday } from '@/state/store';
 import { AiSummary } from '../ai/ai-summary';
 import { useRecords } from '../common/use-records';
 import { PlanBar } from '../plan/plan-bar';
-import { DiaryLine } from '../week/entry-list-row';
+import { EntryListRow } from '../week/entry-list-row';
 import { VerdictLines } from './verdict-lines';
 
 function Totals({ records, week }: { records: Records; week: WeekRecord }) {
@@ -34,16 +34,16 @@ function Totals({ records, week }: { records: Records; week: WeekRecord }) {
   const { value, change, before } = readOutcome(records, week);
   return (
     <Card>
-      <Words kind="eyebrow">{measureName}</Words>
-      <Figures
-        figures={[
+      <Text variant="eyebrow">{measureName}</Text>
+      <Stats
+        stats={[
           value === undefined
-            ? { ...NO_FIGURE, label: 'not recorded' }
+            ? { ...NO_STAT, label: 'not recorded' }
             : { value: amountText(value, measureUnit), label: 'outcome' },
           ...(before && change !== undefined
-            ? [{ value: signed(change), label: `since ${dayText(before.endDate)}` }]
+            ? [{ value: signedText(change), label: `since ${dayText(before.endDate)}` }]
             : []),
-          timeFigure(totalLogged(week), `of ${timeText(totalPlanned(week.allocations))} planned`),
+          timeStat(totalLogged(week), `of ${timeText(totalPlanned(week.allocations))} planned`),
         ]}
       />
     </Card>
@@ -52,16 +52,16 @@ function Totals({ records, week }: { records: Records; week: WeekRecord }) {
 
 const Evidence = ({ text }: { text: string }) => (
   <Card>
-    <Words kind="eyebrow">Evidence, as written at the review</Words>
+    <Text variant="eyebrow">Evidence, as written at the review</Text>
     {text
       .split('\n')
       .filter((line) => line !== DISCLAIMER)
       .map((line, place) => (
-        <Words key={place} kind="detail" tone="ink">
+        <Text key={place} variant="detail" tone="ink">
           {line}
-        </Words>
+        </Text>
       ))}
-    <Aside icon="info">{DISCLAIMER}</Aside>
+    <IconText icon="info">{DISCLAIMER}</IconText>
   </Card>
 );
 
@@ -73,9 +73,9 @@ const ComparedPlans = ({
   comparison: PlanComparison;
 }) => (
   <Card>
-    <Words kind="eyebrow">
+    <Text variant="eyebrow">
       {chosen ? `You chose plan ${chosen} for this week` : 'Plans compared for this week'}
-    </Words>
+    </Text>
     {Object.entries({ A: planA, B: planB }).map(([name, plan]) => (
       <PlanBar
         key={name}
@@ -98,17 +98,17 @@ export function PastWeekScreen() {
   if (!week) return <Redirect href="/playbook" />;
 
   const { review, comparison } = week;
-  const diary = diaryOf(week);
+  const entryList = entryListOf(week);
   const unit = measureOf(records.goal, week).measureUnit;
   return (
     <ListScreen
       isUnderTabBar
       header={<BackButton />}
-      data={diary}
+      data={entryList}
       keyExtractor={(line) => line.key}
       initialNumToRender={4}
       renderItem={({ item }) => (
-        <DiaryLine isClosed line={item} areas={records.areas} unit={unit} today={today} />
+        <EntryListRow isClosed line={item} areas={records.areas} unit={unit} today={today} />
       )}
     >
       <PageTitle
@@ -133,7 +133,9 @@ export function PastWeekScreen() {
       {!!review?.aiSummary && <AiSummary text={review.aiSummary} />}
       {!!review?.evidenceText && <Evidence text={review.evidenceText} />}
       {comparison && <ComparedPlans records={records} comparison={comparison} />}
-      <SectionTitle>{diary.length > 0 ? 'The week’s log' : 'Nothing was recorded this week'}</SectionTitle>
+      <SectionTitle>
+        {entryList.length > 0 ? 'The week’s log' : 'Nothing was recorded this week'}
+      </SectionTitle>
     </ListScreen>
   );
 }

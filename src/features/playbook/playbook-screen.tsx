@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
 import { LinkRow } from '@/components/controls/list-row';
-import { Segments } from '@/components/controls/segmented-control';
-import { NothingYet } from '@/components/feedback/empty-state';
+import { SegmentedControl } from '@/components/controls/segmented-control';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { RowCard } from '@/components/layout/card';
 import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { showMessage } from '@/components/overlays/messages';
 import { ListScreen } from '@/components/screens/screen';
-import { counted } from '@/domain/format/numbers';
+import { countText } from '@/domain/format/numbers';
 import { hasRoom } from '@/domain/goal/areas';
 import { pastReviews } from '@/domain/history/past-reviews';
 import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
@@ -28,7 +28,7 @@ const VIEWS = [
   { value: 'weeks', label: 'By week' },
 ] as const;
 
-const TO_COME = {
+const EMPTY_MESSAGES = {
   areas: 'Each review adds a decision to every area, until you can see what works.',
   weeks: 'Each week you review is kept here, whole.',
 };
@@ -53,7 +53,7 @@ const ActiveAreas = ({ records }: { records: Records }) => (
       <AreaSummaryCard key={area.id} records={records} area={area} />
     ))}
     <Button
-      look="outline"
+      variant="outline"
       size="small"
       icon="plus"
       label="Add a focus area"
@@ -89,9 +89,9 @@ export function PlaybookScreen() {
       )}
       whenEmpty={
         reviewCount === 0 ? (
-          <NothingYet
+          <EmptyState
             icon="book-open"
-            message={TO_COME[view]}
+            message={EMPTY_MESSAGES[view]}
             action="Go to This Week"
             onPress={() => router.navigate('/')}
           />
@@ -101,13 +101,13 @@ export function PlaybookScreen() {
       <PageTitle
         eyebrow={
           reviewCount > 0
-            ? `What ${counted(reviewCount, 'review')} taught you`
+            ? `What ${countText(reviewCount, 'review')} taught you`
             : 'What you learn, week by week'
         }
         title="Playbook"
       />
       <TrendsLink />
-      <Segments as="tabs" label="View" options={VIEWS} value={view} onChange={setView} />
+      <SegmentedControl as="tabs" label="View" options={VIEWS} value={view} onChange={setView} />
       {view === 'areas' && <ActiveAreas records={records} />}
       {view === 'areas' && rows.length > 0 && <SectionTitle>Stopped</SectionTitle>}
     </ListScreen>

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { PlanProgress } from '@/components/charts/bars';
-import { Aside } from '@/components/display/icon-text';
-import { Words } from '@/components/display/text';
+import { IconText } from '@/components/display/icon-text';
+import { Text } from '@/components/display/text';
 import { timeText } from '@/domain/format/durations';
 import { verdictText } from '@/domain/format/labels';
 import type { AreaWeek } from '@/domain/history/playbook';
@@ -12,18 +12,18 @@ export const VerdictLines = ({ area, plannedMin, loggedMin, verdict, notes }: Ar
   <View className="gap-2">
     <PlanProgress label={area.name} loggedMin={loggedMin} plannedMin={plannedMin} colour={area.colour} />
     <View className="flex-row flex-wrap justify-between gap-x-3">
-      <Words kind="detail">{`${timeText(loggedMin)} ${plannedMin > 0 ? `of ${timeText(plannedMin)}` : 'unplanned'}`}</Words>
-      {verdict && <Words kind="detail">{verdictText(verdict)}</Words>}
+      <Text variant="detail">{`${timeText(loggedMin)} ${plannedMin > 0 ? `of ${timeText(plannedMin)}` : 'unplanned'}`}</Text>
+      {verdict && <Text variant="detail">{verdictText(verdict)}</Text>}
     </View>
-    {!!verdict?.action && <Words>{verdict.action}</Words>}
+    {!!verdict?.action && <Text>{verdict.action}</Text>}
     {!!verdict?.hypothesis && verdict.hypothesis !== area.hypothesis && (
-      <Aside icon="help-circle">{`My guess then: ${verdict.hypothesis}`}</Aside>
+      <IconText icon="help-circle">{`My guess then: ${verdict.hypothesis}`}</IconText>
     )}
-    {verdict?.aiSuggested && <Aside icon="zap">From the AI draft</Aside>}
+    {verdict?.aiSuggested && <IconText icon="zap">From the AI draft</IconText>}
     {notes.map((note) => (
-      <Aside key={note.id} icon="edit-3">
+      <IconText key={note.id} icon="edit-3">
         {note.text}
-      </Aside>
+      </IconText>
     ))}
   </View>
 );

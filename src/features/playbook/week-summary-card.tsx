@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { loggedShares, SplitBar } from '@/components/charts/bars';
-import { Touch } from '@/components/controls/pressable';
+import { Pressable } from '@/components/controls/pressable';
 import { Icon } from '@/components/display/icon';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
@@ -33,13 +33,13 @@ export function WeekSummaryCard({ records, week }: { records: Records; week: Wee
   const [loggedMin, plannedMin] = [totalLogged(week), totalPlanned(week.allocations)];
 
   return (
-    <Touch onPress={() => router.navigate({ pathname: '/playbook/week/[id]', params: { id: week.id } })}>
+    <Pressable onPress={() => router.navigate({ pathname: '/playbook/week/[id]', params: { id: week.id } })}>
       <Card>
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Words kind="heading" className="shrink">
+            <Text variant="heading" className="shrink">
               {spanText(week, today)}
-            </Words>
+            </Text>
             {value !== undefined && (
               <OutcomeBadge
                 goal={records.goal}
@@ -52,8 +52,8 @@ export function WeekSummaryCard({ records, week }: { records: Records; week: Wee
           <Icon name="chevron-right" tone="quiet" />
         </View>
         <SplitBar shares={loggedShares(weekTime(records, week))} wholeMin={Math.max(loggedMin, plannedMin)} />
-        <Words kind="detail">{`${timeText(loggedMin)} of ${timeText(plannedMin)} · ${decisionsText(week)}`}</Words>
+        <Text variant="detail">{`${timeText(loggedMin)} of ${timeText(plannedMin)} · ${decisionsText(week)}`}</Text>
       </Card>
-    </Touch>
+    </Pressable>
   );
 }

@@ -9,7 +9,7 @@ import type { Verdict } from '@/domain/model/entities';
 import type { Answer } from '@/domain/review/answers';
 import { takeSuggestion } from '@/domain/review/draft';
 
-import { attemptDecision } from '../common/dispatch';
+import { dispatchDecision } from '../common/dispatch';
 
 const inWords = ({ impact, hypothesisCheck, decision, action }: Verdict): Record<keyof Verdict, string> => ({
   impact: `impact ${impact}`,
@@ -48,7 +48,7 @@ export function AnswerCard({
               icon="zap"
               message={`The draft says ${inWords(suggestion)[field]}`}
               actions={[
-                { label: 'Use', onPress: () => attemptDecision(takeSuggestion, { areaId: area.id, field }) },
+                { label: 'Use', onPress: () => dispatchDecision(takeSuggestion, { areaId: area.id, field }) },
               ]}
             />
           ))}

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import { Choices } from '@/components/controls/radio-group';
-import { Words } from '@/components/display/text';
+import { RadioGroup } from '@/components/controls/radio-group';
+import { Text } from '@/components/display/text';
 import { CHECK_WORDS } from '@/domain/format/labels';
 import { lastVerdict } from '@/domain/history/past-reviews';
 import { CHECKS } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
 import { answerArea, answersOf } from '@/domain/review/answers';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
 
 const OPTIONS = CHECKS.map((value) => ({ value, label: CHECK_WORDS[value] }));
@@ -20,18 +20,18 @@ export const CheckStep = ({ records }: { records: Records }) =>
     return (
       <AnswerCard key={id} answer={answer} fields={['hypothesisCheck']}>
         <View className="border-l-[3px] pl-2.5" style={{ borderColor: colour }}>
-          <Words tone={hypothesis ? 'ink' : 'quiet'}>
+          <Text tone={hypothesis ? 'ink' : 'quiet'}>
             {hypothesis || 'No guess written. Did this help as you hoped?'}
-          </Words>
+          </Text>
         </View>
-        <Choices
+        <RadioGroup
           label={`Guess for ${name}`}
           options={OPTIONS}
           cellWidth={76}
           value={answer.hypothesisCheck}
-          onChange={(hypothesisCheck) => attempt(answerArea, { areaId: id, hypothesisCheck })}
+          onChange={(hypothesisCheck) => dispatch(answerArea, { areaId: id, hypothesisCheck })}
         />
-        {last && <Words kind="detail">{`Last review: ${CHECK_WORDS[last.hypothesisCheck]}`}</Words>}
+        {last && <Text variant="detail">{`Last review: ${CHECK_WORDS[last.hypothesisCheck]}`}</Text>}
       </AnswerCard>
     );
   });

@@ -1,6 +1,6 @@
 import { Button } from '@/components/controls/button';
-import { DecisionChoices } from '@/components/controls/decision';
-import { Words } from '@/components/display/text';
+import { DecisionPicker } from '@/components/controls/decision';
+import { Text } from '@/components/display/text';
 import { FieldNote, Input } from '@/components/fields/text-field';
 import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS, verdictText } from '@/domain/format/labels';
@@ -10,7 +10,7 @@ import { answerArea, answersOf, type Answer } from '@/domain/review/answers';
 import { hintFor, takeHints, untakenHints } from '@/domain/review/hints';
 import { areaTime } from '@/domain/week/totals';
 
-import { attempt, attemptDecision } from '../common/dispatch';
+import { dispatch, dispatchDecision } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
 
 function recap(records: Records, answer: Answer): string | undefined {
@@ -28,11 +28,11 @@ export function DecideStep({ records }: { records: Records }) {
       {/* It stays once used, so that the cards do not jump under the finger. */}
       {answers.some((answer) => hintFor(records, answer)) && (
         <Button
-          look="outline"
+          variant="outline"
           size="small"
           icon={areHintsTaken ? 'check' : 'compass'}
           label={areHintsTaken ? 'Hints taken' : 'Take all hints'}
-          onPress={() => attemptDecision(takeHints, undefined)}
+          onPress={() => dispatchDecision(takeHints, undefined)}
         />
       )}
       {answers.map((answer) => {
@@ -43,16 +43,16 @@ export function DecideStep({ records }: { records: Records }) {
             answer={answer}
             fields={['decision', 'action']}
             beside={
-              <Words kind="detail">{`${timeText(areaTime(records.open, area).plannedMin)} planned`}</Words>
+              <Text variant="detail">{`${timeText(areaTime(records.open, area).plannedMin)} planned`}</Text>
             }
           >
-            <Words kind="detail" className="-mt-1.5">
+            <Text variant="detail" className="-mt-1.5">
               {recap(records, answer)}
-            </Words>
-            <DecisionChoices
+            </Text>
+            <DecisionPicker
               label={`Decision for ${area.name}`}
               value={decision}
-              onChange={(chosen) => attemptDecision(answerArea, { areaId: area.id, decision: chosen })}
+              onChange={(chosen) => dispatchDecision(answerArea, { areaId: area.id, decision: chosen })}
             />
             <Input
               multiline
@@ -60,7 +60,7 @@ export function DecideStep({ records }: { records: Records }) {
               placeholder="One action for next week"
               maxLength={MAX_LENGTH.action}
               value={action}
-              onChangeText={(text) => attempt(answerArea, { areaId: area.id, action: text })}
+              onChangeText={(text) => dispatch(answerArea, { areaId: area.id, action: text })}
             />
             {action.length === MAX_LENGTH.action && (
               <FieldNote error={`An action holds ${MAX_LENGTH.action} characters, and this one is full.`} />

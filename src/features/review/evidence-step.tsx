@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Disclosure } from '@/components/controls/disclosure';
 import { AreaName } from '@/components/display/area-name';
 import { Badge } from '@/components/display/badge';
-import { Aside } from '@/components/display/icon-text';
-import { Figures, NO_FIGURE, timeFigure, type Figure } from '@/components/display/stats';
-import { Words } from '@/components/display/text';
+import { IconText } from '@/components/display/icon-text';
+import { NO_STAT, Stats, timeStat, type Stat } from '@/components/display/stats';
+import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
-import { Card, Rule } from '@/components/layout/card';
+import { Card, Divider } from '@/components/layout/card';
 import { dayText } from '@/domain/format/days';
-import { percentText, signed } from '@/domain/format/numbers';
+import { percentText, signedText } from '@/domain/format/numbers';
 import { comparableWeeks, evidenceFor, MIN_CLOSED_WEEKS, type AreaEvidence } from '@/domain/history/evidence';
 import type { Records } from '@/domain/model/records';
 import { progressOf } from '@/domain/review/answers';
@@ -19,36 +19,36 @@ import { DISCLAIMER, PATTERN_WORDS, patternSentence } from '@/domain/wording/evi
 import { AiSummary } from '../ai/ai-summary';
 import { PatternWeeks } from './pattern-weeks';
 
-function changeFigure(records: Records): Figure {
+function changeStat(records: Records): Stat {
   const { change, before, isFirstWeek } = readOutcome(records, records.open);
   if (change === undefined)
-    return { ...NO_FIGURE, label: isFirstWeek ? NO_PREVIOUS_WEEK : 'change not recorded' };
+    return { ...NO_STAT, label: isFirstWeek ? NO_PREVIOUS_WEEK : 'change not recorded' };
   return {
-    value: signed(change),
+    value: signedText(change),
     label: before && before.weeksAgo > 1 ? `overall since ${dayText(before.endDate)}` : 'outcome overall',
   };
 }
 
-function timeFigures({ loggedMin, ofPlan, share = 0 }: AreaEvidence): Figure[] {
+function timeStats({ loggedMin, ofPlan, share = 0 }: AreaEvidence): Stat[] {
   return [
     ofPlan === undefined
-      ? timeFigure(loggedMin, 'unplanned')
+      ? timeStat(loggedMin, 'unplanned')
       : { value: percentText(ofPlan), label: 'of plan' },
     loggedMin === 0
-      ? { ...NO_FIGURE, label: 'no time logged' }
+      ? { ...NO_STAT, label: 'no time logged' }
       : { value: percentText(share), label: 'of your time' },
   ];
 }
 
 export function EvidenceStep({ records }: { records: Records }) {
-  const change = changeFigure(records);
+  const change = changeStat(records);
   const closedCount = comparableWeeks(records).length;
   const { draft } = progressOf(records);
 
   return (
     <>
       <View className="px-1">
-        <Aside icon="info">{DISCLAIMER}</Aside>
+        <IconText icon="info">{DISCLAIMER}</IconText>
       </View>
       {draft?.applied && <AiSummary text={draft.summary} />}
       {evidenceFor(records).map((evidence) => {
@@ -56,11 +56,11 @@ export function EvidenceStep({ records }: { records: Records }) {
         return (
           <Card key={area.id} role="group" aria-label={area.name}>
             <AreaName area={area}>{pattern && <Badge label={PATTERN_WORDS[pattern.label]} />}</AreaName>
-            <Figures figures={[...timeFigures(evidence), change]} />
+            <Stats stats={[...timeStats(evidence), change]} />
             {pattern && (
               <>
-                <Rule />
-                <Disclosure summary={<Words kind="detail">{patternSentence(records.goal, pattern)}</Words>}>
+                <Divider />
+                <Disclosure summary={<Text variant="detail">{patternSentence(records.goal, pattern)}</Text>}>
                   <PatternWeeks pattern={pattern} />
                 </Disclosure>
               </>

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Choices } from '@/components/controls/radio-group';
+import { RadioGroup } from '@/components/controls/radio-group';
 import { RangeSlider } from '@/components/controls/range-slider';
 import { Badge } from '@/components/display/badge';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { timeText } from '@/domain/format/durations';
 import { IMPACT_WORDS } from '@/domain/format/labels';
 import { IMPACTS, type FocusArea, type Impact } from '@/domain/model/entities';
@@ -11,7 +11,7 @@ import type { Records } from '@/domain/model/records';
 import { answerArea, answersOf } from '@/domain/review/answers';
 import { areaTime } from '@/domain/week/totals';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
 
 const OPTIONS = IMPACTS.map((value) => ({
@@ -25,7 +25,7 @@ const ratingText = (impact: Impact | undefined) => (impact ? IMPACT_WORDS[impact
 
 function Rating({ area, impact }: { area: FocusArea; impact?: Impact }) {
   const label = `Impact of ${area.name}`;
-  const rate = (value: number) => attempt(answerArea, { areaId: area.id, impact: IMPACTS[value - 1] });
+  const rate = (value: number) => dispatch(answerArea, { areaId: area.id, impact: IMPACTS[value - 1] });
   return (
     <View className="-mt-2">
       <View className="flex-row px-[6%]">
@@ -38,7 +38,7 @@ function Rating({ area, impact }: { area: FocusArea; impact?: Impact }) {
           onChange={rate}
         />
       </View>
-      <Choices label={label} options={OPTIONS} cellWidth={24} value={impact} onChange={rate} />
+      <RadioGroup label={label} options={OPTIONS} cellWidth={24} value={impact} onChange={rate} />
     </View>
   );
 }
@@ -51,7 +51,7 @@ export const ImpactStep = ({ records }: { records: Records }) =>
       fields={['impact']}
       beside={
         <>
-          <Words kind="detail">{timeText(areaTime(records.open, answer.area).loggedMin)}</Words>
+          <Text variant="detail">{timeText(areaTime(records.open, answer.area).loggedMin)}</Text>
           <Badge label={ratingText(answer.impact)} />
         </>
       }

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { OutcomeChart } from '@/components/charts/lazy-charts';
 import { Button, IconButton } from '@/components/controls/button';
 import { Badge } from '@/components/display/badge';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
-import { useIsCramped } from '@/components/theme/widths';
+import { useIsCompact } from '@/components/theme/widths';
 import { namedDayText, spanText } from '@/domain/format/days';
-import { amountText, numberText, signed } from '@/domain/format/numbers';
+import { amountText, numberText, signedText } from '@/domain/format/numbers';
 import { outcomePoints, recentSlots } from '@/domain/history/timeline';
 import { exactChange } from '@/domain/model/arithmetic';
 import type { Goal } from '@/domain/model/entities';
@@ -34,19 +34,19 @@ const openSheet = (id?: string) =>
 function changeLabel(goal: Goal, change: number): string {
   const trend = trendOf(goal, change);
   if (trend === 'level') return 'No change';
-  return `${signed(change)} ${trend === 'better' ? 'toward your goal' : 'away from your goal'}`;
+  return `${signedText(change)} ${trend === 'better' ? 'toward your goal' : 'away from your goal'}`;
 }
 
 function baselineText(baseline: number, value: number | undefined): string {
   const change = value === undefined ? 0 : exactChange(baseline, value);
   return change === 0
     ? `Your baseline is ${numberText(baseline)}`
-    : `${signed(change)} from your baseline of ${numberText(baseline)}`;
+    : `${signedText(change)} from your baseline of ${numberText(baseline)}`;
 }
 
 export function OutcomeCard({ records }: { records: Records }) {
   const { goal, open } = records;
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   const reading = readOutcome(records, open);
   const { value, change, before } = reading;
   const points = outcomePoints(goal, recentSlots(measuredWeeks(records), WEEKS_CHARTED));
@@ -58,13 +58,13 @@ export function OutcomeCard({ records }: { records: Records }) {
     <Card>
       <View className="flex-row items-start gap-2">
         <View className="flex-1 gap-1">
-          <Words kind="eyebrow">{goal.measureName}</Words>
+          <Text variant="eyebrow">{goal.measureName}</Text>
           {value === undefined ? (
-            <Words kind="figure" tone="quiet">
+            <Text variant="figure" tone="quiet">
               Not recorded
-            </Words>
+            </Text>
           ) : (
-            <Words kind={isCramped ? 'figure' : 'headline'}>{amountText(value, goal.measureUnit)}</Words>
+            <Text variant={isCompact ? 'figure' : 'headline'}>{amountText(value, goal.measureUnit)}</Text>
           )}
         </View>
         {entry && (
@@ -76,20 +76,20 @@ export function OutcomeCard({ records }: { records: Records }) {
           <OutcomeBadge
             goal={goal}
             change={change}
-            label={isAtTarget && change !== 0 ? signed(change) : changeLabel(goal, change)}
+            label={isAtTarget && change !== 0 ? signedText(change) : changeLabel(goal, change)}
           />
         )}
-        {isAtTarget && <Badge tone="grow" icon="award" label="Target reached" />}
+        {isAtTarget && <Badge tone="success" icon="award" label="Target reached" />}
         <View className="shrink">
-          <Words kind="detail">{comparisonText(reading)}</Words>
+          <Text variant="detail">{comparisonText(reading)}</Text>
           {!before && goal.baseline !== undefined && (
-            <Words kind="detail">{baselineText(goal.baseline, value)}</Words>
+            <Text variant="detail">{baselineText(goal.baseline, value)}</Text>
           )}
         </View>
       </View>
       {value === undefined && (
         <Button
-          look="wash"
+          variant="tonal"
           size="small"
           icon="activity"
           label={`Record the outcome for ${spanText(open)}`}
@@ -98,8 +98,8 @@ export function OutcomeCard({ records }: { records: Records }) {
       )}
       {entry && entry.date < lastDay && (
         <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2">
-          <Words kind="detail">{`As of ${namedDayText(entry.date)}`}</Words>
-          <Button look="link" size="snug" label="Record a newer value" onPress={openSheet} />
+          <Text variant="detail">{`As of ${namedDayText(entry.date)}`}</Text>
+          <Button variant="link" size="compact" label="Record a newer value" onPress={openSheet} />
         </View>
       )}
       {points.length > 1 && points.some((point) => point.value !== undefined) && (

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
 import { Dot } from '@/components/display/area-name';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
-import { Card, Rule } from '@/components/layout/card';
+import { Card, Divider } from '@/components/layout/card';
 import { dayText, weekdayText } from '@/domain/format/days';
 import { amountText } from '@/domain/format/numbers';
 import { lastVerdict } from '@/domain/history/past-reviews';
@@ -13,7 +13,7 @@ import { findArea, type Records } from '@/domain/model/records';
 import { saveOutcome } from '@/domain/week/entries';
 import { isLate, notesIn } from '@/domain/week/totals';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { OutcomeCard } from './outcome-card';
 
 /** A value entered on Monday is often meant for the week just ended. */
@@ -23,13 +23,13 @@ function LateOutcome({ records: { goal, open } }: { records: Records }) {
   const { id, value, date } = late;
   return (
     <Notice
-      tone="test"
+      tone="warning"
       icon="corner-down-right"
       message={`${amountText(value, goal.measureUnit)} on ${dayText(date)} is after this week, so it is not part of this review.`}
       actions={[
         {
           label: `Date it ${dayText(open.endDate)}`,
-          onPress: () => attempt(saveOutcome, { id, value, date: open.endDate }),
+          onPress: () => dispatch(saveOutcome, { id, value, date: open.endDate }),
         },
       ]}
     />
@@ -47,33 +47,33 @@ function ContextCard({ records }: { records: Records }) {
     <Card>
       {actions.length > 0 && (
         <>
-          <Words kind="eyebrow">Last review, you planned to</Words>
+          <Text variant="eyebrow">Last review, you planned to</Text>
           {actions.map(({ area, action }) => (
             <View key={area.id} className="flex-row gap-2">
               <View className="pt-1.5">
                 <Dot colour={area.colour} />
               </View>
               <View className="flex-1">
-                <Words>{action}</Words>
-                <Words kind="detail">{area.name}</Words>
+                <Text>{action}</Text>
+                <Text variant="detail">{area.name}</Text>
               </View>
             </View>
           ))}
-          <Rule />
+          <Divider />
         </>
       )}
-      <Words kind="eyebrow">What changed</Words>
+      <Text variant="eyebrow">What changed</Text>
       {notes.map(({ id, date, areaId, text }) => (
         <View key={id}>
-          <Words>{text}</Words>
-          <Words kind="detail">
+          <Text>{text}</Text>
+          <Text variant="detail">
             {[weekdayText(date), findArea(records, areaId)?.name].filter(Boolean).join(' · ')}
-          </Words>
+          </Text>
         </View>
       ))}
-      {notes.length === 0 && <Words tone="quiet">You noted no changes this week.</Words>}
+      {notes.length === 0 && <Text tone="quiet">You noted no changes this week.</Text>}
       <Button
-        look="chip"
+        variant="chip"
         size="small"
         icon="edit-3"
         label="Add change note"

@@ -2,29 +2,29 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
-import { Words } from '@/components/display/text';
-import { useIsCramped } from '@/components/theme/widths';
+import { Text } from '@/components/display/text';
+import { useIsCompact } from '@/components/theme/widths';
 import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
-import { counted, signed } from '@/domain/format/numbers';
+import { countText, signedText } from '@/domain/format/numbers';
 import type { Pattern } from '@/domain/history/evidence';
 import { useToday } from '@/state/store';
 
 const WEEKS_AT_A_TIME = 12;
 
-function Line({ cells: [week, time, change], kind }: { cells: string[]; kind: 'caption' | 'detail' }) {
-  const isCramped = useIsCramped();
+function Line({ cells: [week, time, change], variant }: { cells: string[]; variant: 'caption' | 'detail' }) {
+  const isCompact = useIsCompact();
   return (
     <View accessible className="flex-row flex-wrap gap-x-2">
-      <Words kind={kind} className={isCramped ? 'w-full' : 'flex-[2]'}>
+      <Text variant={variant} className={isCompact ? 'w-full' : 'flex-[2]'}>
         {week}
-      </Words>
-      <Words kind={kind} tone="ink" className="flex-1 text-right">
+      </Text>
+      <Text variant={variant} tone="ink" className="flex-1 text-right">
         {time}
-      </Words>
-      <Words kind={kind} tone="ink" className="flex-1 text-right">
+      </Text>
+      <Text variant={variant} tone="ink" className="flex-1 text-right">
         {change}
-      </Words>
+      </Text>
     </View>
   );
 }
@@ -35,25 +35,25 @@ export function PatternWeeks({ pattern: { pairs, r } }: { pattern: Pattern }) {
   const [count, setCount] = useState(WEEKS_AT_A_TIME);
   return (
     <View className="gap-1.5 rounded-control bg-page p-3">
-      <Line kind="caption" cells={['Week', 'Time', 'Change']} />
+      <Line variant="caption" cells={['Week', 'Time', 'Change']} />
       {pairs
         .slice(-count)
         .reverse()
         .map(({ week, minutes, change }) => (
           <Line
             key={week.id}
-            kind="detail"
-            cells={[spanText(week, today), timeText(minutes), signed(change)]}
+            variant="detail"
+            cells={[spanText(week, today), timeText(minutes), signedText(change)]}
           />
         ))}
       {pairs.length > count && (
-        <Button look="link" size="small" label="Show earlier weeks" onPress={() => setCount(count * 3)} />
+        <Button variant="link" size="small" label="Show earlier weeks" onPress={() => setCount(count * 3)} />
       )}
-      <Words kind="caption" tone="quiet">
+      <Text variant="caption" tone="quiet">
         {r === null
-          ? `No correlation can be worked out from ${counted(pairs.length, 'week')}.`
-          : `Pearson r is ${signed(Number(r.toFixed(2)))} over ${counted(pairs.length, 'week')}.`}
-      </Words>
+          ? `No correlation can be worked out from ${countText(pairs.length, 'week')}.`
+          : `Pearson r is ${signedText(Number(r.toFixed(2)))} over ${countText(pairs.length, 'week')}.`}
+      </Text>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/button';
-import { Appear } from '@/components/display/motion';
+import { FadeIn } from '@/components/display/motion';
 import { PageTitle } from '@/components/layout/page-title';
 import { clearMessage } from '@/components/overlays/messages';
 import { useHardwareBack } from '@/components/screens/hardware-back';
@@ -17,7 +17,7 @@ import { goToStep, progressOf } from '@/domain/review/answers';
 
 import { DraftButton, DraftNotice } from '../ai/draft-controls';
 import { useDraft } from '../ai/use-draft';
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
 import { NextWeekStep } from '../plan/next-week-step';
 import { CheckStep } from './check-step';
@@ -49,10 +49,10 @@ const QUESTION_COUNT = Object.keys(QUESTIONS).length;
 function goTo(step: ReviewStep) {
   Keyboard.dismiss();
   clearMessage();
-  attempt(goToStep, step);
+  dispatch(goToStep, step);
 }
 
-const Dashes = ({ filled }: { filled: number }) => (
+const StepProgress = ({ filled }: { filled: number }) => (
   <View aria-hidden className="flex-1 flex-row gap-1">
     {Array.from({ length: QUESTION_COUNT }, (_, index) => (
       <View
@@ -87,7 +87,7 @@ function QuestionStep({ step }: { step: Question }) {
             accessibilityHint="Your answers are kept"
             onPress={goBack}
           />
-          <Dashes filled={index + 1} />
+          <StepProgress filled={index + 1} />
           <DraftButton {...draft} />
         </>
       }
@@ -104,9 +104,9 @@ function QuestionStep({ step }: { step: Question }) {
     >
       <PageTitle eyebrow={`Review · Step ${index + 1} of ${QUESTION_COUNT}`} title={title} lead={lead} />
       <DraftNotice {...draft} />
-      <Appear style={{ gap: 12 }}>
+      <FadeIn style={{ gap: 12 }}>
         <Body records={records} />
-      </Appear>
+      </FadeIn>
       {consentSheet}
     </Screen>
   );

@@ -3,8 +3,8 @@ import { notificationAsync } from 'expo-haptics';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
-import { DISCLAIMER } from '@/domain/wording/evidence';
 import { goToStep } from '@/domain/review/answers';
+import { DISCLAIMER } from '@/domain/wording/evidence';
 import { sampleHistory } from '@dev/sample-history';
 import { Story } from '@dev/story';
 import { button, choose, launch, relaunch, saved, settle, tap, type } from '@dev/testing/phone-app';

@@ -5,7 +5,7 @@ import { PlannedActualChart } from '@/components/charts/lazy-charts';
 import { Button } from '@/components/controls/button';
 import { AreaName } from '@/components/display/area-name';
 import { Badge } from '@/components/display/badge';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { RowCard } from '@/components/layout/card';
 import { dayText } from '@/domain/format/days';
@@ -23,10 +23,10 @@ export function TimeStep({ records }: { records: Records }) {
 
   return (
     <>
-      <Words kind="detail" className="px-1">
-        <Words kind="amount">{timeText(totalLogged(open))}</Words>
+      <Text variant="detail" className="px-1">
+        <Text variant="amount">{timeText(totalLogged(open))}</Text>
         {` logged of ${timeText(totalPlanned(times))} planned`}
-      </Words>
+      </Text>
       {!!note && <Notice icon="calendar" message={note} />}
       <RowCard>
         {times.map((time) => (
@@ -50,7 +50,7 @@ export function TimeStep({ records }: { records: Records }) {
         />
       )}
       <Button
-        look="outline"
+        variant="outline"
         size="small"
         icon="plus"
         label="Add time you forgot to log"

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
+import { IconTile, type IconName } from '@/components/display/icon';
+import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
+import { PageTitle } from '@/components/layout/page-title';
 import { BackButton } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
-import { IconTile, type IconName } from '@/components/display/icon';
-import { PageTitle } from '@/components/layout/page-title';
-import { Words } from '@/components/display/text';
 import { AI_PROVIDER } from '@/state/ai';
 
-const WAYS_OUT: { icon: IconName; title: string; text: string }[] = [
+const DATA_FLOWS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'share',
     title: 'A backup, when you export one',
@@ -38,15 +38,15 @@ export const PrivacyScreen = () => (
       title="What leaves this phone"
       lead="There is no account, no cloud sync, no ads and no ad tracking. This is the whole list."
     />
-    {WAYS_OUT.map(({ icon, title, text }) => (
+    {DATA_FLOWS.map(({ icon, title, text }) => (
       <Card key={title}>
         <View className="flex-row items-center gap-3">
           <IconTile name={icon} />
-          <Words role="heading" aria-level={2} kind="heading" className="flex-1">
+          <Text role="heading" aria-level={2} variant="heading" className="flex-1">
             {title}
-          </Words>
+          </Text>
         </View>
-        <Words tone="quiet">{text}</Words>
+        <Text tone="quiet">{text}</Text>
       </Card>
     ))}
   </Screen>

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 
-import { LinkRow, PlainRow } from '@/components/controls/list-row';
-import { Words } from '@/components/display/text';
+import { LinkRow, ListRow } from '@/components/controls/list-row';
+import { Text } from '@/components/display/text';
 import { RowCard } from '@/components/layout/card';
 import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { showMessage } from '@/components/overlays/messages';
@@ -61,15 +61,15 @@ export function SettingsScreen() {
         />
         <LinkRow
           icon="trash-2"
-          tone="stop"
+          tone="danger"
           label="Delete all data"
           detail="Asks twice"
           onPress={deleteEverything}
         />
       </RowCard>
-      <Words kind="detail" className="px-1">
+      <Text variant="detail" className="px-1">
         This phone holds the only copy of your records. Its own backup does not include them.
-      </Words>
+      </Text>
 
       <SectionTitle>Privacy</SectionTitle>
       <RowCard>
@@ -82,7 +82,7 @@ export function SettingsScreen() {
             onPress={withdrawConsent}
           />
         ) : (
-          <PlainRow
+          <ListRow
             icon="zap-off"
             tone="quiet"
             label="AI consent not given"
@@ -96,7 +96,7 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/privacy')}
         />
       </RowCard>
-      <Words kind="detail" className="pt-2 text-center">{`Weekvane ${Constants.expoConfig?.version}`}</Words>
+      <Text variant="detail" className="pt-2 text-center">{`Weekvane ${Constants.expoConfig?.version}`}</Text>
     </Screen>
   );
 }

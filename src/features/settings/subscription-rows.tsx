@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { LinkRow, ListRow } from '@/components/controls/list-row';
 import { Badge } from '@/components/display/badge';
 import { RowCard } from '@/components/layout/card';
 import { showMessage } from '@/components/overlays/messages';
-import { LinkRow, PlainRow } from '@/components/controls/list-row';
 import { manageSubscription, restorePurchases, useAccess } from '@/state/subscription';
 
 import { openPaywall } from '../paywall/gate';
@@ -35,12 +35,12 @@ export function SubscriptionRows() {
         />
       )}
       {access === 'stale' && (
-        <PlainRow icon="wifi-off" tone="test" label="Weekvane Plus is paused" detail={STALE_MESSAGE} />
+        <ListRow icon="wifi-off" tone="warning" label="Weekvane Plus is paused" detail={STALE_MESSAGE} />
       )}
       {access === 'subscribed' && (
-        <PlainRow icon="zap" label="Weekvane Plus">
-          <Badge tone="grow" icon="check" label="Active" />
-        </PlainRow>
+        <ListRow icon="zap" label="Weekvane Plus">
+          <Badge tone="success" icon="check" label="Active" />
+        </ListRow>
       )}
       {access !== 'free' && (
         <LinkRow

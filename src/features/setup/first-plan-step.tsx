@@ -1,4 +1,4 @@
-import { feelSuccess } from '@/components/controls/haptics';
+import { successHaptic } from '@/components/controls/haptics';
 import { RowCard } from '@/components/layout/card';
 import { PageTitle } from '@/components/layout/page-title';
 import { StepButtons } from '@/components/screens/leaving';
@@ -8,9 +8,9 @@ import { confirmFirstWeek, firstWeekSpan } from '@/domain/goal/setup';
 import { budgetOf, totalPlanned } from '@/domain/week/totals';
 import { useToday } from '@/state/store';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
-import { acceptsTotal, BudgetLine } from '../plan/budget';
+import { BudgetLine, confirmTotal } from '../plan/budget';
 import { ConfirmButton } from '../plan/confirm-button';
 import { OpenPlanEditor } from '../plan/open-plan-editor';
 import { AnalyticsRow } from '../settings/analytics-row';
@@ -23,8 +23,8 @@ export function FirstPlanStep({ onBack }: { onBack?: () => void }) {
     budgetMin: budgetOf(records, records.open),
   };
 
-  async function confirm() {
-    if ((await acceptsTotal(total)) && attempt(confirmFirstWeek, undefined, 'finish_setup')) feelSuccess();
+  async function confirmPlan() {
+    if ((await confirmTotal(total)) && dispatch(confirmFirstWeek, undefined, 'finish_setup')) successHaptic();
   }
 
   return (
@@ -33,7 +33,7 @@ export function FirstPlanStep({ onBack }: { onBack?: () => void }) {
         <>
           <BudgetLine {...total} />
           <StepButtons onBack={onBack}>
-            <ConfirmButton label="Confirm first week" onPress={confirm} />
+            <ConfirmButton label="Confirm first week" onPress={confirmPlan} />
           </StepButtons>
         </>
       }

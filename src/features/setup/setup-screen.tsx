@@ -4,21 +4,21 @@ import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/controls/button';
-import { useHardwareBack } from '@/components/screens/hardware-back';
-import { agreesToDiscard, StepButtons } from '@/components/screens/leaving';
-import { clearMessage } from '@/components/overlays/messages';
-import { Screen } from '@/components/screens/screen';
 import { PageTitle } from '@/components/layout/page-title';
-import { areaListForm, asTypedGoal, goalForm } from '@/domain/input/forms';
+import { clearMessage } from '@/components/overlays/messages';
+import { useHardwareBack } from '@/components/screens/hardware-back';
+import { confirmDiscard, StepButtons } from '@/components/screens/leaving';
+import { Screen } from '@/components/screens/screen';
 import { canRedoSetup } from '@/domain/goal/setup';
 import { findTemplate, startingSetup } from '@/domain/goal/templates';
+import { areaListForm, asTypedGoal, goalForm } from '@/domain/input/forms';
 import { setSetup } from '@/state/setup';
 import { useApp } from '@/state/store';
 
 import { AreaListFields } from '../goal/area-list-fields';
 import { suggestDirection } from '../goal/direction';
-import { FirstPlanStep } from './first-plan-step';
 import { GoalFields } from '../goal/goal-fields';
+import { FirstPlanStep } from './first-plan-step';
 
 type Step = 'goal' | 'areas' | 'plan';
 
@@ -51,7 +51,7 @@ export function SetupScreen() {
 
   async function back() {
     if (step !== 'goal') return show(step === 'plan' ? 'areas' : 'goal');
-    if ((isResumed || isGoalEdited || areAreasEdited) && !(await agreesToDiscard())) return;
+    if ((isResumed || isGoalEdited || areAreasEdited) && !(await confirmDiscard())) return;
     setSetup(null);
     router.dismissTo('/welcome');
   }

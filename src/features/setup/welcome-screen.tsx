@@ -4,12 +4,12 @@ import { Image, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { LinkRow } from '@/components/controls/list-row';
 import type { IconName } from '@/components/display/icon';
-import { Aside } from '@/components/display/icon-text';
-import { Words } from '@/components/display/text';
+import { IconText } from '@/components/display/icon-text';
+import { Text } from '@/components/display/text';
 import { RowCard } from '@/components/layout/card';
 import { SectionTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/screens/screen';
-import { useIsCramped } from '@/components/theme/widths';
+import { useIsCompact } from '@/components/theme/widths';
 import { ROLE_TEMPLATES, type RoleId } from '@/domain/goal/templates';
 
 import { restoreFromFile } from '../backup/flows';
@@ -33,14 +33,14 @@ export function WelcomeScreen() {
             source={require('../../../assets/badge.png')}
             style={{ width: 40, height: 40 }}
           />
-          <Words kind="figure">Weekvane</Words>
+          <Text variant="figure">Weekvane</Text>
         </View>
-        <Words role="heading" aria-level={1} kind={useIsCramped() ? 'figure' : 'hero'}>
+        <Text role="heading" aria-level={1} variant={useIsCompact() ? 'figure' : 'hero'}>
           {'Find what works.\nStop the rest.'}
-        </Words>
-        <Words tone="quiet">
+        </Text>
+        <Text tone="quiet">
           One goal, a few focus areas, and a short review each week that moves your hours.
-        </Words>
+        </Text>
       </View>
       <SectionTitle>Start from your role</SectionTitle>
       <RowCard>
@@ -54,10 +54,15 @@ export function WelcomeScreen() {
           />
         ))}
       </RowCard>
-      <Button look="outline" icon="edit-3" label="Write your own" onPress={() => router.navigate('/setup')} />
+      <Button
+        variant="outline"
+        icon="edit-3"
+        label="Write your own"
+        onPress={() => router.navigate('/setup')}
+      />
       <View className="items-center pt-1">
-        <Aside icon="lock">No account. Your records stay on this phone.</Aside>
-        <Button look="link" size="small" label="Restore a backup" onPress={restoreFromFile} />
+        <IconText icon="lock">No account. Your records stay on this phone.</IconText>
+        <Button variant="link" size="small" label="Restore a backup" onPress={restoreFromFile} />
       </View>
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 
-import { RowCard } from '@/components/layout/card';
-import { Screen } from '@/components/screens/screen';
 import { LinkRow } from '@/components/controls/list-row';
+import { RowCard } from '@/components/layout/card';
 import { PageTitle } from '@/components/layout/page-title';
+import { Screen } from '@/components/screens/screen';
 
 import { exportRecords } from '../backup/flows';
 

@@ -4,7 +4,7 @@ import { usePalette } from '@/components/theme/use-palette';
 import { useApp } from '@/state/store';
 
 import { ScreenTracker } from './screen-tracker';
-import { useUpkeep } from './use-app-lifecycle';
+import { useAppLifecycle } from './use-app-lifecycle';
 
 const AS_SHEET = {
   presentation: 'transparentModal',
@@ -15,7 +15,7 @@ const AS_SHEET = {
 
 /** A route that is closed in the present state leads to the first one that is open. */
 export function Navigator() {
-  useUpkeep();
+  useAppLifecycle();
   const weekState = useApp((state) => state.records?.open.state);
   const isSetUp = weekState !== undefined && weekState !== 'planning';
   const { page, ink, clay, line } = usePalette();

@@ -1,14 +1,14 @@
+import { LinkRow } from '@/components/controls/list-row';
 import { RowCard } from '@/components/layout/card';
+import { PageTitle } from '@/components/layout/page-title';
 import { showMessage } from '@/components/overlays/messages';
 import { Screen } from '@/components/screens/screen';
-import { LinkRow } from '@/components/controls/list-row';
-import { PageTitle } from '@/components/layout/page-title';
 import { exportRawData } from '@/state/backups';
 import { loadRecords } from '@/state/launch';
 import { useApp } from '@/state/store';
 
-import { succeeded } from '../common/dispatch';
 import { deleteEverything, restoreFromFile } from '../backup/flows';
+import { reportResult } from '../common/dispatch';
 
 async function tryAgain() {
   await loadRecords();
@@ -34,7 +34,7 @@ export const RecoveryScreen = ({ reason }: { reason: string }) => (
         icon="share"
         label="Export the raw data"
         detail="A copy of all that can be read"
-        onPress={() => exportRawData().then(succeeded)}
+        onPress={() => exportRawData().then(reportResult)}
       />
       <LinkRow
         icon="download"
@@ -44,7 +44,7 @@ export const RecoveryScreen = ({ reason }: { reason: string }) => (
       />
       <LinkRow
         icon="trash-2"
-        tone="stop"
+        tone="danger"
         label="Start over"
         detail="Deletes all data on this phone"
         onPress={deleteEverything}

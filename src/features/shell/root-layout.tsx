@@ -4,8 +4,8 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
-import { StandingNotice } from '@/components/screens/screen';
 import { SwipeRoot } from '@/components/controls/swipe-row';
+import { BannerContext } from '@/components/screens/screen';
 import { startLoadingFonts } from '@/components/theme/font-files';
 import { useAreFontsReady } from '@/components/theme/use-fonts';
 import { loadRecords } from '@/state/launch';
@@ -34,9 +34,9 @@ export function RootLayout() {
   return (
     <SwipeRoot>
       <StatusBar style="auto" />
-      <StandingNotice value={STORAGE_NOTICE}>
+      <BannerContext value={STORAGE_NOTICE}>
         {load.status === 'unreadable' ? <RecoveryScreen reason={load.reason} /> : <Navigator />}
-      </StandingNotice>
+      </BannerContext>
     </SwipeRoot>
   );
 }

@@ -16,8 +16,8 @@ export function StorageNotice() {
     ];
     return (
       <Notice
-        isNews
-        tone="stop"
+        isAlert
+        tone="danger"
         icon="alert-triangle"
         message={`Your latest changes are not saved. ${saveFailure}`}
         actions={actions}
@@ -27,8 +27,8 @@ export function StorageNotice() {
   return (
     fellBack && (
       <Notice
-        isNews
-        tone="test"
+        isAlert
+        tone="warning"
         icon="rotate-ccw"
         message="The newest save could not be read, so this is the version before it. Check your last change."
         actions={[{ label: 'OK', onPress: dismissFallbackNotice }]}

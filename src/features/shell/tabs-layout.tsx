@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
-import { useOutOfReach } from '@/components/screens/frame';
+import { Pressable } from '@/components/controls/pressable';
 import { Icon } from '@/components/display/icon';
+import { Text } from '@/components/display/text';
 import { PageFade } from '@/components/layout/page-fade';
-import { useIsCramped } from '@/components/theme/widths';
+import { useInertWhenCovered } from '@/components/screens/frame';
 import { GUTTER, SHADOWS, TAB_BAR_HEIGHT } from '@/components/theme/shape';
-import { Touch } from '@/components/controls/pressable';
-import { Words } from '@/components/display/text';
+import { useIsCompact } from '@/components/theme/widths';
 
 const TABS = [
   { name: 'index', label: 'This Week', icon: 'sun' },
@@ -17,7 +17,7 @@ const TABS = [
 ] as const;
 
 function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
 
   function open(name: string) {
     // The event lets a tab that is already open return to its first screen.
@@ -34,7 +34,7 @@ function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
       role="navigation"
       className="absolute w-full max-w-column flex-row gap-2.5 self-center px-4"
       style={{ bottom: Math.max(insets.bottom, GUTTER), height: TAB_BAR_HEIGHT }}
-      {...useOutOfReach()}
+      {...useInertWhenCovered()}
     >
       <View
         role="tablist"
@@ -45,7 +45,7 @@ function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
           const isOpen = state.routes[state.index]?.name === name;
           const tone = isOpen ? 'clay' : 'quiet';
           return (
-            <Touch
+            <Pressable
               key={name}
               grow
               role="tab"
@@ -54,24 +54,24 @@ function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => open(name)}
               className="items-center justify-center gap-0.5"
             >
-              <Icon name={icon} tone={tone} size={isCramped ? 28 : 21} />
-              {!isCramped && (
-                <Words kind="caption" tone={tone}>
+              <Icon name={icon} tone={tone} size={isCompact ? 28 : 21} />
+              {!isCompact && (
+                <Text variant="caption" tone={tone}>
                   {label}
-                </Words>
+                </Text>
               )}
-            </Touch>
+            </Pressable>
           );
         })}
       </View>
-      <Touch
+      <Pressable
         aria-label="Log time"
         onPress={() => router.navigate('/log')}
         className="items-center justify-center rounded-card bg-clay"
         style={{ ...SHADOWS.floating, width: TAB_BAR_HEIGHT, height: TAB_BAR_HEIGHT }}
       >
         <Icon name="plus" tone="on-clay" size={28} />
-      </Touch>
+      </Pressable>
     </View>
   );
 }

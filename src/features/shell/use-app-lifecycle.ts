@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { loadCharts } from '@/components/charts/lazy-charts';
 import { evidenceFor } from '@/domain/history/evidence';
-import { tick, useApp } from '@/state/store';
+import { refreshClock, useApp } from '@/state/store';
 import { checkEntitlement, watchEntitlement } from '@/state/subscription';
 
 const CLOCK_CHECK_MS = 60_000;
@@ -18,15 +18,15 @@ function warmUp() {
 }
 
 /** Keeps today's date and the subscription current, at launch, on resume and while the app stays open. */
-export function useUpkeep(): void {
+export function useAppLifecycle(): void {
   useEffect(() => {
     void checkEntitlement();
     const stopWatching = watchEntitlement();
     const warming = setTimeout(warmUp, WARM_UP_AFTER_MS);
-    const clock = setInterval(tick, CLOCK_CHECK_MS);
+    const clock = setInterval(refreshClock, CLOCK_CHECK_MS);
     const resuming = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
-      tick();
+      refreshClock();
       void checkEntitlement();
     });
     return () => {

@@ -5,14 +5,14 @@ import { OutcomeChart, StackedTimeChart } from '@/components/charts/lazy-charts'
 import { DecisionBadge, DecisionStrip } from '@/components/controls/decision';
 import { Disclosure } from '@/components/controls/disclosure';
 import { AreaName, Legend } from '@/components/display/area-name';
-import { Figures, NO_FIGURE, timeFigure } from '@/components/display/stats';
-import { Words } from '@/components/display/text';
+import { NO_STAT, Stats, timeStat } from '@/components/display/stats';
+import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { useCardWidth } from '@/components/theme/widths';
 import { dayText, spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS } from '@/domain/format/labels';
-import { counted, percentText, signed } from '@/domain/format/numbers';
+import { countText, percentText, signedText } from '@/domain/format/numbers';
 import { verdictIn } from '@/domain/history/playbook';
 import { outcomePoints, weeksIn, type Slot } from '@/domain/history/timeline';
 import { exactChange, sum, sumOf } from '@/domain/model/arithmetic';
@@ -26,12 +26,12 @@ const areasIn = ({ records, slots }: Props) =>
   records.areas.filter((area) => weeksIn(slots).some((week) => tookPart(week, area)));
 
 const Heading = ({ children }: { children: string }) => (
-  <Words role="heading" aria-level={2} kind="eyebrow">
+  <Text role="heading" aria-level={2} variant="eyebrow">
     {children}
-  </Words>
+  </Text>
 );
 
-export function RangeFigures({ records, slots }: Props) {
+export function RangeStats({ records, slots }: Props) {
   const weeks = weeksIn(slots);
   const [first, ...later] = outcomePoints(records.goal, slots).flatMap((point) => point.value ?? []);
   const last = later.at(-1);
@@ -39,15 +39,15 @@ export function RangeFigures({ records, slots }: Props) {
   const plannedMin = sumOf(weeks, (week) => totalPlanned(week.allocations));
   return (
     <Card>
-      <Figures
-        figures={[
+      <Stats
+        stats={[
           first === undefined || last === undefined
-            ? { ...NO_FIGURE, label: 'change not recorded' }
-            : { value: signed(exactChange(first, last)), label: 'first to last' },
-          timeFigure(loggedMin, 'logged'),
+            ? { ...NO_STAT, label: 'change not recorded' }
+            : { value: signedText(exactChange(first, last)), label: 'first to last' },
+          timeStat(loggedMin, 'logged'),
           plannedMin > 0
             ? { value: percentText(loggedMin / plannedMin), label: 'of plan' }
-            : { ...NO_FIGURE, label: 'unplanned' },
+            : { ...NO_STAT, label: 'unplanned' },
         ]}
       />
     </Card>
@@ -63,22 +63,22 @@ export function OutcomeCard({ records: { goal }, slots }: Props) {
       {points.some((point) => point.value !== undefined) ? (
         <OutcomeChart marksNotes measureName={goal.measureName} points={points} target={goal.target} />
       ) : (
-        <Words tone="quiet">This measure was not recorded in these weeks.</Words>
+        <Text tone="quiet">This measure was not recorded in these weeks.</Text>
       )}
       {notes.length > 0 && (
         <Disclosure
           summary={
             <View className="flex-row items-center gap-2.5 pl-1">
               <View className="h-1.5 w-1.5 bg-quiet" style={{ transform: [{ rotate: '45deg' }] }} />
-              <Words kind="control">{counted(notes.length, 'change note')}</Words>
+              <Text variant="control">{countText(notes.length, 'change note')}</Text>
             </View>
           }
         >
           {notes.map(({ id, date, text }) => (
-            <Words key={id}>
-              <Words kind="detail">{`${dayText(date)}  `}</Words>
+            <Text key={id}>
+              <Text variant="detail">{`${dayText(date)}  `}</Text>
               {text}
-            </Words>
+            </Text>
           ))}
         </Disclosure>
       )}
@@ -110,13 +110,13 @@ export function DecisionsCard({ records, slots }: Props) {
         return (
           <View key={area.id} className="gap-1.5">
             <AreaName area={area}>
-              <Words kind="detail">{timeText(timeAcross(weeksIn(slots), area))}</Words>
+              <Text variant="detail">{timeText(timeAcross(weeksIn(slots), area))}</Text>
             </AreaName>
             <DecisionStrip decisions={decisions} label={`Decisions for ${area.name}: ${spoken.join(', ')}`} />
           </View>
         );
       })}
-      <Canvas {...size} description={`One column for each of ${counted(slots.length, 'week')}`}>
+      <Canvas {...size} description={`One column for each of ${countText(slots.length, 'week')}`}>
         <WeekLabels weeks={slots} {...size} />
       </Canvas>
       <View aria-hidden className="flex-row flex-wrap gap-1.5">

@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/button';
-import { Segments } from '@/components/controls/segmented-control';
+import { SegmentedControl } from '@/components/controls/segmented-control';
 import type { IconName } from '@/components/display/icon';
-import { Words } from '@/components/display/text';
+import { Text } from '@/components/display/text';
 import { Grid } from '@/components/layout/grid';
-import { counted } from '@/domain/format/numbers';
+import { countText } from '@/domain/format/numbers';
 import { RANGE_WEEKS } from '@/domain/history/timeline';
 
 /** `count` calendar weeks, ending `weeksBack` closed weeks before the newest. */
 export type Range = { count: number; weeksBack: number };
 
-const PRESETS = [4, 8, 12].map((value) => ({ value, label: counted(value, 'week') }));
+const PRESETS = [4, 8, 12].map((value) => ({ value, label: countText(value, 'week') }));
 
 type Step = { icon: IconName; label: string; to: Range | false };
 
@@ -30,9 +30,9 @@ function Stepper({
   return (
     <View className="flex-1 flex-row items-center">
       {down}
-      <Words kind="caption" aria-live="polite" className="flex-1 text-center">
+      <Text variant="caption" aria-live="polite" className="flex-1 text-center">
         {text}
-      </Words>
+      </Text>
       {up}
     </View>
   );
@@ -58,7 +58,7 @@ export function RangePicker({
 }: Props) {
   return (
     <>
-      <Segments
+      <SegmentedControl
         label="Range"
         options={PRESETS}
         value={shownCount}
@@ -66,7 +66,7 @@ export function RangePicker({
       />
       <Grid cellWidth={125}>
         <Stepper
-          text={counted(shownCount, 'week')}
+          text={countText(shownCount, 'week')}
           onChange={onChange}
           steps={[
             {

@@ -34,7 +34,7 @@ export function RangeSummary({ records, weeks }: { records: Records; weeks: Week
       {request && <WaitingNotice message="Summarising these weeks." onCancel={() => setState({})} />}
       {hasFailed && <FailureNotice onRetry={start} />}
       {!text && !request && !hasFailed && (
-        <Button look="wash" size="small" icon="zap" label="Get an AI summary" onPress={start} />
+        <Button variant="tonal" size="small" icon="zap" label="Get an AI summary" onPress={start} />
       )}
       {sheet}
     </>

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Aside } from '@/components/display/icon-text';
-import { NothingYet } from '@/components/feedback/empty-state';
+import { IconText } from '@/components/display/icon-text';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { PageTitle } from '@/components/layout/page-title';
 import { BackButton } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
@@ -16,7 +16,7 @@ import { useAccess } from '@/state/subscription';
 
 import { useRecords } from '../common/use-records';
 import { openPaywall } from '../paywall/gate';
-import { DecisionsCard, OutcomeCard, RangeFigures, TimeCard } from './range-cards';
+import { DecisionsCard, OutcomeCard, RangeStats, TimeCard } from './range-cards';
 import { RangePicker, type Range } from './range-picker';
 import { RangeSummary } from './range-summary';
 
@@ -40,31 +40,31 @@ function Trends({ records }: { records: Records }) {
         canGoEarlier={history.length > RANGE_WEEKS.min}
         onChange={setRange}
       />
-      <RangeFigures records={records} slots={slots} />
+      <RangeStats records={records} slots={slots} />
       <OutcomeCard records={records} slots={slots} />
       <TimeCard records={records} slots={slots} />
       <DecisionsCard records={records} slots={slots} />
       <RangeSummary key={`${span.startDate} ${span.endDate}`} records={records} weeks={weeksIn(slots)} />
       <View className="px-1">
-        <Aside icon="info">{DISCLAIMER}</Aside>
+        <IconText icon="info">{DISCLAIMER}</IconText>
       </View>
     </>
   );
 }
 
-function NotYet({ isLocked }: { isLocked: boolean }) {
+function Unavailable({ isLocked }: { isLocked: boolean }) {
   return (
     <>
       <PageTitle eyebrow="Weekvane Plus" title={TITLE} />
       {isLocked ? (
-        <NothingYet
+        <EmptyState
           icon="lock"
           message="Reviewing several weeks at once is part of Weekvane Plus."
           action="See Weekvane Plus"
           onPress={() => openPaywall('trends')}
         />
       ) : (
-        <NothingYet
+        <EmptyState
           icon="bar-chart-2"
           message={`This fills in once you have closed ${RANGE_WEEKS.min} weeks.`}
           action="Go to This Week"
@@ -81,7 +81,7 @@ export function TrendsScreen() {
   return (
     <Screen header={<BackButton />}>
       {isLocked || records.closed.length < RANGE_WEEKS.min ? (
-        <NotYet isLocked={isLocked} />
+        <Unavailable isLocked={isLocked} />
       ) : (
         <Trends records={records} />
       )}

@@ -5,16 +5,16 @@ import { View } from 'react-native';
 
 import { PlanProgress } from '@/components/charts/bars';
 import { Button } from '@/components/controls/button';
-import { Touch } from '@/components/controls/pressable';
+import { Pressable } from '@/components/controls/pressable';
 import { AreaName } from '@/components/display/area-name';
-import { Aside } from '@/components/display/icon-text';
-import { Words } from '@/components/display/text';
+import { IconText } from '@/components/display/icon-text';
+import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { useTextScale } from '@/components/theme/text-scale';
-import { useIsCramped } from '@/components/theme/widths';
+import { useIsCompact } from '@/components/theme/widths';
 import { spokenTime, timeText } from '@/domain/format/durations';
-import { tidyLine } from '@/domain/input/plain-text';
+import { collapseSpaces } from '@/domain/input/plain-text';
 import type { FocusArea, ReviewArea } from '@/domain/model/entities';
 import { againstPlanText, type AreaTime } from '@/domain/week/totals';
 
@@ -30,8 +30,8 @@ const QuickChips = ({ area }: { area: FocusArea }) => (
       <Button
         key={minutes}
         grow
-        look="chip"
-        size="snug"
+        variant="chip"
+        size="compact"
         label={`+${minutes}`}
         aria-label={`+${minutes} minutes on ${area.name}`}
         onPress={() => quickLog(area, minutes)}
@@ -39,8 +39,8 @@ const QuickChips = ({ area }: { area: FocusArea }) => (
     ))}
     <Button
       grow
-      look="chip"
-      size="snug"
+      variant="chip"
+      size="compact"
       label="Custom"
       aria-label={`Custom time on ${area.name}`}
       onPress={() => router.navigate({ pathname: '/log', params: { areaId: area.id } })}
@@ -52,19 +52,19 @@ const QuickChips = ({ area }: { area: FocusArea }) => (
 function Undo({ areaId }: { areaId: string }) {
   const log = useUndoableLog(areaId);
   // Large text leaves no room beside the status, so it covers that whole.
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   if (!log) return null;
   return (
-    <View className={clsx('absolute bottom-0 right-0', isCramped && 'left-0')}>
-      <Touch
+    <View className={clsx('absolute bottom-0 right-0', isCompact && 'left-0')}>
+      <Pressable
         aria-label={`Undo ${spokenTime(log.minutes)}`}
         onPress={() => undoQuickLog(log)}
         className="justify-end"
       >
-        <Words kind="control" tone="clay" className="bg-card pl-3 text-right">
+        <Text variant="control" tone="clay" className="bg-card pl-3 text-right">
           {`Undo +${log.minutes}`}
-        </Words>
-      </Touch>
+        </Text>
+      </Pressable>
     </View>
   );
 }
@@ -73,7 +73,7 @@ export const AreaCard = memo(function AreaCard({ verdict, ...time }: AreaTime & 
   const { area, plannedMin, loggedMin, lateMin } = time;
   const isActive = area.status === 'active';
   // An action for stopping means nothing to an area that has been brought back.
-  const action = verdict && verdict.decision !== 'stop' && tidyLine(verdict.action);
+  const action = verdict && verdict.decision !== 'stop' && collapseSpaces(verdict.action);
   const ofPlan = plannedMin > 0 ? ` of ${timeText(plannedMin)}` : '';
   const status = lateMin > 0 ? `+${timeText(lateMin)} since the week ended` : againstPlanText(time, 'left');
   return (
@@ -81,20 +81,20 @@ export const AreaCard = memo(function AreaCard({ verdict, ...time }: AreaTime & 
       <View className="gap-2">
         <AreaName area={area}>
           <View aria-hidden style={{ minWidth: Math.min(totalWidth(ofPlan) * useTextScale(), 240) }}>
-            <Words kind="detail" className="text-right">
-              <Words kind="amount">{timeText(loggedMin)}</Words>
+            <Text variant="detail" className="text-right">
+              <Text variant="amount">{timeText(loggedMin)}</Text>
               {ofPlan}
-            </Words>
+            </Text>
           </View>
         </AreaName>
         <PlanProgress label={area.name} loggedMin={loggedMin} plannedMin={plannedMin} colour={area.colour} />
-        <Words kind="detail">{isActive ? status : `Stopped · ${status}`}</Words>
+        <Text variant="detail">{isActive ? status : `Stopped · ${status}`}</Text>
         <Undo areaId={area.id} />
       </View>
       {isActive && !!action && (
-        <Aside icon="arrow-right" tone="ink">
+        <IconText icon="arrow-right" tone="ink">
           {action}
-        </Aside>
+        </IconText>
       )}
       {isActive && <QuickChips area={area} />}
     </Card>

@@ -3,16 +3,16 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { AreaField } from '@/components/fields/area-field';
 import { FormField } from '@/components/fields/form-field';
-import { saveChangeNote } from '@/domain/week/entries';
 import { changeNoteForm } from '@/domain/input/forms';
 import { choosableAreas } from '@/domain/model/records';
+import { saveChangeNote } from '@/domain/week/entries';
 
-import { EntrySheet, useOpening } from './entry-sheet';
+import { EntrySheet, useEntryParams } from './entry-sheet';
 
 const NO_AREA = { id: '', name: 'No area' };
 
 export function ChangeNoteSheet() {
-  const { records, entry, date, opening } = useOpening('changeNotes');
+  const { records, entry, date, params } = useEntryParams('changeNotes');
   const areas = [NO_AREA, ...choosableAreas(records, entry?.areaId)];
   const form = useForm({
     resolver: zodResolver(changeNoteForm),
@@ -23,7 +23,7 @@ export function ChangeNoteSheet() {
     <EntrySheet
       title={entry ? 'Edit change note' : 'Note a change'}
       lead="Something you did differently, or that happened around you. It comes up in your review."
-      opening={opening}
+      params={params}
       form={form}
       command={saveChangeNote}
       action="note_change"

@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/button';
-import { Touch } from '@/components/controls/pressable';
+import { Pressable } from '@/components/controls/pressable';
 import { SwipeRow } from '@/components/controls/swipe-row';
 import { Icon } from '@/components/display/icon';
-import { Words } from '@/components/display/text';
-import { RailStop } from '@/components/layout/timeline-item';
+import { Text } from '@/components/display/text';
+import { TimelineItem } from '@/components/layout/timeline-item';
 import { showMessage } from '@/components/overlays/messages';
-import { agreesTo } from '@/components/overlays/questions';
+import { confirm } from '@/components/overlays/questions';
 import { usePalette } from '@/components/theme/use-palette';
 import { dayHeading } from '@/domain/format/days';
 import { spokenTime, timeText } from '@/domain/format/durations';
@@ -18,9 +18,9 @@ import type { Day } from '@/domain/model/calendar';
 import type { FocusArea } from '@/domain/model/entities';
 import { findArea } from '@/domain/model/records';
 import { deleteEntry, putEntryBack, type Entry } from '@/domain/week/entries';
-import type { DiaryDay, DiaryItem } from '@/domain/week/entry-list';
+import type { EntryListDay, EntryListItem } from '@/domain/week/entry-list';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 
 type Context = { areas: FocusArea[]; unit: string; isClosed?: boolean };
 type Shown = { area?: FocusArea; title: string; amount?: string; text?: string; spoken: string };
@@ -51,10 +51,10 @@ function shownAs({ list, item }: Entry, { areas, unit }: Context): Shown {
 }
 
 function deleteWithUndo(entry: Entry) {
-  if (!attempt(deleteEntry, entry, 'delete_entry')) return;
+  if (!dispatch(deleteEntry, entry, 'delete_entry')) return;
   showMessage(`${KINDS[entry.list].name} deleted.`, {
     label: 'Undo',
-    onPress: () => attempt(putEntryBack, entry),
+    onPress: () => dispatch(putEntryBack, entry),
   });
 }
 
@@ -64,19 +64,19 @@ async function deleteAfterAsking(entry: Entry) {
     message:
       'Its week is closed, so it cannot be added again. The week’s totals will change; its review stays as written.',
   };
-  if (await agreesTo(question, { label: 'Delete log', look: 'danger' }))
-    attempt(deleteEntry, entry, 'delete_entry');
+  if (await confirm(question, { label: 'Delete log', variant: 'danger' }))
+    dispatch(deleteEntry, entry, 'delete_entry');
 }
 
 const EntryText = ({ title, amount, text }: Shown) => (
   <View className="min-h-12 flex-1 justify-center gap-0.5 py-2 pl-3">
     <View className="flex-row flex-wrap justify-between gap-x-2">
-      <Words kind="control" className="shrink">
+      <Text variant="control" className="shrink">
         {title}
-      </Words>
-      {!!amount && <Words kind="amount">{amount}</Words>}
+      </Text>
+      {!!amount && <Text variant="amount">{amount}</Text>}
     </View>
-    {!!text && <Words kind="detail">{text}</Words>}
+    {!!text && <Text variant="detail">{text}</Text>}
   </View>
 );
 
@@ -90,12 +90,18 @@ const EntryRow = memo(function EntryRow({ areas, unit, isClosed, ...entry }: Ent
   const remove = () => (isClosed ? deleteAfterAsking(entry) : deleteWithUndo(entry));
   const deleteButton = (
     <View className="pt-0.5">
-      <IconButton look="link" tone="quiet" icon="trash-2" label={`Delete ${shown.spoken}`} onPress={remove} />
+      <IconButton
+        variant="link"
+        tone="quiet"
+        icon="trash-2"
+        label={`Delete ${shown.spoken}`}
+        onPress={remove}
+      />
     </View>
   );
 
   return (
-    <RailStop colour={shown.area?.colour ?? quiet}>
+    <TimelineItem colour={shown.area?.colour ?? quiet}>
       {isClosed ? (
         <View className={SURFACE}>
           <EntryText {...shown} />
@@ -104,32 +110,32 @@ const EntryRow = memo(function EntryRow({ areas, unit, isClosed, ...entry }: Ent
       ) : (
         <SwipeRow id={entry.item.id} onEdit={edit} onDelete={remove}>
           <View className={SURFACE}>
-            <Touch grow aria-label={`Edit ${shown.spoken}`} onPress={edit} className="flex-row gap-4">
+            <Pressable grow aria-label={`Edit ${shown.spoken}`} onPress={edit} className="flex-row gap-4">
               <EntryText {...shown} />
               <View className="pt-4">
                 <Icon name="edit-2" tone="quiet" size={16} />
               </View>
-            </Touch>
+            </Pressable>
             {deleteButton}
           </View>
         </SwipeRow>
       )}
-    </RailStop>
+    </TimelineItem>
   );
 });
 
-const DayHeading = ({ date, loggedMin, isLate, today }: DiaryDay & { today: Day }) => (
+const DayHeading = ({ date, loggedMin, isLate, today }: EntryListDay & { today: Day }) => (
   <View className="flex-row items-end justify-between gap-2 px-1 pb-1 pt-3">
-    <Words role="heading" aria-level={3} kind="caption" tone="quiet" className="shrink">
+    <Text role="heading" aria-level={3} variant="caption" tone="quiet" className="shrink">
       {`${dayHeading(date, today)}${isLate ? ' · after this week' : ''}`}
-    </Words>
+    </Text>
     {loggedMin > 0 && (
-      <Words kind="caption" tone="quiet">
+      <Text variant="caption" tone="quiet">
         {timeText(loggedMin)}
-      </Words>
+      </Text>
     )}
   </View>
 );
 
-export const DiaryLine = ({ line, today, ...context }: Context & { line: DiaryItem; today: Day }) =>
+export const EntryListRow = ({ line, today, ...context }: Context & { line: EntryListItem; today: Day }) =>
   'day' in line ? <DayHeading {...line.day} today={today} /> : <EntryRow {...line.entry} {...context} />;

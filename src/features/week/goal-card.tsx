@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { loggedShares } from '@/components/charts/bars';
 import { TimeRing } from '@/components/charts/time-ring';
-import { Touch } from '@/components/controls/pressable';
+import { Pressable } from '@/components/controls/pressable';
 import { Badge } from '@/components/display/badge';
-import { Aside } from '@/components/display/icon-text';
-import { Words } from '@/components/display/text';
+import { IconText } from '@/components/display/icon-text';
+import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
-import { useIsCramped } from '@/components/theme/widths';
+import { useIsCompact } from '@/components/theme/widths';
 import { numberText } from '@/domain/format/numbers';
 import type { Day } from '@/domain/model/calendar';
 import type { Goal } from '@/domain/model/entities';
@@ -22,35 +22,39 @@ import { OutcomeBadge } from '../common/outcome-badge';
 import { ReviewButton } from './review-button';
 
 const GoalAndOutcome = ({ goal, label, change, isTargetReached }: LatestOutcome & { goal: Goal }) => (
-  <Touch accessibilityHint="Records an outcome" onPress={() => router.navigate('/outcome')} className="gap-2">
-    <Words kind="heading">{goal.title}</Words>
+  <Pressable
+    accessibilityHint="Records an outcome"
+    onPress={() => router.navigate('/outcome')}
+    className="gap-2"
+  >
+    <Text variant="heading">{goal.title}</Text>
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <OutcomeBadge goal={goal} change={change} label={label} />
       {isTargetReached ? (
-        <Badge tone="grow" icon="award" label="Target reached" />
+        <Badge tone="success" icon="award" label="Target reached" />
       ) : (
-        goal.target !== undefined && <Words kind="detail">{`target ${numberText(goal.target)}`}</Words>
+        goal.target !== undefined && <Text variant="detail">{`target ${numberText(goal.target)}`}</Text>
       )}
     </View>
-  </Touch>
+  </Pressable>
 );
 
 export function GoalCard({ records, today }: { records: Records; today: Day }) {
   const { goal, open } = records;
-  const isCramped = useIsCramped();
+  const isCompact = useIsCompact();
   const note = calendarNote(records, today);
   return (
     <Card>
-      <View className={clsx('items-center gap-4', !isCramped && 'flex-row')}>
+      <View className={clsx('items-center gap-4', !isCompact && 'flex-row')}>
         <TimeRing
           shares={loggedShares(weekTime(records, open))}
           plannedMin={totalPlanned(open.allocations)}
         />
-        <View className={isCramped ? 'w-full' : 'flex-1'}>
+        <View className={isCompact ? 'w-full' : 'flex-1'}>
           <GoalAndOutcome goal={goal} {...latestOutcome(records, today)} />
         </View>
       </View>
-      {!!note && <Aside icon="calendar">{note}</Aside>}
+      {!!note && <IconText icon="calendar">{note}</IconText>}
       <ReviewButton
         isStarted={open.state === 'in_review'}
         isDue={isReviewDue(open, today)}

@@ -9,11 +9,11 @@ import { logForm } from '@/domain/input/forms';
 import { choosableAreas, findArea } from '@/domain/model/records';
 import { saveLog } from '@/domain/week/entries';
 
-import { echoDuration } from '../common/input-hints';
-import { EntrySheet, useOpening } from './entry-sheet';
+import { durationHint } from '../common/input-hints';
+import { EntrySheet, useEntryParams } from './entry-sheet';
 
 export function LogSheet() {
-  const { records, entry, areaId, date, opening } = useOpening('timeLogs');
+  const { records, entry, areaId, date, params } = useEntryParams('timeLogs');
   const areas = choosableAreas(records, entry?.areaId);
   const area = areas.length === 1 ? areas[0] : findArea({ areas }, entry?.areaId ?? areaId);
   const form = useForm({
@@ -29,7 +29,7 @@ export function LogSheet() {
   return (
     <EntrySheet
       title={entry ? 'Edit log' : 'Log time'}
-      opening={opening}
+      params={params}
       form={form}
       command={saveLog}
       action="log_time"
@@ -57,7 +57,7 @@ export function LogSheet() {
             label="Time spent"
             placeholder="Minutes"
             hint="Such as 45, 1:30 or 1h 15m"
-            echo={echoDuration}
+            hintFor={durationHint}
             autoFocus
             selectTextOnFocus
             onSubmitEditing={save}

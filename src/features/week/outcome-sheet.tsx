@@ -11,11 +11,11 @@ import { earlierDay } from '@/domain/model/calendar';
 import { saveOutcome } from '@/domain/week/entries';
 import { newestOutcome } from '@/domain/week/outcome';
 
-import { echoAmount } from '../common/input-hints';
-import { EntrySheet, useOpening } from './entry-sheet';
+import { amountHint } from '../common/input-hints';
+import { EntrySheet, useEntryParams } from './entry-sheet';
 
 export function OutcomeSheet() {
-  const { records, entry, date, opening } = useOpening('outcomeEntries');
+  const { records, entry, date, params } = useEntryParams('outcomeEntries');
   const { measureName, measureUnit } = entry?.formerMeasure ?? records.goal;
   const last = entry ? undefined : newestOutcome(records);
   const form = useForm({
@@ -23,7 +23,7 @@ export function OutcomeSheet() {
     defaultValues: { value: editableNumber(entry?.value), date },
   });
 
-  const day = earlierDay(useWatch({ control: form.control, name: 'date' }), opening.today);
+  const day = earlierDay(useWatch({ control: form.control, name: 'date' }), params.today);
   const week = day > records.open.endDate ? nextWeekSpan(records, day) : records.open;
 
   return (
@@ -34,7 +34,7 @@ export function OutcomeSheet() {
           ? `Enter the total so far this week, ${spanText(week)}.`
           : 'Enter where the number stands, not how much it changed.'
       }
-      opening={opening}
+      params={params}
       form={form}
       command={saveOutcome}
       action="record_outcome"
@@ -45,7 +45,7 @@ export function OutcomeSheet() {
           name="value"
           label={measureName}
           hint={last && `Last recorded: ${amountText(last.value, measureUnit)} on ${dayText(last.date)}`}
-          echo={echoAmount(measureUnit)}
+          hintFor={amountHint(measureUnit)}
           autoFocus
           selectTextOnFocus
           onSubmitEditing={save}

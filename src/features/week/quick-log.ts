@@ -1,13 +1,13 @@
 import { create } from 'zustand';
 
 import { announce } from '@/components/accessibility/assistive';
-import { feelLog } from '@/components/controls/haptics';
+import { tapHaptic } from '@/components/controls/haptics';
 import { spokenTime } from '@/domain/format/durations';
 import type { FocusArea, TimeLog } from '@/domain/model/entities';
 import { deleteEntry, logToday } from '@/domain/week/entries';
 import { useApp } from '@/state/store';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 
 const UNDO_MS = 8000;
 
@@ -18,8 +18,8 @@ const openLogs = () => useApp.getState().records?.open.timeLogs ?? [];
 
 export function quickLog(area: FocusArea, minutes: number): void {
   const before = new Set(openLogs());
-  if (!attempt(logToday, { areaId: area.id, minutes }, 'log_time')) return;
-  feelLog();
+  if (!dispatch(logToday, { areaId: area.id, minutes }, 'log_time')) return;
+  tapHaptic();
   announce(`Logged ${spokenTime(minutes)} on ${area.name}`);
   useLastTap.setState({ log: openLogs().find((log) => !before.has(log)) });
   clearTimeout(expiry);
@@ -33,5 +33,5 @@ export function useUndoableLog(areaId: string): TimeLog | undefined {
 }
 
 export function undoQuickLog(log: TimeLog): void {
-  if (attempt(deleteEntry, { list: 'timeLogs', item: log })) announce(`Removed ${spokenTime(log.minutes)}`);
+  if (dispatch(deleteEntry, { list: 'timeLogs', item: log })) announce(`Removed ${spokenTime(log.minutes)}`);
 }

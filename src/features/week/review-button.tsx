@@ -5,14 +5,14 @@ import { clearMessage } from '@/components/overlays/messages';
 import { ask } from '@/components/overlays/questions';
 import { startReview } from '@/domain/review/answers';
 
-import { attempt } from '../common/dispatch';
+import { dispatch } from '../common/dispatch';
 
 const EDIT_INSTEAD = { label: 'Edit the plan instead' };
-const REVIEW_ANYWAY = { label: 'Review it anyway', look: 'outline' } as const;
+const REVIEW_ANYWAY = { label: 'Review it anyway', variant: 'outline' } as const;
 
 function openReview() {
   clearMessage();
-  if (attempt(startReview, undefined, 'start_review')) router.navigate('/review');
+  if (dispatch(startReview, undefined, 'start_review')) router.navigate('/review');
 }
 
 async function warnThenOpen() {
@@ -34,7 +34,7 @@ export function ReviewButton({
   const isSuggested = isStarted || isDue;
   return (
     <Button
-      look={isSuggested ? 'main' : 'wash'}
+      variant={isSuggested ? 'primary' : 'tonal'}
       size={isSuggested ? 'large' : 'small'}
       label={isStarted ? 'Continue review' : 'Start review'}
       iconAfter="arrow-right"

@@ -2,26 +2,26 @@ import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 
 import { Button } from '@/components/controls/button';
-import { NothingYet } from '@/components/feedback/empty-state';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { Grid } from '@/components/layout/grid';
 import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { ListScreen } from '@/components/screens/screen';
 import { spanText } from '@/domain/format/days';
 import { lastVerdict } from '@/domain/history/past-reviews';
 import { timingText } from '@/domain/week/dates';
-import { diaryOf } from '@/domain/week/entry-list';
+import { entryListOf } from '@/domain/week/entry-list';
 import { weekTime } from '@/domain/week/totals';
 import { useToday } from '@/state/store';
 
 import { BackupReminder } from '../backup/backup-reminder';
 import { useRecords } from '../common/use-records';
 import { AreaCard } from './area-card';
-import { DiaryLine } from './entry-list-row';
+import { EntryListRow } from './entry-list-row';
 import { GoalCard } from './goal-card';
 
 const Title = ({ eyebrow }: { eyebrow: string }) => (
   <PageTitle eyebrow={eyebrow} title="This Week" takesFocus={false}>
-    <Button look="chip" size="small" label="Edit plan" onPress={() => router.navigate('/plan')} />
+    <Button variant="chip" size="small" label="Edit plan" onPress={() => router.navigate('/plan')} />
   </PageTitle>
 );
 
@@ -29,7 +29,7 @@ const RecordButtons = () => (
   <Grid cellWidth={155}>
     <Button
       grow
-      look="outline"
+      variant="outline"
       size="small"
       icon="activity"
       label="Record outcome"
@@ -37,7 +37,7 @@ const RecordButtons = () => (
     />
     <Button
       grow
-      look="outline"
+      variant="outline"
       size="small"
       icon="edit-3"
       label="Add change note"
@@ -67,7 +67,7 @@ function Overview() {
 }
 
 const NOTHING_RECORDED = (
-  <NothingYet
+  <EmptyState
     icon="clock"
     message="Nothing recorded yet. Each log, note and outcome will appear here."
     action="Add a time log"
@@ -83,9 +83,11 @@ export function ThisWeekScreen() {
   return (
     <ListScreen
       isUnderTabBar
-      data={isPainted ? diaryOf(open) : []}
+      data={isPainted ? entryListOf(open) : []}
       keyExtractor={(line) => line.key}
-      renderItem={({ item }) => <DiaryLine line={item} areas={areas} unit={goal.measureUnit} today={today} />}
+      renderItem={({ item }) => (
+        <EntryListRow line={item} areas={areas} unit={goal.measureUnit} today={today} />
+      )}
       // Rows further down would still be drawing when the first tap lands.
       windowSize={2}
       whenEmpty={isPainted ? NOTHING_RECORDED : undefined}

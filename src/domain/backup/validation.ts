@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
 
 import { fullDayText } from '../format/days';
-import { counted } from '../format/numbers';
+import { countText } from '../format/numbers';
 import { lengthInDays } from '../model/calendar';
 import type { Review, Week } from '../model/entities';
 import { MAX_ACTIVE_AREAS } from '../model/limits';
@@ -33,7 +33,7 @@ function problemText(issue: z.core.$ZodIssue): string {
 }
 
 /** "in time log 12, “minutes” is over 960". */
-export function fieldFault(issue: z.core.$ZodIssue): string {
+export function fieldError(issue: z.core.$ZodIssue): string {
   const [section, index] = issue.path;
   const list = ROW_LISTS.find((name) => name === section);
   const field = `“${issue.path.findLast((step) => typeof step === 'string')}”`;
@@ -46,8 +46,8 @@ const hasRepeats = (keys: string[]) => new Set(keys).size < keys.length;
 const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 const areaIdsOf = (rows: { areaId: string }[] = []) => rows.map((row) => row.areaId);
 
-function* countFaults(file: BackupFile) {
-  if (file.goals.length !== 1) yield `it has ${counted(file.goals.length, 'goal')} instead of one`;
+function* countErrors(file: BackupFile) {
+  if (file.goals.length !== 1) yield `it has ${countText(file.goals.length, 'goal')} instead of one`;
   const active = activeAreas({ areas: file.focusAreas }).length;
   if (active < 1 || active > MAX_ACTIVE_AREAS)
     yield `it has ${active} active focus areas instead of 1 to ${MAX_ACTIVE_AREAS}`;
@@ -62,14 +62,14 @@ function* countFaults(file: BackupFile) {
   }
 }
 
-function* weekFaults(weeks: Week[]) {
+function* weekErrors(weeks: Week[]) {
   const open = weeks.filter((week) => week.state !== 'closed');
   if (open.length !== 1) yield `it has ${open.length} open weeks instead of one`;
   if (open[0] !== weeks.at(-1)) yield 'a closed week comes after the open one';
   for (const [index, week] of weeks.entries()) {
     const days = lengthInDays(week);
-    const isSound = days >= WEEK_DAYS.min && days <= WEEK_DAYS.max;
-    if (!isSound) yield `the week of ${fullDayText(week.startDate)} has the wrong end date`;
+    const isValid = days >= WEEK_DAYS.min && days <= WEEK_DAYS.max;
+    if (!isValid) yield `the week of ${fullDayText(week.startDate)} has the wrong end date`;
     if (week.startDate <= (weeks[index - 1]?.endDate ?? ''))
       yield `two weeks overlap on ${fullDayText(week.startDate)}`;
   }
@@ -78,7 +78,7 @@ function* weekFaults(weeks: Week[]) {
 const areaListsOf = ({ perAreaJson, progress }: Review) =>
   [perAreaJson, progress?.answers, progress?.draft?.areas].map(areaIdsOf);
 
-function* referenceFaults(file: BackupFile) {
+function* referenceErrors(file: BackupFile) {
   const known = {
     goalId: new Set(idsOf(file.goals)),
     weekId: new Set(idsOf(file.weeks)),
@@ -122,8 +122,8 @@ function* referenceFaults(file: BackupFile) {
 }
 
 /** The first way in which well-formed rows fail to make one history. `file.weeks` is oldest first. */
-export function historyFault(file: BackupFile): string | undefined {
-  for (const faults of [countFaults(file), weekFaults(file.weeks), referenceFaults(file)]) {
+export function historyError(file: BackupFile): string | undefined {
+  for (const faults of [countErrors(file), weekErrors(file.weeks), referenceErrors(file)]) {
     for (const fault of faults) return fault;
   }
   return undefined;
