@@ -21,6 +21,7 @@ const folders = [...Object.keys(mayImport), 'dev'];
 const zones = Object.entries(mayImport).map(([target, allowed]) => ({
   target,
   from: folders.filter((folder) => folder !== target && !allowed.includes(folder)),
+  except: target === 'src/domain' ? ['functions/_shared/exact-change.ts'] : [],
   message: 'See "Layers" in docs/architecture.md.',
 }));
 

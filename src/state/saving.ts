@@ -1,18 +1,13 @@
 import type { Settings } from '@/domain/model/entities';
 import type { StoredDocument } from '@/domain/model/records';
 import type { Result } from '@/domain/model/result';
+import { jobQueue } from '@/storage/job-queue';
 import { phoneStore } from '@/storage/phone-store';
 
 import { useApp } from './store';
 
-let lastJob: Promise<unknown> = Promise.resolve();
+const enqueue = jobQueue();
 let isSaveWaiting = false;
-
-function enqueue<Value>(job: () => Promise<Value>): Promise<Value> {
-  const done = lastJob.then(job);
-  lastJob = done;
-  return done;
-}
 
 /** Saves the state as it is when its turn comes, so a burst of taps makes few writes. */
 export function saveSoon(): void {

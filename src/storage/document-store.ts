@@ -1,6 +1,7 @@
 import type { StoredDocument } from '@/domain/model/records';
 import { accept, refuse, type Result } from '@/domain/model/result';
 
+import { jobQueue } from './job-queue';
 import {
   BLANK_POINTER,
   isFromNewerApp,
@@ -41,7 +42,7 @@ export class DocumentStore {
   private pointerText: string | null = null;
   private written: Written[] = [];
   private erased: string[] = [];
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = jobQueue();
 
   constructor(
     private readonly disk: Disk,
@@ -79,9 +80,7 @@ export class DocumentStore {
     }, UNREADABLE);
 
   private enqueue<Value>(work: () => Promise<Result<Value>>, failure: Result<Value>): Promise<Result<Value>> {
-    const result = this.queue.then(work).catch(() => failure);
-    this.queue = result;
-    return result;
+    return this.queue(work).catch(() => failure);
   }
 
   private storedPointer = () => this.disk.getItem(POINTER_KEY).catch(() => null);

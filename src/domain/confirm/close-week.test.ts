@@ -2,11 +2,13 @@ import { Story } from '@dev/story';
 
 import { recentSlots } from '../history/timeline';
 import { allWeeks } from '../model/records';
-import { calendarNote, recordableDays, reviewableDays } from '../week/dates';
+import { recordableDays, reviewableDays } from '../week/dates';
 import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '../week/entries';
-import { comparisonText, readOutcome } from '../week/outcome';
+import { readOutcome } from '../week/outcome';
 import { totalLogged, weekTime } from '../week/totals';
-import { confirmNextWeek, confirmNotes } from './close-week';
+import { comparisonText } from '../wording/outcome';
+import { calendarNote, confirmNotes } from '../wording/week';
+import { confirmNextWeek } from './close-week';
 
 const planOf = (week) => week.allocations.map((allocation) => allocation.plannedMin);
 const openSpan = ({ records: { open } }) => `${open.startDate} ${open.endDate}`;

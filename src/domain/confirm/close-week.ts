@@ -1,8 +1,6 @@
-import { dayText, namedDayText } from '../format/days';
-import { countText } from '../format/numbers';
 import { withAreas } from '../goal/areas';
 import { AREA_LIMIT_MESSAGE } from '../input/forms';
-import { laterWeekFor, type Day, type Span } from '../model/calendar';
+import type { Span } from '../model/calendar';
 import type { PlanComparison, PlanName, Review } from '../model/entities';
 import { MAX_ACTIVE_AREAS } from '../model/limits';
 import type { Command, Dated, Now, Records, WeekRecord } from '../model/records';
@@ -10,31 +8,11 @@ import { accept, refuse } from '../model/result';
 import { comparedPlans } from '../plan/comparison';
 import { continuing, nextPlan, sourceOf } from '../plan/next-plan';
 import { answersOf, progressOf, reviewOf, unansweredBefore } from '../review/answers';
-import { bridgeNote, hasBegun } from '../week/dates';
+import { nextWeekSpan } from '../week/dates';
 import { entriesOf } from '../week/entries';
 import { allocate, newWeek } from '../week/new-week';
 import { budgetOf, isLate } from '../week/totals';
 import { evidenceText } from '../wording/evidence';
-
-export const nextWeekSpan = ({ goal, open }: Records, today: Day): Span =>
-  laterWeekFor(today, open, goal.weekStartDay);
-
-/** What the user should know of the calendar before confirming. */
-export function confirmNotes(records: Records, today: Day): string[] {
-  const { open } = records;
-  const next = nextWeekSpan(records, today);
-  const late = entriesOf(open).filter(({ item }) => isLate(open, item));
-  const destination = late.every(({ item }) => item.date >= next.startDate)
-    ? 'the new week'
-    : 'the weeks they are dated in';
-  return [
-    !hasBegun(next, today) &&
-      `The new week opens now and starts on ${namedDayText(next.startDate)}. What you record before then counts toward it.`,
-    late.length > 0 &&
-      `${countText(late.length, 'record')} dated after ${dayText(open.endDate)} will move to ${destination}.`,
-    bridgeNote(next),
-  ].filter((note) => typeof note === 'string');
-}
 
 function completedReview(records: Records, now: Now): Review {
   const { id, weekId, aiDraftStatus } = reviewOf(records, now);

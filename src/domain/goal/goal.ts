@@ -40,3 +40,12 @@ export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (re
     },
   });
 };
+
+export type FigureName = 'baseline' | 'target';
+
+/** For a different measure: a baseline or target that was not retyped belongs to the old one. */
+export const withoutOldFigures = (edit: GoalInput, retyped: ReadonlySet<FigureName>): GoalInput => ({
+  ...edit,
+  baseline: retyped.has('baseline') ? edit.baseline : undefined,
+  target: retyped.has('target') ? edit.target : undefined,
+});

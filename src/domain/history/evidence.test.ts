@@ -2,8 +2,9 @@ import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
 import { shiftDay } from '../model/calendar';
-import { comparisonText, reachesTarget, readOutcome, trendOf } from '../week/outcome';
+import { reachesTarget, readOutcome, trendOf } from '../week/outcome';
 import { DISCLAIMER, evidenceText, patternSentence } from '../wording/evidence';
+import { comparisonText } from '../wording/outcome';
 import { pearson } from './correlation';
 import { evidenceFor } from './evidence';
 

@@ -1,10 +1,11 @@
 import type { PlanLine, PlanName, Progress } from '../model/entities';
 import { rowFor, type Command, type Records } from '../model/records';
-import { changeProgress, progressOf } from '../review/answers';
+import { changeProgress, continuingCount, progressOf } from '../review/answers';
 import { fitToBudget, stepOnGrid } from './allocation';
 import { atBudget, nextPlan } from './next-plan';
 
-export const MIN_AREAS_TO_COMPARE = 2;
+/** It takes two areas to move time between. */
+export const canCompare = (records: Records): boolean => continuingCount(records) >= 2;
 
 /** Plans A and B, each at the budget. Until one is edited, both are the plan on screen. */
 export function comparedPlans(records: Records): NonNullable<Progress['comparison']> {

@@ -3,6 +3,7 @@ import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
 import { totalPlanned } from '../week/totals';
+import { explainRow } from '../wording/plan';
 import {
   choosePlan,
   comparedPlans,
@@ -10,7 +11,7 @@ import {
   restartComparison,
   stepComparedPlan,
 } from './comparison';
-import { explainRow, remedyFor } from './explanation';
+import { remedyFor } from './explanation';
 import {
   editNextPlan,
   fitNextPlan,

@@ -1,6 +1,7 @@
 import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
+import { hintReason } from '../wording/hints';
 import { answersOf, goToStep, progressOf, startReview } from './answers';
 import { hasFreeDraft, receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
 import { hintFor, takeHints } from './hints';
@@ -50,7 +51,7 @@ describe('hints', () => {
       return given;
     });
     expect(hints.map((given) => given.decision)).toEqual(['test', 'keep', 'test', 'test', 'stop']);
-    expect(hints.at(-1).reason).toBe('impact 3, guess not held in three reviews running');
+    expect(hintReason(hints.at(-1))).toBe('impact 3, guess not held in three reviews running');
   });
 
   test('one command takes them all', () => {

@@ -1,16 +1,9 @@
 import { pastReviews } from '../history/past-reviews';
-import type { Check, Decision } from '../model/entities';
+import type { Verdict } from '../model/entities';
 import { rowFor, runEach, type Command, type Records } from '../model/records';
 import { answerArea, answersOf, type Answer } from './answers';
 
-export type Hint = { decision: Decision; reason: string };
-
-const CHECK_REASONS: Record<Check, string> = {
-  held: 'guess held',
-  partly: 'guess partly held',
-  not_held: 'guess not held',
-  too_early: 'too early to tell',
-};
+export type Hint = Pick<Verdict, 'decision' | 'impact' | 'hypothesisCheck'> & { isThirdFailure?: boolean };
 
 function failedLastTwoReviews(records: Records, areaId: string): boolean {
   const [last, beforeLast] = pastReviews(records.closed);
@@ -23,15 +16,15 @@ function failedLastTwoReviews(records: Records, areaId: string): boolean {
 export function hintFor(records: Records, answer: Answer): Hint | undefined {
   const { impact, hypothesisCheck } = answer.own;
   if (!impact || !hypothesisCheck) return undefined;
-  const reason = `impact ${impact}, ${CHECK_REASONS[hypothesisCheck]}`;
+  const given = { impact, hypothesisCheck };
   const notHeld = hypothesisCheck === 'not_held';
 
-  if (notHeld && impact <= 2) return { decision: 'stop', reason };
+  if (notHeld && impact <= 2) return { decision: 'stop', ...given };
   if (notHeld && impact === 3 && failedLastTwoReviews(records, answer.area.id)) {
-    return { decision: 'stop', reason: `${reason} in three reviews running` };
+    return { decision: 'stop', ...given, isThirdFailure: true };
   }
-  if (hypothesisCheck === 'held' && impact >= 4) return { decision: 'grow', reason };
-  return { decision: notHeld || impact <= 2 ? 'test' : 'keep', reason };
+  if (hypothesisCheck === 'held' && impact >= 4) return { decision: 'grow', ...given };
+  return { decision: notHeld || impact <= 2 ? 'test' : 'keep', ...given };
 }
 
 /** The hints that differ from the decisions as they stand. */

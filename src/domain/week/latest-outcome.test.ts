@@ -1,8 +1,16 @@
 import { Story } from '@dev/story';
 
+import { latestOutcomeText } from '../wording/outcome';
 import { latestOutcome } from './latest-outcome';
 
-const latest = (story) => latestOutcome(story.records, story.today);
+function latest({ records, today }) {
+  const found = latestOutcome(records, today);
+  return {
+    label: latestOutcomeText(records.goal, found),
+    change: found.reading?.change,
+    isTargetReached: found.isTargetReached,
+  };
+}
 const secondWeek = (goal, firstValue) =>
   Story.setUp('2027-01-10', { measureUnit: 'calls', ...goal })
     .outcome(firstValue)

@@ -1,12 +1,8 @@
-import { dayText } from '../format/days';
-import { amountText, countText, numberText, signedText } from '../format/numbers';
 import { exactChange } from '../model/arithmetic';
 import { weeksApart, type Day } from '../model/calendar';
 import type { Goal, OutcomeEntry, Week } from '../model/entities';
 import { allWeeks, type Records, type WeekRecord } from '../model/records';
 import { isLate } from './totals';
-
-export const NO_PREVIOUS_WEEK = 'No previous week yet';
 
 export const hasCurrentMeasure = (goal: Goal, week: Week): boolean =>
   week.endDate >= (goal.measureSince ?? '');
@@ -56,22 +52,6 @@ export function readOutcome(records: Records, week: WeekRecord): OutcomeReading 
     before: { value: last.value, endDate: lastRecorded.endDate, weeksAgo: weeksApart(lastRecorded, week) },
     change: value === undefined ? undefined : exactChange(last.value, value),
   };
-}
-
-/** What the week is set against: "7 the week before", "+400 since 21 Mar (4 weeks)". */
-export function comparisonText({ isFirstWeek, before, change }: OutcomeReading): string {
-  if (!before) return isFirstWeek ? NO_PREVIOUS_WEEK : 'No earlier value recorded';
-  if (before.weeksAgo === 1) return `${numberText(before.value)} the week before`;
-  const gap = countText(before.weeksAgo, 'week');
-  return change === undefined
-    ? `${numberText(before.value)} on ${dayText(before.endDate)} (${gap} before)`
-    : `${signedText(change)} since ${dayText(before.endDate)} (${gap})`;
-}
-
-/** "9 meetings · +2". A change across missed weeks says how many. */
-export function chipText(value: number, unit: string, { change, before }: OutcomeReading): string {
-  const gap = before && before.weeksAgo > 1 ? ` in ${countText(before.weeksAgo, 'week')}` : '';
-  return `${amountText(value, unit)}${change ? ` · ${signedText(change)}${gap}` : ''}`;
 }
 
 /** The newest value of the current measure, whichever week it is in. */

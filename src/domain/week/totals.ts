@@ -1,4 +1,3 @@
-import { timeText } from '../format/durations';
 import { sum, sumOf } from '../model/arithmetic';
 import type { FocusArea } from '../model/entities';
 import { memoize } from '../model/memoize';
@@ -54,14 +53,6 @@ export const timeAcross = (weeks: WeekRecord[], area: FocusArea): number =>
 
 export const budgetOf = ({ goal }: Pick<Records, 'goal'>, week: WeekRecord): number =>
   week.budgetMin ?? goal.weeklyBudgetMin;
-
-/** "45m left" while the week runs, "45m under" when looking back. */
-export function againstPlanText({ plannedMin, loggedMin }: AreaTime, short: 'left' | 'under'): string {
-  if (plannedMin === 0) return 'Unplanned';
-  if (loggedMin === 0 && short === 'under') return 'No time logged';
-  if (loggedMin === plannedMin) return 'As planned';
-  return `${timeText(Math.abs(plannedMin - loggedMin))} ${loggedMin > plannedMin ? 'over' : short}`;
-}
 
 export const totalPlanned = (rows: readonly { plannedMin: number }[]): number =>
   sumOf(rows, (row) => row.plannedMin);

@@ -5,7 +5,8 @@ import { isConstant, MIN_PAIRS } from '../history/correlation';
 import { evidenceFor, type AreaEvidence, type Pattern } from '../history/evidence';
 import type { Goal } from '../model/entities';
 import type { Records } from '../model/records';
-import { comparisonText, readOutcome } from '../week/outcome';
+import { readOutcome } from '../week/outcome';
+import { comparisonText } from './outcome';
 
 export const DISCLAIMER =
   'This only organises what you entered. It shows no cause and effect and guarantees no result.';

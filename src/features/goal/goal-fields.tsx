@@ -10,6 +10,7 @@ import { Card, Divider } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { WEEKDAY_NAMES } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
+import type { FigureName } from '@/domain/goal/goal';
 import { BUDGET_FIELD, readDuration } from '@/domain/input/duration-reader';
 import type { GoalInput, TypedGoal } from '@/domain/input/forms';
 import { clamp } from '@/domain/model/arithmetic';
@@ -32,7 +33,6 @@ const START_DAYS = ([1, 2, 3, 4, 5, 6, 0] as const).map((value) => ({
   spoken: WEEKDAY_NAMES[value],
 }));
 
-export type FigureName = 'baseline' | 'target';
 type MeasureProps = Props & { onFigureTyped: (name: FigureName) => void };
 
 function MeasureCard({ form: { control, setValue }, onFigureTyped }: MeasureProps) {

@@ -7,12 +7,12 @@ import { PageTitle } from '@/components/layout/page-title';
 import { ask } from '@/components/overlays/questions';
 import { BackButton, useSaveAndLeave } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
-import { changesMeasure, editGoal } from '@/domain/goal/goal';
+import { changesMeasure, editGoal, withoutOldFigures, type FigureName } from '@/domain/goal/goal';
 import { asTypedGoal, goalForm } from '@/domain/input/forms';
 
 import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
-import { GoalFields, type FigureName } from './goal-fields';
+import { GoalFields } from './goal-fields';
 
 const RENAMED = { label: 'The same number, renamed', isNewMeasure: false };
 const DIFFERENT = { label: 'A different number', variant: 'outline', isNewMeasure: true } as const;
@@ -32,9 +32,7 @@ export function GoalScreen() {
     const reply = changesMeasure(goal, edited) ? await ask(MEASURE_QUESTION, [RENAMED, DIFFERENT]) : RENAMED;
     if (!reply) return;
     const { isNewMeasure } = reply;
-    // A figure left untouched belongs to the old number, and would make nonsense of a new one.
-    const figure = (name: FigureName) => (isNewMeasure && !typedFigures.has(name) ? undefined : edited[name]);
-    const changed = { ...edited, baseline: figure('baseline'), target: figure('target') };
+    const changed = isNewMeasure ? withoutOldFigures(edited, typedFigures) : edited;
     saveAndLeave(() => dispatch(editGoal, { goal: changed, isNewMeasure }, 'edit_goal'));
   });
 

@@ -4,8 +4,7 @@ import { Notice } from '@/components/feedback/notice';
 import { RowCard } from '@/components/layout/card';
 import { RANGE_WEEKS } from '@/domain/history/timeline';
 import type { Records } from '@/domain/model/records';
-import { MIN_AREAS_TO_COMPARE } from '@/domain/plan/comparison';
-import { continuingCount } from '@/domain/review/answers';
+import { canCompare } from '@/domain/plan/comparison';
 
 import type { Benefit } from './gate';
 
@@ -35,7 +34,7 @@ function nothingToShow(records: Records, wanted?: string): string | undefined {
   if (wanted === 'trends' && records.closed.length < RANGE_WEEKS.min) {
     return `The multi-week review has nothing to show yet: it needs ${RANGE_WEEKS.min} closed weeks, and you have ${records.closed.length}.`;
   }
-  if (wanted === 'compare' && continuingCount(records) < MIN_AREAS_TO_COMPARE) {
+  if (wanted === 'compare' && !canCompare(records)) {
     return 'There is nothing to compare yet: it takes two areas to move time between.';
   }
   return undefined;

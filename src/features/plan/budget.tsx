@@ -4,7 +4,7 @@ import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { confirm } from '@/components/overlays/questions';
 import { timeText } from '@/domain/format/durations';
-import { budgetGapText } from '@/domain/plan/explanation';
+import { budgetGapText } from '@/domain/wording/plan';
 
 type Total = { totalMin: number; budgetMin: number };
 

@@ -10,9 +10,10 @@ import { MOTION_MS } from '@/components/theme/shape';
 import { hasRoom } from '@/domain/goal/areas';
 import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
 import type { Records } from '@/domain/model/records';
-import { explainRow, remedyFor } from '@/domain/plan/explanation';
+import { remedyFor } from '@/domain/plan/explanation';
 import { fitNextPlan, nextPlan, resetNextPlan } from '@/domain/plan/next-plan';
 import { totalPlanned } from '@/domain/week/totals';
+import { explainRow } from '@/domain/wording/plan';
 
 import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';

@@ -9,13 +9,15 @@ import { confirm } from '@/components/overlays/questions';
 import { useHardwareBack } from '@/components/screens/hardware-back';
 import { StepButtons } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
-import { confirmNextWeek, confirmNotes, nextWeekSpan } from '@/domain/confirm/close-week';
+import { confirmNextWeek } from '@/domain/confirm/close-week';
 import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import { movedMinutes } from '@/domain/plan/explanation';
 import { continuing, nextPlan, previewRows } from '@/domain/plan/next-plan';
 import { progressOf } from '@/domain/review/answers';
+import { nextWeekSpan } from '@/domain/week/dates';
 import { totalPlanned } from '@/domain/week/totals';
+import { confirmNotes } from '@/domain/wording/week';
 import { useApp, useToday } from '@/state/store';
 import { useAccess } from '@/state/subscription';
 

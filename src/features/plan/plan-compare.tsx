@@ -9,12 +9,12 @@ import { confirm } from '@/components/overlays/questions';
 import { timeText } from '@/domain/format/durations';
 import { evidenceFor } from '@/domain/history/evidence';
 import type { PlanName } from '@/domain/model/entities';
-import { rowFor, type Records } from '@/domain/model/records';
+import { rowFor } from '@/domain/model/records';
 import {
+  canCompare,
   choosePlan,
   comparedPlans,
   hasUncomparedEdits,
-  MIN_AREAS_TO_COMPARE,
   restartComparison,
 } from '@/domain/plan/comparison';
 import { continuing, previewRows } from '@/domain/plan/next-plan';
@@ -30,8 +30,6 @@ import { addForNextWeek } from './next-plan-editor';
 import { PlanBar } from './plan-bar';
 
 const PLAN_NAMES = ['A', 'B'] as const;
-
-const canCompare = (records: Records) => continuing(previewRows(records)).length >= MIN_AREAS_TO_COMPARE;
 
 export function PlanCompare() {
   const records = useRecords();

@@ -16,11 +16,11 @@ import { amountText, signedText } from '@/domain/format/numbers';
 import { areaWeek } from '@/domain/history/playbook';
 import type { PlanComparison } from '@/domain/model/entities';
 import { rowFor, type Records, type WeekRecord } from '@/domain/model/records';
-import { bridgeNote } from '@/domain/week/dates';
 import { entryListOf } from '@/domain/week/entry-list';
 import { measureOf, readOutcome } from '@/domain/week/outcome';
 import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
 import { DISCLAIMER } from '@/domain/wording/evidence';
+import { bridgeNote } from '@/domain/wording/week';
 import { useToday } from '@/state/store';
 
 import { AiSummary } from '../ai/ai-summary';

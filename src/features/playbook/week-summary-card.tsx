@@ -11,8 +11,9 @@ import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS } from '@/domain/format/labels';
 import { DECISIONS } from '@/domain/model/entities';
 import type { Records, WeekRecord } from '@/domain/model/records';
-import { chipText, hasCurrentMeasure, measureOf, readOutcome } from '@/domain/week/outcome';
+import { hasCurrentMeasure, measureOf, readOutcome } from '@/domain/week/outcome';
 import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
+import { chipText } from '@/domain/wording/outcome';
 import { useToday } from '@/state/store';
 
 import { OutcomeBadge } from '../common/outcome-badge';

@@ -9,6 +9,7 @@ import type { Records } from '@/domain/model/records';
 import { answerArea, answersOf, type Answer } from '@/domain/review/answers';
 import { hintFor, takeHints, untakenHints } from '@/domain/review/hints';
 import { areaTime } from '@/domain/week/totals';
+import { hintReason } from '@/domain/wording/hints';
 
 import { dispatch, dispatchDecision } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
@@ -16,7 +17,7 @@ import { AnswerCard } from './answer-card';
 function recap(records: Records, answer: Answer): string | undefined {
   const { impact, hypothesisCheck } = answer;
   const hint = hintFor(records, answer);
-  if (hint) return `Hint: ${DECISION_WORDS[hint.decision]} · ${hint.reason}`;
+  if (hint) return `Hint: ${DECISION_WORDS[hint.decision]} · ${hintReason(hint)}`;
   return impact && hypothesisCheck && verdictText({ impact, hypothesisCheck });
 }
 

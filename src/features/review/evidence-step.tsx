@@ -13,8 +13,9 @@ import { percentText, signedText } from '@/domain/format/numbers';
 import { comparableWeeks, evidenceFor, MIN_CLOSED_WEEKS, type AreaEvidence } from '@/domain/history/evidence';
 import type { Records } from '@/domain/model/records';
 import { progressOf } from '@/domain/review/answers';
-import { NO_PREVIOUS_WEEK, readOutcome } from '@/domain/week/outcome';
+import { readOutcome } from '@/domain/week/outcome';
 import { DISCLAIMER, PATTERN_WORDS, patternSentence } from '@/domain/wording/evidence';
+import { NO_PREVIOUS_WEEK } from '@/domain/wording/outcome';
 
 import { AiSummary } from '../ai/ai-summary';
 import { PatternWeeks } from './pattern-weeks';

@@ -14,14 +14,8 @@ import { exactChange } from '@/domain/model/arithmetic';
 import type { Goal } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
 import { reviewableDays } from '@/domain/week/dates';
-import {
-  comparisonText,
-  measuredWeeks,
-  outcomeOf,
-  reachesTarget,
-  readOutcome,
-  trendOf,
-} from '@/domain/week/outcome';
+import { measuredWeeks, outcomeOf, reachesTarget, readOutcome, trendOf } from '@/domain/week/outcome';
+import { comparisonText } from '@/domain/wording/outcome';
 import { useToday } from '@/state/store';
 
 import { OutcomeBadge } from '../common/outcome-badge';

@@ -11,8 +11,8 @@ import { RowCard } from '@/components/layout/card';
 import { dayText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import type { Records } from '@/domain/model/records';
-import { shortWeekNote } from '@/domain/week/dates';
-import { againstPlanText, totalLate, totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
+import { totalLate, totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
+import { againstPlanText, shortWeekNote } from '@/domain/wording/week';
 
 export function TimeStep({ records }: { records: Records }) {
   const { open } = records;

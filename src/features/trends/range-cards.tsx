@@ -14,16 +14,13 @@ import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS } from '@/domain/format/labels';
 import { countText, percentText, signedText } from '@/domain/format/numbers';
 import { verdictIn } from '@/domain/history/playbook';
+import { areasIn, rangeTotals } from '@/domain/history/range';
 import { outcomePoints, weeksIn, type Slot } from '@/domain/history/timeline';
-import { exactChange, sum, sumOf } from '@/domain/model/arithmetic';
 import { DECISIONS } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
-import { timeAcross, tookPart, totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
+import { timeAcross, weekTime } from '@/domain/week/totals';
 
 type Props = { records: Records; slots: Slot[] };
-
-const areasIn = ({ records, slots }: Props) =>
-  records.areas.filter((area) => weeksIn(slots).some((week) => tookPart(week, area)));
 
 const Heading = ({ children }: { children: string }) => (
   <Text role="heading" aria-level={2} variant="eyebrow">
@@ -32,21 +29,17 @@ const Heading = ({ children }: { children: string }) => (
 );
 
 export function RangeStats({ records, slots }: Props) {
-  const weeks = weeksIn(slots);
-  const [first, ...later] = outcomePoints(records.goal, slots).flatMap((point) => point.value ?? []);
-  const last = later.at(-1);
-  const loggedMin = sum(weeks.map(totalLogged));
-  const plannedMin = sumOf(weeks, (week) => totalPlanned(week.allocations));
+  const { change, loggedMin, ofPlan } = rangeTotals(records.goal, slots);
   return (
     <Card>
       <Stats
         stats={[
-          first === undefined || last === undefined
+          change === undefined
             ? { ...NO_STAT, label: 'change not recorded' }
-            : { value: signedText(exactChange(first, last)), label: 'first to last' },
+            : { value: signedText(change), label: 'first to last' },
           timeStat(loggedMin, 'logged'),
-          plannedMin > 0
-            ? { value: percentText(loggedMin / plannedMin), label: 'of plan' }
+          ofPlan !== undefined
+            ? { value: percentText(ofPlan), label: 'of plan' }
             : { ...NO_STAT, label: 'unplanned' },
         ]}
       />
@@ -92,7 +85,7 @@ export const TimeCard = ({ records, slots }: Props) => (
     <StackedTimeChart
       weeks={slots.map(({ week, ...span }) => ({ ...span, times: week && weekTime(records, week) }))}
     />
-    <Legend areas={areasIn({ records, slots })} />
+    <Legend areas={areasIn(records, slots)} />
   </Card>
 );
 
@@ -101,7 +94,7 @@ export function DecisionsCard({ records, slots }: Props) {
   return (
     <Card>
       <Heading>Decisions</Heading>
-      {areasIn({ records, slots }).map((area) => {
+      {areasIn(records, slots).map((area) => {
         const decisions = slots.map(({ week }) => week && verdictIn(week, area)?.decision);
         const spoken = slots.map((slot, place) => {
           const decision = decisions[place];

@@ -16,7 +16,8 @@ import { useIsCompact } from '@/components/theme/widths';
 import { spokenTime, timeText } from '@/domain/format/durations';
 import { collapseSpaces } from '@/domain/input/plain-text';
 import type { FocusArea, ReviewArea } from '@/domain/model/entities';
-import { againstPlanText, type AreaTime } from '@/domain/week/totals';
+import type { AreaTime } from '@/domain/week/totals';
+import { againstPlanText } from '@/domain/wording/week';
 
 import { quickLog, undoQuickLog, useUndoableLog } from './quick-log';
 

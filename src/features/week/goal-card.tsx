@@ -14,14 +14,16 @@ import { numberText } from '@/domain/format/numbers';
 import type { Day } from '@/domain/model/calendar';
 import type { Goal } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
-import { calendarNote, hasBegun, isReviewDue } from '@/domain/week/dates';
+import { hasBegun, isReviewDue } from '@/domain/week/dates';
 import { latestOutcome, type LatestOutcome } from '@/domain/week/latest-outcome';
 import { totalPlanned, weekTime } from '@/domain/week/totals';
+import { latestOutcomeText } from '@/domain/wording/outcome';
+import { calendarNote } from '@/domain/wording/week';
 
 import { OutcomeBadge } from '../common/outcome-badge';
 import { ReviewButton } from './review-button';
 
-const GoalAndOutcome = ({ goal, label, change, isTargetReached }: LatestOutcome & { goal: Goal }) => (
+const GoalAndOutcome = ({ goal, ...latest }: LatestOutcome & { goal: Goal }) => (
   <Pressable
     accessibilityHint="Records an outcome"
     onPress={() => router.navigate('/outcome')}
@@ -29,8 +31,8 @@ const GoalAndOutcome = ({ goal, label, change, isTargetReached }: LatestOutcome 
   >
     <Text variant="heading">{goal.title}</Text>
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <OutcomeBadge goal={goal} change={change} label={label} />
-      {isTargetReached ? (
+      <OutcomeBadge goal={goal} change={latest.reading?.change} label={latestOutcomeText(goal, latest)} />
+      {latest.isTargetReached ? (
         <Badge tone="success" icon="award" label="Target reached" />
       ) : (
         goal.target !== undefined && <Text variant="detail">{`target ${numberText(goal.target)}`}</Text>

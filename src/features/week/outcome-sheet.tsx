@@ -3,11 +3,11 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { FormField } from '@/components/fields/form-field';
 import { KEYPADS } from '@/components/fields/text-field';
-import { nextWeekSpan } from '@/domain/confirm/close-week';
 import { dayText, spanText } from '@/domain/format/days';
 import { amountText, editableNumber } from '@/domain/format/numbers';
 import { outcomeForm } from '@/domain/input/forms';
 import { earlierDay } from '@/domain/model/calendar';
+import { nextWeekSpan } from '@/domain/week/dates';
 import { saveOutcome } from '@/domain/week/entries';
 import { newestOutcome } from '@/domain/week/outcome';
 

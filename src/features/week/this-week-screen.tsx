@@ -8,9 +8,9 @@ import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { ListScreen } from '@/components/screens/screen';
 import { spanText } from '@/domain/format/days';
 import { lastVerdict } from '@/domain/history/past-reviews';
-import { timingText } from '@/domain/week/dates';
 import { entryListOf } from '@/domain/week/entry-list';
 import { weekTime } from '@/domain/week/totals';
+import { timingText } from '@/domain/wording/week';
 import { useToday } from '@/state/store';
 
 import { BackupReminder } from '../backup/backup-reminder';

@@ -1,4 +1,5 @@
 import type { DraftRecords } from '../_shared/contract/draft.ts';
+import { exactChange } from '../_shared/exact-change.ts';
 
 type Measure = DraftRecords['measure'];
 type Reading = { weekOf: string; value: number };
@@ -21,17 +22,6 @@ export type OutcomeFigures = Measure & {
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-function decimalPlaces(value: number): number {
-  const [digits = '', exponent = '0'] = value.toExponential().split('e');
-  return (digits.split('.')[1]?.length ?? 0) - Number(exponent);
-}
-
-// Rounded to the precision entered, or 0.3 less 0.1 would reach the model as 0.19999999999999998.
-function difference(from: number, to: number): number {
-  const places = Math.min(100, Math.max(0, decimalPlaces(from), decimalPlaces(to)));
-  return Number((to - from).toFixed(places));
-}
-
 function directionOf(amount: number, { lowerIsBetter }: Measure): OutcomeChange['direction'] {
   if (amount === 0) return 'unchanged';
   const fell = amount < 0;
@@ -42,7 +32,7 @@ function changeAcross(readings: Reading[], measure: Measure): OutcomeChange | nu
   const [first, ...later] = readings;
   const last = later.at(-1);
   if (!first || !last) return null;
-  const amount = difference(first.value, last.value);
+  const amount = exactChange(first.value, last.value);
   return {
     from: first.value,
     to: last.value,
@@ -54,7 +44,7 @@ function changeAcross(readings: Reading[], measure: Measure): OutcomeChange | nu
 
 function leftToTarget(latest: Reading | undefined, { target, lowerIsBetter }: Measure): number | null {
   if (!latest || target === undefined) return null;
-  return Math.max(0, lowerIsBetter ? difference(target, latest.value) : difference(latest.value, target));
+  return Math.max(0, lowerIsBetter ? exactChange(target, latest.value) : exactChange(latest.value, target));
 }
 
 export function outcomeFigures({ measure, weeks }: DraftRecords): OutcomeFigures {
