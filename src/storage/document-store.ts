@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '@/domain/model/migrations';
 import type { StoredDocument } from '@/domain/model/records';
 import { accept, refuse, type Result } from '@/domain/model/result';
 
@@ -11,7 +12,6 @@ import {
   keysNamedBy,
   parsePointer,
   POINTER_KEY,
-  STORAGE_VERSION,
   type Pointer,
   type Version,
 } from './pointer';
@@ -87,11 +87,16 @@ export class DocumentStore {
 
   private sliceKeys = async () => (await this.disk.getAllKeys()).filter(isSliceKey);
 
-  private async readVersion(version: Version): Promise<StoredDocument> {
+  private async readVersion(version: Version, format: number): Promise<StoredDocument> {
     const slices = new Map(await this.disk.multiGet(version.flat()));
     if (version.flat().some((key) => !slices.get(key))) throw new Error('A slice is missing.');
-    const document = fromSections(version.map((keys) => keys.map((key) => slices.get(key)).join('')));
-    this.written = toSections(document).map((section, index) => ({ section, keys: version[index] ?? [] }));
+    const document = fromSections(
+      version.map((keys) => keys.map((key) => slices.get(key)).join('')),
+      format,
+    );
+    // Sections in an older format are all written afresh by the next save.
+    const reusable = format === FORMAT_VERSION ? toSections(document) : [];
+    this.written = reusable.map((section, index) => ({ section, keys: version[index] ?? [] }));
     return document;
   }
 
@@ -102,14 +107,14 @@ export class DocumentStore {
     if (this.pointerText !== null && isFromNewerApp(this.pointerText)) return FROM_NEWER_APP;
     const pointer = this.pointerText === null ? BLANK_POINTER : parsePointer(this.pointerText);
 
-    const { current, lastGood, setAside } = pointer;
-    const document = current && (await this.readVersion(current).catch(() => undefined));
+    const { format, current, lastGood, setAside } = pointer;
+    const document = current && (await this.readVersion(current, format).catch(() => undefined));
     if (document || !current) {
       this.pointer = pointer;
       return accept({ document, fellBack: false });
     }
     if (!lastGood) return UNREADABLE;
-    const older = await this.readVersion(lastGood);
+    const older = await this.readVersion(lastGood, format);
     this.pointer = {
       ...BLANK_POINTER,
       current: lastGood,
@@ -147,7 +152,7 @@ export class DocumentStore {
         ? present
         : [...new Set([...present, ...keysMentionedIn(foundText), add(foundText)])];
     const pointer = {
-      format: STORAGE_VERSION,
+      format: FORMAT_VERSION,
       current: written.map(({ keys }) => keys),
       lastGood: intent === 'save' ? previous?.current : undefined,
       setAside: previous?.setAside ?? unread(),

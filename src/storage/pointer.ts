@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 
+import { FORMAT_VERSION } from '@/domain/model/migrations';
+
 export const KEY_PREFIX = 'weekvane/';
 export const POINTER_KEY = `${KEY_PREFIX}pointer`;
-export const STORAGE_VERSION = 1;
 
 /** For each section of the document, the keys of its slices. */
 const versionSchema = z.array(z.array(z.string()));
@@ -18,10 +19,10 @@ const pointerSchema = z.object({
 export type Version = z.infer<typeof versionSchema>;
 export type Pointer = z.infer<typeof pointerSchema>;
 
-export const BLANK_POINTER: Pointer = { format: STORAGE_VERSION, setAside: [] };
+export const BLANK_POINTER: Pointer = { format: FORMAT_VERSION, setAside: [] };
 
 export const isFromNewerApp = (text: string): boolean =>
-  z.pick(pointerSchema, { format: true }).parse(JSON.parse(text)).format > STORAGE_VERSION;
+  z.pick(pointerSchema, { format: true }).parse(JSON.parse(text)).format > FORMAT_VERSION;
 
 export const parsePointer = (text: string): Pointer => pointerSchema.parse(JSON.parse(text));
 

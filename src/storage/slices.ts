@@ -2,7 +2,8 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import * as z from 'zod/mini';
 
 import { focusAreaSchema, goalSchema, settingsSchema } from '@/domain/model/entities';
-import { weekRecordSchema, type StoredDocument } from '@/domain/model/records';
+import { migrate } from '@/domain/model/migrations';
+import { weekRecordSchema, type NoFields, type StoredDocument } from '@/domain/model/records';
 
 export type Disk = Pick<
   AsyncStorageStatic,
@@ -14,12 +15,13 @@ const MAX_SLICE_LENGTH = 250_000;
 // A quarter's closed weeks share a section, which keeps the pointer small and a launch to few reads.
 const WEEKS_PER_SECTION = 13;
 
-const headSchema = z.union([
-  z.tuple([settingsSchema]),
-  z.tuple([settingsSchema, goalSchema, z.array(focusAreaSchema)]),
-]);
+const headSchema = z.object({
+  settings: settingsSchema,
+  goal: z.optional(goalSchema),
+  areas: z.optional(z.array(focusAreaSchema)),
+});
 // Compiled, since every launch checks every week.
-const weeksSchema = z.compile(z.array(weekRecordSchema));
+const weeksSchema = z.compile(z.object({ weeks: z.array(weekRecordSchema) }));
 
 /** Parts of the document that are written together. A section is unchanged while its parts are the same objects. */
 export type Section = readonly object[];
@@ -27,7 +29,8 @@ export type Section = readonly object[];
 /** The head, then the closed weeks, then the open week alone, since that is what a tap changes. */
 export function toSections({ records, settings }: StoredDocument): Section[] {
   if (!records) return [[settings]];
-  const { goal, areas, closed, open } = records;
+  const { goal, areas, closed, open, ...unsaved } = records;
+  unsaved satisfies NoFields;
   const history = Array.from({ length: Math.ceil(closed.length / WEEKS_PER_SECTION) }, (_, index) =>
     closed.slice(index * WEEKS_PER_SECTION, (index + 1) * WEEKS_PER_SECTION),
   );
@@ -38,10 +41,15 @@ export const isSameSection = (a: Section, b: Section): boolean =>
   a.length === b.length && a.every((part, index) => part === b[index]);
 
 /** Throws unless the texts make a whole, valid document. */
-export function fromSections([head = '', ...weeks]: string[]): StoredDocument {
-  const [settings, goal, areas] = headSchema.parse(JSON.parse(head));
+export function fromSections([head = '', ...weeks]: string[], format: number): StoredDocument {
+  const parts: unknown[] = JSON.parse(head);
+  const { settings, goal, areas } = headSchema.parse(
+    migrate({ settings: parts[0], goal: parts[1], areas: parts[2] }, format),
+  );
   if (!goal || !areas) return { records: null, settings };
-  const closed = weeks.flatMap((text) => weeksSchema.parse(JSON.parse(text)));
+  const closed = weeks.flatMap(
+    (text) => weeksSchema.parse(migrate({ weeks: JSON.parse(text) }, format)).weeks,
+  );
   const open = closed.pop();
   if (!open || open.state === 'closed') throw new Error('The open week is missing.');
   return { records: { goal, areas, closed, open }, settings };

@@ -12,11 +12,10 @@ import {
   timeLogSchema,
   weekSchema,
 } from '../model/entities';
-
-export const BACKUP_VERSION = 1;
+import { FORMAT_VERSION } from '../model/migrations';
 
 export const backupFileSchema = z.object({
-  schemaVersion: z.literal(BACKUP_VERSION),
+  schemaVersion: z.int().check(z.gte(1), z.lte(FORMAT_VERSION)),
   exportedAt: z.iso.datetime({ offset: true }),
   goals: z.array(goalSchema),
   focusAreas: z.array(focusAreaSchema),

@@ -152,3 +152,32 @@ test('a right-to-left name does not turn its sentence round', () => {
   const story = Story.setUp('2027-01-10', { areas: [{ name: 'مكالمات', hypothesis: '' }] }).log(0, 60);
   expect(evidenceText(story.records)).toContain('\n\u200e\u2068مكالمات\u2069\u200e: 1h of 10h planned');
 });
+
+test.each([
+  [[2, 1, 6, 2], 0.29, 'unclear'],
+  [[1, 0, 4, 1], 0.3, 'unclear'],
+  [[1, 0, 3, 1], 0.31, 'together'],
+  [[2, 6, 1, 2], -0.29, 'unclear'],
+  [[1, 3, 0, 1], -0.31, 'opposite'],
+])('totals of %p give an r near %p, which is %s', (totals, r, label) => {
+  const story = lived(
+    totals.map((total, week) => [60 * (week + 1), total]),
+    { resetsWeekly: true },
+  );
+  expect(pattern(story)).toMatchObject({ r: expect.closeTo(r), label });
+});
+
+test('a weekly total is said to end higher or lower, as it did', () => {
+  const falling = RISING.map(([minutes, total]) => [minutes, 20 - total]);
+  expect(sentence(lived(RISING, { resetsWeekly: true }))).toMatch('ended higher');
+  expect(sentence(lived(falling, { resetsWeekly: true }))).toMatch('ended lower');
+});
+
+test('each area has its time against plan and its share of all time', () => {
+  const { records } = Story.setUp('2027-01-04').log(0, 180).log(2, 60);
+  expect(evidenceFor(records).map(({ ofPlan, share }) => [ofPlan, share])).toEqual([
+    [0.75, 0.75],
+    [0, 0],
+    [0.5, 0.25],
+  ]);
+});

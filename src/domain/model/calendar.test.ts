@@ -25,7 +25,7 @@ const ZONES = [
 test.each(ZONES)('weeks are the same in %s', (TZ) => {
   const rows = [...cases, ...NO_MIDNIGHT];
   const script = `
-    const { weekContaining } = require('../src/domain/calendar.ts');
+    const { weekContaining } = require('./src/domain/model/calendar.ts');
     const weeks = ${JSON.stringify(rows)}.map((row) => weekContaining(row.day, row.weekStartDay));
     JSON.stringify({ zone: Intl.DateTimeFormat().resolvedOptions().timeZone, weeks })`;
   const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], {

@@ -95,3 +95,6 @@ export const compareText = (a: string, b: string) => Number(a > b) - Number(a < 
 
 export const oldestFirst = (a: Dated, b: Dated): number =>
   compareText(a.date, b.date) || createdMs(a) - createdMs(b) || compareText(a.id, b.id);
+
+/** For what is left after destructuring. A field added later then fails the type check until it is handled. */
+export type NoFields = Record<string, never>;
