@@ -1,6 +1,7 @@
 import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
+import { editNextPlan } from '../plan/next-plan';
 import { hintReason } from '../wording/hints';
 import { answersOf, goToStep, progressOf, startReview } from './answers';
 import { hasFreeDraft, receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
@@ -92,6 +93,44 @@ describe('a draft', () => {
   test('that arrives after the last question waits to be brought in', () => {
     const story = drafted(inReview().decide().do(goToStep, 'plan'));
     expect([progressOf(story.records).draft.applied, firstAnswer(story).action]).toEqual([false, undefined]);
+  });
+
+  test('that would wipe edits to the plan waits too', () => {
+    const story = drafted(inReview());
+    story.do(editNextPlan, { areaId: story.areaId(2), plannedMin: 45 });
+    story.do(receiveDraft, {
+      areas: story.records.areas.map(({ id }) => ({ areaId: id, ...SUGGESTED, decision: 'keep' })),
+      summary: 'Another.',
+    });
+    expect(progressOf(story.records)).toMatchObject({
+      draft: { applied: false },
+      planEdits: [{ plannedMin: 45 }],
+    });
+  });
+
+  test('gives way to hints, whose Stops go first to keep within five areas', () => {
+    const story = Story.setUp('2027-01-10', {
+      areas: [...'ABCDE'].map((name) => ({ name, hypothesis: '' })),
+    });
+    story.do(startReview).do(receiveDraft, {
+      areas: story.records.areas.map(({ id }, place) => ({
+        areaId: id,
+        ...SUGGESTED,
+        decision: place ? 'grow' : 'stop',
+      })),
+      summary: 'Stop A.',
+    });
+    story.do(addArea, { name: 'F', hypothesis: '', starting: 'nextWeek' });
+    story
+      .answer(0, { impact: 3, hypothesisCheck: 'held' })
+      .answer(4, { impact: 1, hypothesisCheck: 'not_held' });
+    expect(answersOf(story.do(takeHints).records).map((answer) => answer.decision)).toEqual([
+      'keep',
+      'grow',
+      'grow',
+      'grow',
+      'stop',
+    ]);
   });
 
   test('gives no ground for a hint, even once its action is edited', () => {

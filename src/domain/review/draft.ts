@@ -2,7 +2,15 @@ import { pastReviews } from '../history/past-reviews';
 import type { Draft, Review, Settings, Verdict } from '../model/entities';
 import { withOpenWeek, type Command, type Records } from '../model/records';
 import { refuse } from '../model/result';
-import { answerFor, changeProgress, changeReview, losesPlanWork, progressOf, withOwnAnswer } from './answers';
+import {
+  answerFor,
+  answersOf,
+  changeProgress,
+  changeReview,
+  losesPlanWork,
+  progressOf,
+  withOwnAnswer,
+} from './answers';
 
 export const DRAFT_UNAVAILABLE = 'Draft unavailable — continue with your own review';
 
@@ -28,14 +36,24 @@ export function withoutPendingDraft(records: Records): Records {
 export const receiveDraft: Command<Draft> = (records, { areas, summary }, now) => {
   const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary };
   // An action typed and then erased is unanswered again.
-  const answers = progressOf(records).answers.map((own) =>
-    own.action?.trim() ? own : { ...own, action: undefined },
+  const own = progressOf(records).answers.map((given) =>
+    given.action?.trim() ? given : { ...given, action: undefined },
   );
-  const receive = (applied: boolean) =>
-    changeProgress(records, { draft: { ...draft, applied }, answers }, now);
+  const applied = changeProgress(records, { draft: { ...draft, applied: true }, answers: own }, now);
+
   // A draft that would go unseen, or would undo work on the plan, waits until the user brings it in.
-  const mustWait = progressOf(records).step === 'plan' || losesPlanWork(records, receive(true));
-  const drafted = receive(!mustWait);
+  // What an earlier draft had filled in then stays, since the plan rests on it.
+  const mustWait = progressOf(records).step === 'plan' || losesPlanWork(records, applied);
+  const shown = answersOf(records).map(({ area, impact, hypothesisCheck, decision, action }) => ({
+    areaId: area.id,
+    impact,
+    hypothesisCheck,
+    decision,
+    action,
+  }));
+  const drafted = mustWait
+    ? changeProgress(records, { draft: { ...draft, applied: false }, answers: shown }, now)
+    : applied;
   return drafted.ok ? setDraftStatus(drafted.value, 'done', now) : drafted;
 };
 
