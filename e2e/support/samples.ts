@@ -120,3 +120,9 @@ export function drafted(story = salesWeeks()) {
     'Meetings rose by 2. Cold outreach took half of your time and has been rated 2 for five weeks, so it is the one to stop.';
   return story.do(startReview, undefined).do(receiveDraft, { areas, summary });
 }
+
+export const oneArea = () => Story.setUp('2027-01-04', { areas: [{ name: 'Writing', hypothesis: '' }] });
+
+export const afterReview = () => answered().confirm();
+
+export const crowdedReview = () => answered(crowdedWeeks());

@@ -174,6 +174,6 @@ test('storage that is reset under a running app is written again whole', async (
 });
 
 test('a document from a newer release asks for an update', async () => {
-  const disk = new MemoryDisk(new Map([[POINTER_KEY, '{"format":2}']]));
+  const disk = new MemoryDisk(new Map([[POINTER_KEY, '{"format":3}']]));
   expect((await found(disk)).reason).toMatch('update the app');
 });

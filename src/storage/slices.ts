@@ -26,15 +26,15 @@ const weeksSchema = z.compile(z.object({ weeks: z.array(weekRecordSchema) }));
 /** Parts of the document that are written together. A section is unchanged while its parts are the same objects. */
 export type Section = readonly object[];
 
-/** The head, then the closed weeks, then the open week alone, since that is what a tap changes. */
+/** The head, then the closed weeks, then the open weeks, since that is what a tap changes. */
 export function toSections({ records, settings }: StoredDocument): Section[] {
   if (!records) return [[settings]];
-  const { goal, areas, closed, open, ...unsaved } = records;
+  const { goal, areas, closed, open, otherOpen, ...unsaved } = records;
   unsaved satisfies NoFields;
   const history = Array.from({ length: Math.ceil(closed.length / WEEKS_PER_SECTION) }, (_, index) =>
     closed.slice(index * WEEKS_PER_SECTION, (index + 1) * WEEKS_PER_SECTION),
   );
-  return [[settings, goal, areas], ...history, [open]];
+  return [[settings, goal, areas], ...history, [open, ...otherOpen]];
 }
 
 export const isSameSection = (a: Section, b: Section): boolean =>
@@ -47,12 +47,10 @@ export function fromSections([head = '', ...weeks]: string[], format: number): S
     migrate({ settings: parts[0], goal: parts[1], areas: parts[2] }, format),
   );
   if (!goal || !areas) return { records: null, settings };
-  const closed = weeks.flatMap(
-    (text) => weeksSchema.parse(migrate({ weeks: JSON.parse(text) }, format)).weeks,
-  );
-  const open = closed.pop();
+  const sections = weeks.map((text) => weeksSchema.parse(migrate({ weeks: JSON.parse(text) }, format)).weeks);
+  const [open, ...otherOpen] = sections.pop() ?? [];
   if (!open || open.state === 'closed') throw new Error('The open week is missing.');
-  return { records: { goal, areas, closed, open }, settings };
+  return { records: { goal, areas, closed: sections.flat(), open, otherOpen }, settings };
 }
 
 export function toSlices(section: Section): string[] {

@@ -21,7 +21,7 @@ function edited(change) {
 test('a file with only the spec’s fields restores whole, and can be lived on', () => {
   const { records, settings } = readBackup(SALES).value;
   const written = JSON.parse(writeBackup(records, settings, AT));
-  for (const [list, rows] of Object.entries(sales)) {
+  for (const [list, rows] of Object.entries({ ...sales, schemaVersion: 2 })) {
     expect(Array.isArray(rows) ? new Set(written[list]) : written[list]).toEqual(
       Array.isArray(rows) ? new Set(rows) : rows,
     );
@@ -74,7 +74,7 @@ test.each([
 });
 
 test.each([
-  ['update the app', (file) => (file.schemaVersion = 2)],
+  ['update the app', (file) => (file.schemaVersion = 3)],
   ['not a Weekvane backup', (file) => delete file.schemaVersion],
   ['“schemaVersion” is the wrong kind of value', (file) => (file.schemaVersion = '1')],
   ['written like 2027-01-31T09:00:00Z', (file) => (file.exportedAt = '2027-01-07 09:00')],

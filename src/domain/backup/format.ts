@@ -26,7 +26,11 @@ export const backupFileSchema = z.object({
   outcomeEntries: z.array(outcomeEntrySchema),
   reviews: z.array(reviewSchema),
   planComparisons: z.array(planComparisonSchema),
-  settings: z.omit(settingsSchema, { entitlementActive: true, entitlementCheckedAt: true }),
+  settings: z.omit(settingsSchema, {
+    entitlementActive: true,
+    entitlementCheckedAt: true,
+    purchasePendingAt: true,
+  }),
 });
 
 export type BackupFile = z.infer<typeof backupFileSchema>;

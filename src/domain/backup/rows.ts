@@ -12,9 +12,9 @@ import type { BackupFile } from './format';
 
 /** The records as the file's flat lists. */
 export function toRows(records: Records): Omit<BackupFile, 'schemaVersion' | 'exportedAt' | 'settings'> {
-  const { goal, areas, closed, open, ...unwritten } = records;
+  const { goal, areas, closed, open, otherOpen, ...unwritten } = records;
   unwritten satisfies NoFields;
-  const weeks = [...closed, open];
+  const weeks = [...closed, open, ...otherOpen];
   return {
     goals: [goal],
     focusAreas: areas,
@@ -68,5 +68,5 @@ export function toRecords(file: BackupFile): Records | undefined {
   );
   const [goal] = file.goals;
   const open = closed.pop();
-  return goal && open && { goal, areas, closed, open };
+  return goal && open && { goal, areas, closed, open, otherOpen: [] };
 }

@@ -104,7 +104,7 @@ export const confirmNextWeek: Command = (records, _, now) => {
   const next = newWeek({ goal, span, state: 'active', plan }, now);
   const reviewed: WeekRecord = { ...open, state: 'closed', review: completedReview(records, now) };
   return accept({
-    goal,
+    ...records,
     areas: withAreas(
       records.areas,
       rows.map((row) => ({ ...row.area, status: plan.includes(row) ? 'active' : 'stopped' })),

@@ -25,7 +25,13 @@ export function firstRecords(input: SetupInput, earlier: Records | null, now: No
   const isUnchanged = kept.length > 0 && earlier?.goal.weeklyBudgetMin === goal.weeklyBudgetMin;
   const plan = isUnchanged ? weights : fitToBudget(weights, goal.weeklyBudgetMin);
   const span = weekContaining(now.today, goal.weekStartDay);
-  return { goal, areas, closed: [], open: newWeek({ goal, span, state: 'planning', plan }, now) };
+  return {
+    goal,
+    areas,
+    closed: [],
+    otherOpen: [],
+    open: newWeek({ goal, span, state: 'planning', plan }, now),
+  };
 }
 
 /** Setup can be done again only while that would replace nothing but its own answers. */

@@ -6,6 +6,9 @@ export const DECISIONS = ['stop', 'keep', 'test', 'grow'] as const;
 export const CHECKS = ['held', 'partly', 'not_held', 'too_early'] as const;
 export const IMPACTS = [1, 2, 3, 4, 5] as const;
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export const TEST_LENGTHS = [1, 2, 3, 4] as const;
+export const DELAYS = [0, 1, 2, 3, 4] as const;
+export const REVIEW_DAY_OFFSETS = [-2, -1, 0, 1, 2] as const;
 export const REVIEW_STEPS = ['outcome', 'time', 'impact', 'check', 'evidence', 'decide', 'plan'] as const;
 
 const id = z.string().check(z.minLength(1));
@@ -29,6 +32,9 @@ export const goalSchema = z.object({
   lowerIsBetter: z.optional(z.boolean()),
   resetsWeekly: z.optional(z.boolean()),
   measureSince: z.optional(day),
+  targetDate: z.optional(day),
+  // Days from the week's last day to the review day.
+  reviewDayOffset: z.optional(z.literal(REVIEW_DAY_OFFSETS)),
 });
 
 export const focusAreaSchema = z.object({
@@ -40,6 +46,8 @@ export const focusAreaSchema = z.object({
   colour: z.string(),
   order: z.int(),
   createdAt: instant,
+  // How many weeks after the work its results should show.
+  delayWeeks: z.optional(z.literal(DELAYS)),
 });
 
 export const weekSchema = z.object({
@@ -50,6 +58,8 @@ export const weekSchema = z.object({
   state: z.enum(['planning', 'active', 'in_review', 'closed']),
   confirmedAt: z.optional(instant),
   budgetMin: z.optional(minutes(BUDGET_MINUTES)),
+  // Set on a short week: the budget that comes back after it.
+  usualBudgetMin: z.optional(minutes(BUDGET_MINUTES)),
   measureName: z.optional(text(MAX_LENGTH.measureName)),
   measureUnit: z.optional(text(MAX_LENGTH.measureUnit)),
 });
@@ -61,6 +71,8 @@ export const allocationSchema = z.object({
   weekId: id,
   ...planLineSchema.shape,
   source: z.enum(['manual', 'review', 'compareA', 'compareB']),
+  // Set in a short week: the minutes before the plan was fitted to it.
+  usualMin: z.optional(minutes(PLANNED_MINUTES)),
 });
 
 export const timeLogSchema = z.object({
@@ -101,11 +113,22 @@ const verdictSchema = z.object({
   action: text(MAX_LENGTH.action),
 });
 
+const followUpShape = {
+  // The guess that was checked, as it was worded then.
+  hypothesis: z.optional(text(MAX_LENGTH.hypothesis)),
+  testWeeks: z.optional(z.literal(TEST_LENGTHS)),
+  actionDone: z.optional(z.boolean()),
+};
+
 const reviewAreaSchema = z.object({
   areaId: id,
   ...verdictSchema.shape,
+  ...followUpShape,
   aiSuggested: z.boolean(),
-  hypothesis: z.optional(text(MAX_LENGTH.hypothesis)),
+  // The first day of a Test's first week.
+  testStart: z.optional(day),
+  // Why the AI draft suggested this decision.
+  reason: z.optional(text(MAX_LENGTH.action)),
 });
 
 const draftSchema = z.object({ areas: z.array(reviewAreaSchema), summary: z.string() });
@@ -114,11 +137,18 @@ const planName = z.enum(['A', 'B']);
 const progressSchema = z.object({
   step: z.enum(REVIEW_STEPS),
   // Only what the user chose. The draft is kept apart, so undoing it leaves these alone.
-  answers: z.array(z.object({ areaId: id, ...z.partial(verdictSchema).shape })),
-  draft: z.optional(z.object({ ...draftSchema.shape, applied: z.boolean() })),
+  answers: z.array(z.object({ areaId: id, ...z.partial(verdictSchema).shape, ...followUpShape })),
+  // `basis` stands for the week's figures when the draft was asked for, which tells whether it is stale.
+  draft: z.optional(z.object({ ...draftSchema.shape, applied: z.boolean(), basis: z.optional(z.string()) })),
   // Areas added or brought back for next week. They become active only at confirm.
   joining: z.array(focusAreaSchema),
   planEdits: z.array(planLineSchema),
+  // A weekly budget taken from an offer. The goal gets it at confirm.
+  newBudgetMin: z.optional(minutes(BUDGET_MINUTES)),
+  // Next week's own budget, and the hand edits made before the plan was fitted to it.
+  shortWeek: z.optional(
+    z.object({ budgetMin: minutes(BUDGET_MINUTES), usualEdits: z.array(planLineSchema) }),
+  ),
   comparison: z.optional(
     z.object({
       A: z.array(planLineSchema),
@@ -139,6 +169,9 @@ export const reviewSchema = z.object({
   aiDraftStatus: z.enum(['none', 'pending', 'done', 'failed']),
   completedAt: z.optional(instant),
   aiSummary: z.optional(z.string()),
+  // What confirming changed besides the decisions, so that Reopen can undo it.
+  joinedAreaIds: z.optional(z.array(id)),
+  formerBudgetMin: z.optional(minutes(BUDGET_MINUTES)),
   progress: z.optional(progressSchema),
 });
 
@@ -157,13 +190,19 @@ export const settingsSchema = z.object({
   entitlementActive: z.boolean(),
   entitlementCheckedAt: z.optional(instant),
   aiConsentAt: z.optional(instant),
+  // Which list of sent records the consent was given for. Absent is the first.
+  aiConsentVersion: z.optional(z.int()),
   lastExportedAt: z.optional(instant),
+  // HH:mm on the review day. Absent is no reminder.
+  reminderTime: z.optional(z.iso.time({ precision: -1 })),
+  purchasePendingAt: z.optional(instant),
 });
 
 export type Decision = (typeof DECISIONS)[number];
 export type Check = (typeof CHECKS)[number];
 export type Impact = (typeof IMPACTS)[number];
 export type Weekday = (typeof WEEKDAYS)[number];
+export type TestLength = (typeof TEST_LENGTHS)[number];
 export type ReviewStep = (typeof REVIEW_STEPS)[number];
 export type PlanName = z.infer<typeof planName>;
 export type Goal = z.infer<typeof goalSchema>;

@@ -9,6 +9,7 @@ const ENTITY_UNDER = {
   focusAreas: 'area',
   joining: 'area',
   weeks: 'week',
+  otherOpenWeeks: 'week',
   allocations: 'allocation',
   planA: 'allocation',
   planB: 'allocation',
@@ -25,7 +26,10 @@ type Entity = (typeof ENTITY_UNDER)[keyof typeof ENTITY_UNDER];
 /** Takes each kind of entity from the format before `to` to that format. It runs before validation, on any JSON. */
 export type Migration = { to: number } & Partial<Record<Entity, (entity: Json) => Json>>;
 
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [
+  // Format 2 only adds optional fields.
+  { to: 2 },
+];
 
 /** The format of stored records and backups alike. */
 export const FORMAT_VERSION = MIGRATIONS.at(-1)?.to ?? 1;
@@ -45,4 +49,6 @@ function apply(migration: Migration, value: unknown, key: string, depth: number)
 
 /** Brings freshly parsed JSON from format `from` up to date. It changes its argument, to spare a copy of a large file. */
 export const migrate = (json: unknown, from: number, chain = MIGRATIONS): unknown =>
-  chain.filter(({ to }) => to > from).reduce((soFar, migration) => apply(migration, soFar, '', 0), json);
+  chain
+    .filter(({ to, ...steps }) => to > from && Object.keys(steps).length > 0)
+    .reduce((soFar, migration) => apply(migration, soFar, '', 0), json);

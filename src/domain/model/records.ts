@@ -35,7 +35,15 @@ export type EntryList = (typeof ENTRY_LISTS)[number];
  * Immutable: a command shares every part that it did not change, so storage and caches tell by identity
  * what is new. Areas and allocations are in area order, weeks oldest first, entries by `oldestFirst`.
  */
-export type Records = { goal: Goal; areas: FocusArea[]; closed: WeekRecord[]; open: WeekRecord };
+export type Records = {
+  goal: Goal;
+  areas: FocusArea[];
+  closed: WeekRecord[];
+  /** The one week that is active or in review. During a review it is the week reviewed. */
+  open: WeekRecord;
+  /** The other weeks that are not closed, before or after `open`. Their state is `planning`. */
+  otherOpen: WeekRecord[];
+};
 
 /** All that the phone keeps. There are no records until the setup form is finished. */
 export type StoredDocument = { records: Records | null; settings: Settings };
@@ -66,7 +74,11 @@ export const withOpenWeek = (records: Records, changes: Partial<WeekRecord>): Re
   open: { ...records.open, ...changes },
 });
 
-export const allWeeks = ({ closed, open }: Records): WeekRecord[] => [...closed, open];
+/** The weeks that are not closed, oldest first. */
+export const openWeeks = ({ open, otherOpen }: Records): WeekRecord[] =>
+  [open, ...otherOpen].sort((a, b) => compareText(a.startDate, b.startDate));
+
+export const allWeeks = (records: Records): WeekRecord[] => [...records.closed, ...openWeeks(records)];
 
 export const activeAreas = ({ areas }: Pick<Records, 'areas'>): FocusArea[] =>
   areas.filter((area) => area.status === 'active');
