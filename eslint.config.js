@@ -8,7 +8,8 @@ const globals = require('globals');
 const mayImport = {
   app: ['src/features'],
   'src/features': ['src/state', 'src/components', 'src/domain'],
-  'src/state': ['src/storage', 'src/supabase', 'src/billing', 'src/domain'],
+  'src/state': ['src/storage', 'src/supabase', 'src/billing', 'src/reminders', 'src/domain'],
+  'src/reminders': ['src/domain'],
   'src/components': ['src/domain'],
   'src/storage': ['src/domain'],
   'src/supabase': ['src/domain', 'supabase'],
@@ -29,7 +30,8 @@ const zones = Object.entries(mayImport).map(([target, allowed]) => ({
 const folderOrder = {
   'src/domain': 'model format input week history review plan goal wording confirm backup',
   'src/components': 'theme accessibility display layout controls feedback fields charts overlays screens',
-  'src/features': 'common backup paywall ai goal plan week review playbook trends settings setup shell',
+  'src/features':
+    'common backup paywall reminder ai goal plan compare entries week evidence review playbook trends settings setup shell',
 };
 for (const [layer, names] of Object.entries(folderOrder)) {
   const order = names.split(' ');

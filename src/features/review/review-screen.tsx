@@ -19,11 +19,11 @@ import { DraftButton, DraftNotice } from '../ai/draft-controls';
 import { useDraft } from '../ai/use-draft';
 import { dispatch } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
-import { NextWeekStep } from '../plan/next-week-step';
 import { CheckStep } from './check-step';
 import { DecideStep } from './decide-step';
 import { EvidenceStep } from './evidence-step';
 import { ImpactStep } from './impact-step';
+import { NextWeekStep } from './next-week-step';
 import { OutcomeStep } from './outcome-step';
 import { TimeStep } from './time-step';
 

@@ -25,9 +25,9 @@ import { useApp } from '@/state/store';
 
 import { dispatch } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
+import { addForNextWeek } from '../plan/next-plan-editor';
+import { PlanBar } from '../plan/plan-bar';
 import { ComparedArea } from './compared-area';
-import { addForNextWeek } from './next-plan-editor';
-import { PlanBar } from './plan-bar';
 
 const PLAN_NAMES = ['A', 'B'] as const;
 

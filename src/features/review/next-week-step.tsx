@@ -23,11 +23,11 @@ import { useAccess } from '@/state/subscription';
 
 import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
+import { ChoosePlanButtons, PlanCompare } from '../compare/plan-compare';
 import { withPlus } from '../paywall/gate';
-import { BudgetLine, confirmTotal } from './budget';
-import { ConfirmButton } from './confirm-button';
-import { addForNextWeek, NextPlanEditor } from './next-plan-editor';
-import { ChoosePlanButtons, PlanCompare } from './plan-compare';
+import { BudgetLine, confirmTotal } from '../plan/budget';
+import { ConfirmButton } from '../plan/confirm-button';
+import { addForNextWeek, NextPlanEditor } from '../plan/next-plan-editor';
 
 async function askForAnArea() {
   const question = {
