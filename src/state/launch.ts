@@ -2,6 +2,7 @@ import { refuse, type Result } from '@/domain/model/result';
 import { withoutPendingDraft } from '@/domain/review/draft';
 import { removeExportedCopies, removePickedCopies } from '@/storage/files';
 import { phoneStore } from '@/storage/phone-store';
+import { readSetupDraft } from '@/storage/setup-draft';
 
 import { emptyDocument, refreshClock, useApp } from './store';
 
@@ -18,7 +19,10 @@ export async function sweepLeftovers(): Promise<Result<void>> {
 }
 
 export async function loadRecords(): Promise<void> {
-  const loaded = await phoneStore.load();
+  const [loaded, setupDraft] = await Promise.all([
+    phoneStore.load(),
+    readSetupDraft().catch(() => undefined),
+  ]);
   if (!loaded.ok) return useApp.setState({ load: { status: 'unreadable', reason: loaded.reason } });
 
   const { document: { records, settings } = emptyDocument(), fellBack } = loaded.value;
@@ -28,6 +32,7 @@ export async function loadRecords(): Promise<void> {
     records: records && withoutPendingDraft(records),
     settings,
     fellBack,
+    setupDraft,
   });
   void sweepLeftovers();
 }

@@ -9,6 +9,10 @@ export type AppState = StoredDocument & {
   load: { status: 'loading' | 'ready' } | { status: 'unreadable'; reason: string };
   /** The newest save could not be read, so the one before it is shown. */
   fellBack: boolean;
+  /** True from a change until a write that holds it has succeeded. */
+  hasUnsaved: boolean;
+  /** Setup's half-typed form, as it was stored. Setup checks its shape. */
+  setupDraft?: unknown;
   /** Why the latest changes are on screen but not yet on the phone. */
   saveFailure?: string;
   today: Day;
@@ -24,7 +28,14 @@ export const emptyDocument = (): StoredDocument => ({ records: null, settings: f
 
 export const useApp = create<AppState>(() => {
   const { today, instant } = readClock();
-  return { ...emptyDocument(), load: { status: 'loading' }, fellBack: false, today, instant };
+  return {
+    ...emptyDocument(),
+    load: { status: 'loading' },
+    fellBack: false,
+    hasUnsaved: false,
+    today,
+    instant,
+  };
 });
 
 export const useToday = (): Day => useApp((state) => state.today);
