@@ -15,7 +15,7 @@ const type = (size: number, lineHeight: number, tracking = 0): [string, object] 
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24];
 
 export default {
-  content: ['./src/**/*.tsx', './dev/panel/*.tsx'],
+  content: ['./src/**/*.tsx', './src/components/**/*.ts', './dev/panel/*.tsx'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   darkMode: 'class',

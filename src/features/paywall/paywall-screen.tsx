@@ -1,5 +1,4 @@
-import { openURL } from 'expo-linking';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,23 +8,18 @@ import { IconText } from '@/components/display/icon-text';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { PageTitle } from '@/components/layout/page-title';
-import { showMessage } from '@/components/overlays/messages';
 import { goBack } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
 import { countText } from '@/domain/format/numbers';
 import type { Offer, StoreFailure } from '@/domain/model/subscription';
 import { checkEntitlement, loadOffer, restorePurchases, subscribe, useAccess } from '@/state/subscription';
 
+import { openPrivacyPolicy, openTerms } from '../common/legal-links';
 import { useRecords } from '../common/use-records';
 import { Benefits } from './benefits';
 import { resumeAfterPaywall } from './gate';
 import { PlusPicture } from './plus-picture';
 import { STALE_MESSAGE, STORE_MESSAGES } from './store-messages';
-
-const TERMS_URL = process.env.EXPO_PUBLIC_TERMS_URL;
-const PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
-
-const openPage = (url: string) => openURL(url).catch(() => showMessage('That page could not be opened.'));
 
 const periodText = ({ period: { count, unit } }: Offer) => (count === 1 ? unit : countText(count, unit));
 
@@ -119,21 +113,15 @@ export function PaywallScreen() {
         </IconText>
         {typeof offer === 'object' && <RenewalTerms offer={offer} />}
         <View className="flex-row flex-wrap gap-x-5">
-          {!!TERMS_URL && (
-            <Button
-              role="link"
-              variant="link"
-              size="compact"
-              label="Terms of Use"
-              onPress={() => openPage(TERMS_URL)}
-            />
+          {openTerms && (
+            <Button role="link" variant="link" size="compact" label="Terms of Use" onPress={openTerms} />
           )}
           <Button
             role="link"
             variant="link"
             size="compact"
             label="Privacy Policy"
-            onPress={() => (PRIVACY_URL ? openPage(PRIVACY_URL) : router.navigate('/privacy'))}
+            onPress={openPrivacyPolicy}
           />
         </View>
       </View>
