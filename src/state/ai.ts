@@ -8,6 +8,7 @@ import { changeSettings, commit } from './saving';
 import { refreshClock, useApp } from './store';
 import { isSubscribed } from './subscription';
 
+export { DAILY_AI_LIMIT } from '@/supabase/ai-draft';
 export { AI_PROVIDER } from '@/supabase/backend';
 export { recordsToSend, type DraftRecords } from '@/supabase/draft-records';
 

@@ -5,6 +5,8 @@ import { fitToBodyLimit, validReply, type DraftRequest } from '@contract/draft';
 import { callFunction } from './backend';
 import { recordsToSend, sentId } from './draft-records';
 
+export { DAILY_AI_LIMIT } from '@contract/draft';
+
 const TIMEOUT_MS = 30_000;
 
 type DraftQuery = Pick<DraftRequest, 'installId' | 'kind'> & { records: Records; weeks: WeekRecord[] };

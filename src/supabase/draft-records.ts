@@ -3,7 +3,7 @@ import type { Verdict } from '@/domain/model/entities';
 import type { Records, WeekRecord } from '@/domain/model/records';
 import { answerFor } from '@/domain/review/answers';
 import { hasCurrentMeasure, outcomeOf } from '@/domain/week/outcome';
-import { notesIn, tookPart, weekTime } from '@/domain/week/totals';
+import { tookPart, weekTime } from '@/domain/week/totals';
 import { MAX_NOTES_SENT, MAX_WEEKS_SENT, type DraftRecords } from '@contract/draft';
 
 export type { DraftRecords };
@@ -16,7 +16,7 @@ export const sentId = ({ areas }: Records, areaId: string): string =>
 export function recordsToSend(records: Records, range: WeekRecord[]): DraftRecords {
   const { goal } = records;
   const weeks = range.slice(-MAX_WEEKS_SENT);
-  const notes = weeks.flatMap(notesIn).slice(-MAX_NOTES_SENT);
+  const notes = weeks.flatMap((week) => week.changeNotes).slice(-MAX_NOTES_SENT);
   const areas = records.areas.filter((area) => weeks.some((week) => tookPart(week, area)));
 
   return {

@@ -2,6 +2,8 @@ import { pastReviews } from '../history/past-reviews';
 import type { Draft, Review, Settings, Verdict } from '../model/entities';
 import { withOpenWeek, type Command, type Records } from '../model/records';
 import { refuse } from '../model/result';
+import { outcomeOf } from '../week/outcome';
+import { weekTime } from '../week/totals';
 import {
   answerFor,
   answersOf,
@@ -33,8 +35,31 @@ export function withoutPendingDraft(records: Records): Records {
     : records;
 }
 
-export const receiveDraft: Command<Draft> = (records, { areas, summary }, now) => {
-  const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary };
+/** The reviewed week's figures as one text. A draft keeps the one that it was written from. */
+export function draftBasis(records: Records): string {
+  const minutes = weekTime(records, records.open)
+    .filter(({ plannedMin, loggedMin }) => plannedMin + loggedMin > 0)
+    .map(({ area, plannedMin, loggedMin }) => [area.id, plannedMin, loggedMin]);
+  return JSON.stringify([outcomeOf(records.open)?.value, minutes]);
+}
+
+export function isDraftStale(records: Records): boolean {
+  const basis = records.open.review?.progress?.draft?.basis;
+  return basis !== undefined && basis !== draftBasis(records);
+}
+
+/** The summary to show and to keep: that of a draft in use, while the week's figures are the ones it read. */
+export function currentDraftSummary(records: Records): string | undefined {
+  const draft = records.open.review?.progress?.draft;
+  return draft?.applied && !isDraftStale(records) ? draft.summary : undefined;
+}
+
+export const receiveDraft: Command<Draft & { basis?: string }> = (
+  records,
+  { areas, summary, basis = draftBasis(records) },
+  now,
+) => {
+  const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary, basis };
   // An action typed and then erased is unanswered again.
   const own = progressOf(records).answers.map((given) =>
     given.action?.trim() ? given : { ...given, action: undefined },

@@ -1,3 +1,4 @@
+import { DAILY_AI_LIMIT } from '../_shared/contract/draft.ts';
 import type { DailyLimits } from '../_shared/daily-limit.ts';
 import { wholeNumberSetting, type Env } from '../_shared/settings.ts';
 
@@ -24,6 +25,6 @@ export function modelSettings(env: Env): ModelSettings | null {
 
 export const draftLimits = (env: Env): DailyLimits => ({
   scope: 'ai-draft',
-  perInstall: wholeNumberSetting(env, 'AI_DAILY_LIMIT_PER_INSTALL', 10),
+  perInstall: wholeNumberSetting(env, 'AI_DAILY_LIMIT_PER_INSTALL', DAILY_AI_LIMIT),
   total: wholeNumberSetting(env, 'AI_DAILY_LIMIT_TOTAL', 1000),
 });

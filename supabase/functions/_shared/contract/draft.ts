@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
 
+/** Drafts and summaries a day for one install. The Paywall promises this many. */
+export const DAILY_AI_LIMIT = 10;
+
 export const MAX_WEEKS_SENT = 12;
 export const MAX_NOTES_SENT = 60;
 const MAX_ACTION_LENGTH = 280;
