@@ -16,6 +16,7 @@ const floor = height - padding.bottom;
 
 export type OutcomeChartProps = {
   measureName: string;
+  unit?: string;
   points: OutcomePoint[];
   target?: number;
   marksNotes?: boolean;

@@ -1,6 +1,6 @@
 import { spanText } from './days';
 import { spokenTime, timeText } from './durations';
-import { amountText, briefNumber, signedText } from './numbers';
+import { amountText, briefNumber, changeText, figureText, signedText } from './numbers';
 
 test('durations read short in figures and whole to a screen reader', () => {
   expect([0, 45, 60, 270].map(timeText)).toEqual(['0m', '45m', '1h', '4h 30m']);
@@ -15,10 +15,34 @@ test.each([
   [9, 'meetings', '9 meetings'],
   [1, 'meetings', '1 meeting'],
   [1, 'fps', '1 fps'],
+  [1, 'hours in meetings', '1 hour in meetings'],
+  [2, 'hours in meetings', '2 hours in meetings'],
+  [1, 'percent of users', '1 percent of users'],
+  [1, '% of users', '1 % of users'],
+  [1, 'open bugs', '1 open bug'],
+  [1, 'sales calls per day', '1 sales call per day'],
+  [1, 'sales qualified leads', '1 sales qualified lead'],
+  [1, 'Meetings booked', '1 Meeting booked'],
+  [1, 'deals won', '1 deal won'],
+  [1, 'calls/week', '1 call/week'],
+  [1, 'sign-ups', '1 sign-up'],
+  [1, 'PRs merged', '1 PR merged'],
+  [1, 'NPS', '1 NPS'],
+  [1, 'people', '1 person'],
+  [-1, 'points', '-1 point'],
   [-1200.5, '$', '-$1,200.50'],
   [12, '%', '12%'],
 ])('%p %s is %s', (value, unit, text) => {
   expect(amountText(value, unit)).toBe(text);
+});
+
+test('a figure or a change keeps a sign for its unit, and leaves out a word', () => {
+  expect(['$', '%', 'meetings'].map((unit) => figureText(1200, unit))).toEqual(['$1,200', '1,200%', '1,200']);
+  expect([changeText(130, '$'), changeText(-0.5, '€'), changeText(3, 'calls')]).toEqual([
+    '+$130',
+    '−€0.50',
+    '+3',
+  ]);
 });
 
 test('only long figures are shortened for charts', () => {

@@ -35,15 +35,34 @@ export function signedText(value: number, write: (size: number) => string = numb
 
 export const percentText = (fraction: number): string => `${Math.round(fraction * 100)}%`;
 
-/** A value in the user's own unit: "9 meetings", "$1,200", "12%". */
+const isCurrency = (unit: string) => /^[$€£¥₹₩]$/.test(unit);
+
+/** A value with its unit's sign, but not its word: "$1,200", "12%", "31". `scale` is a letter such as the M of "$1.2M". */
+export function figureText(value: number, unit: string, scale = ''): string {
+  if (!isCurrency(unit)) return `${numberText(value)}${scale}${unit === '%' ? unit : ''}`;
+  const size = `${numberText(Math.abs(value))}${scale}`;
+  // Money has two decimals or none.
+  return `${value < 0 ? '-' : ''}${unit}${size.replace(/[.,]\d$/, '$&0')}`;
+}
+
+/** "+$130", "−2%", "+3". */
+export const changeText = (change: number, unit: string): string =>
+  signedText(change, (size) => figureText(size, unit));
+
+// What follows the thing counted: "hours in meetings", "calls/week", "deals won".
+const QUALIFIER =
+  /( ([a-z]+ed|done|held|left|lost|made|open|sent|sold|won|written))?($| ?[/(]| (an?|at|by|each|for|from|in|of|on|per|to|with) )/i;
+
+// Short units such as "ms" or "fps" only look like plurals.
+const PLURAL = /\b((?=\S*[aeiou])[A-Za-z-]{3,}s|([A-Z]{2,}|hr|lb|pt)s|people)$/;
+
+function singularUnit(unit: string): string {
+  const end = unit.search(QUALIFIER);
+  return `${unit.slice(0, end).replace(PLURAL, (word) => pluralize.singular(word))}${unit.slice(end)}`;
+}
+
+/** A value in the user's own unit: "9 meetings", "1 hour in meetings", "$1,200", "12%". */
 export function amountText(value: number, unit: string): string {
-  if (/^[$€£¥₹₩]$/.test(unit)) {
-    // Money has two decimals or none.
-    const money = numberText(Math.abs(value)).replace(/[.,]\d$/, '$&0');
-    return `${value < 0 ? '-' : ''}${unit}${money}`;
-  }
-  if (unit === '' || unit === '%') return `${numberText(value)}${unit}`;
-  // Short units such as "ms" or "fps" only look like plurals.
-  const isPluralWord = /^[a-z -]{3,}s$/.test(unit) && /[aeiou]/.test(unit);
-  return `${numberText(value)} ${value === 1 && isPluralWord ? pluralize.singular(unit) : isolateRtl(unit)}`;
+  if (unit === '' || unit === '%' || isCurrency(unit)) return figureText(value, unit);
+  return `${numberText(value)} ${isolateRtl(Math.abs(value) === 1 ? singularUnit(unit) : unit)}`;
 }

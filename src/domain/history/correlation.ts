@@ -1,6 +1,10 @@
 import { clamp, sum } from '../model/arithmetic';
 
 export const MIN_PAIRS = 3;
+export const MIN_STEADY_PAIRS = 6;
+export const CLEAR_R = 0.3;
+// One-sided 5% of a normal distribution.
+const STEADY_SCORE = 1.64;
 
 export const isConstant = (values: number[]): boolean => values.every((value) => value === values[0]);
 
@@ -20,3 +24,53 @@ export function pearson(xs: number[], ys: number[]): number | null {
   const r = dot(dx, dy) / Math.sqrt(dot(dx, dx) * dot(dy, dy));
   return Number.isFinite(r) ? clamp(r, { min: -1, max: 1 }) : null;
 }
+
+// Rounded, so that an r of exactly 0.3 does not fall either way by a float's last digit.
+export const isClear = (r: number): boolean => Math.abs(Number(r.toFixed(10))) >= CLEAR_R;
+
+/** r with each pair left out in turn, in linear time: each pair's part is taken out of the sums for all. */
+function leaveOneOut(xs: number[], ys: number[]): number[] {
+  const [dx, dy] = [deviations(xs), deviations(ys)];
+  const [xx, yy, xy] = [dot(dx, dx), dot(dy, dy), dot(dx, dy)];
+  const weight = xs.length / (xs.length - 1);
+  return dx.map((x, index) => {
+    const y = dy[index] ?? 0;
+    const [restX, restY] = [xx - weight * x * x, yy - weight * y * y];
+    if (Math.min(restX, restY) > 1e-6) return (xy - weight * x * y) / Math.sqrt(restX * restY);
+    // This pair holds nearly all the variation, so subtracting it would leave only rounding error.
+    const others = (values: number[]) => values.filter((_, place) => place !== index);
+    return pearson(others(xs), others(ys)) ?? 0;
+  });
+}
+
+const autocorrelation = (values: number[]) => Math.max(0, pearson(values.slice(1), values.slice(0, -1)) ?? 0);
+
+/** Why a correlation could be chance. `index` is the pair that it leans on. */
+export type Doubt = { reason: 'few_weeks' | 'drift' } | { reason: 'odd_week'; index: number };
+
+/** Nothing when the correlation is steady. docs/evidence.md gives the test. */
+export function doubtAbout(xs: number[], ys: number[]): Doubt | undefined {
+  const r = pearson(xs, ys);
+  if (r === null || !isClear(r) || xs.length < MIN_STEADY_PAIRS) return { reason: 'few_weeks' };
+
+  const strengths = leaveOneOut(xs, ys).map((each) => clamp(each * Math.sign(r), { min: -1, max: 1 }));
+  const weakest = Math.min(...strengths);
+  const drift = autocorrelation(xs) * autocorrelation(ys);
+  // Fisher's z. Weeks that resemble their neighbours count as fewer.
+  function score(strength: number, likeness: number): number {
+    const freedom = (xs.length * (1 - likeness)) / (1 + likeness) - 3;
+    return freedom > 0 ? Math.atanh(strength) * Math.sqrt(freedom) : 0;
+  }
+  if (score(weakest, drift) >= STEADY_SCORE) return undefined;
+
+  const plain = score(Math.abs(r), 0);
+  const [withoutOddWeek, withoutDrift] = [score(weakest, 0), score(Math.abs(r), drift)];
+  // Any week left out weakens r a little, so a cause is named only when it costs a third of the score.
+  if (plain < STEADY_SCORE || Math.min(withoutOddWeek, withoutDrift) > (plain * 2) / 3)
+    return { reason: 'few_weeks' };
+  return withoutOddWeek <= withoutDrift
+    ? { reason: 'odd_week', index: strengths.indexOf(weakest) }
+    : { reason: 'drift' };
+}
+
+export const isSteady = (xs: number[], ys: number[]): boolean => doubtAbout(xs, ys) === undefined;

@@ -6,7 +6,7 @@ import { reachesTarget, readOutcome, trendOf } from '../week/outcome';
 import { DISCLAIMER, evidenceText, patternSentence } from '../wording/evidence';
 import { comparisonText } from '../wording/outcome';
 import { pearson } from './correlation';
-import { evidenceFor } from './evidence';
+import { evidenceFor, steadyPatternFor } from './evidence';
 
 /** Lives and closes one week for each [minutes on the first area, outcome]. */
 function live(story, weeks) {
@@ -30,6 +30,18 @@ const RISING = [
   [240, 10],
 ];
 
+/** [minutes, change] for each week. */
+const STEADY = [60, 180, 90, 240, 120, 210, 75, 150].map((minutes, week) => [
+  minutes,
+  [0, 3, 1, 5, 2, 4, 1, 3][week],
+]);
+
+function runningTotals(weeks, start = 0) {
+  let total = start;
+  return weeks.map(([minutes, change]) => [minutes, (total += change)]);
+}
+const reversed = (weeks) => weeks.map(([minutes, change]) => [minutes, -change]);
+
 test('pearson gives r, or null where it means nothing', () => {
   expect(pearson([1, 2, 3, 4, 5], [2, 1, 4, 3, 7])).toBeCloseTo(0.824163, 6);
   expect(pearson([1, 2, 3], [3e200, 2e200, 1e200])).toBeCloseTo(-1);
@@ -45,9 +57,16 @@ test('the label needs four closed weeks, and the week in review is not one', () 
   expect(pattern(three)).toBeUndefined();
   expect(evidenceText(three.records)).toContain(DISCLAIMER);
   expect(pattern(lived(RISING)).label).toBe('together');
-  expect(sentence(lived(RISING))).toBe(
-    'Meetings booked so far rose more in weeks with more time here. This rests on 3 weeks, and chance can do this.',
+});
+
+test('only a steady pattern gets a sentence, and the summary says which it is', () => {
+  const [brief, long] = [lived(RISING), lived(runningTotals(STEADY), { baseline: 0 })];
+  expect(evidenceText(brief.records)).toContain('Moved together, could be chance over 3 weeks.\n');
+  expect(evidenceText(long.records)).toContain(
+    'Moved together, steady over 8 weeks. Meetings booked so far rose more in weeks with more time here.\n',
   );
+  const [none, steady] = [brief, long].map(({ records }) => steadyPatternFor(records, records.areas[0]));
+  expect([none, steady.label]).toEqual([undefined, 'together']);
 });
 
 test('the baseline serves the first week, and a week without a value breaks two pairs', () => {
@@ -105,15 +124,7 @@ test('a weekly total is itself the change', () => {
 });
 
 test('r keeps its sign when lower is better, and the sentence gives the sense', () => {
-  const story = lived(
-    [
-      [60, 50],
-      [120, 48],
-      [180, 45],
-      [240, 41],
-    ],
-    { measureName: 'Open bugs', lowerIsBetter: true },
-  );
+  const story = lived(runningTotals(reversed(STEADY), 50), { measureName: 'Open bugs', lowerIsBetter: true });
   expect(pattern(story).label).toBe('opposite');
   expect(sentence(story)).toMatch('Open bugs fell more in weeks with more time here');
 });
@@ -168,9 +179,8 @@ test.each([
 });
 
 test('a weekly total is said to end higher or lower, as it did', () => {
-  const falling = RISING.map(([minutes, total]) => [minutes, 20 - total]);
-  expect(sentence(lived(RISING, { resetsWeekly: true }))).toMatch('ended higher');
-  expect(sentence(lived(falling, { resetsWeekly: true }))).toMatch('ended lower');
+  expect(sentence(lived(STEADY, { resetsWeekly: true }))).toMatch('ended higher');
+  expect(sentence(lived(reversed(STEADY), { resetsWeekly: true }))).toMatch('ended lower');
 });
 
 test('each area has its time against plan and its share of all time', () => {

@@ -1,25 +1,40 @@
 import { exactChange } from '../model/arithmetic';
-import { dayOfInstant, daysBetween, isBridge } from '../model/calendar';
+import { dayOfInstant, daysBetween, isBridge, weeksApart } from '../model/calendar';
 import type { FocusArea, Goal } from '../model/entities';
 import { memoize } from '../model/memoize';
 import { activeAreas, type Records, type WeekRecord } from '../model/records';
 import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
 import { areaTime, tookPart, totalLogged, type AreaTime } from '../week/totals';
-import { pearson } from './correlation';
+import { doubtAbout, isClear, pearson, type Doubt } from './correlation';
 
 export const MIN_CLOSED_WEEKS = 4;
-const CLEAR_R = 0.3;
 
+/** The time logged in `week`, and the outcome's change in that week or, with a delay, in a later one. */
 export type Pair = { week: WeekRecord; minutes: number; change: number };
-export type Pattern = { label: 'together' | 'opposite' | 'unclear'; r: number | null; pairs: Pair[] };
 
-export type AreaEvidence = AreaTime & {
-  /** Logged over planned. Absent when nothing was planned. */
-  ofPlan?: number;
-  /** Its part of all time logged. Absent when none was. */
-  share?: number;
-  pattern?: Pattern;
+export type Pattern = {
+  label: 'together' | 'opposite' | 'unclear';
+  r: number | null;
+  pairs: Pair[];
+  delayWeeks: number;
+  /** Absent when the pattern is steady. */
+  doubt?: Doubt;
 };
+
+type Patterns = {
+  /** The one to lead with: at the area's delay, if it has one. */
+  pattern?: Pattern;
+  /** Only beside a delayed pattern. */
+  sameWeek?: Pattern;
+};
+
+export type AreaEvidence = AreaTime &
+  Patterns & {
+    /** Logged over planned. Absent when nothing was planned. */
+    ofPlan?: number;
+    /** Its part of all time logged. Absent when none was. */
+    share?: number;
+  };
 
 export const comparableWeeks = ({ goal, closed }: Pick<Records, 'goal' | 'closed'>): WeekRecord[] =>
   closed.filter((week) => hasCurrentMeasure(goal, week));
@@ -35,7 +50,7 @@ const weeklyChanges = (goal: Goal, weeks: WeekRecord[]) =>
     const [from, to] = [startingValue(goal, week, weeks[index - 1]), outcomeOf(week)?.value];
     return from === undefined || to === undefined || isBridge(week)
       ? []
-      : { week, change: exactChange(from, to) };
+      : { week, index, change: exactChange(from, to) };
   });
 
 function firstWeekOf(area: FocusArea, closed: WeekRecord[]): WeekRecord | undefined {
@@ -46,14 +61,12 @@ function firstWeekOf(area: FocusArea, closed: WeekRecord[]): WeekRecord | undefi
   );
 }
 
-function patternOf(pairs: Pair[]): Pattern {
-  const r = pearson(
-    pairs.map((pair) => pair.minutes),
-    pairs.map((pair) => pair.change),
-  );
-  // Rounded, so that an r of exactly 0.3 does not fall either way by a float's last digit.
-  if (r === null || Math.abs(Number(r.toFixed(10))) < CLEAR_R) return { label: 'unclear', r, pairs };
-  return { label: r > 0 ? 'together' : 'opposite', r, pairs };
+function patternOf(pairs: Pair[], delayWeeks: number): Pattern {
+  const [minutes, changes] = [pairs.map((pair) => pair.minutes), pairs.map((pair) => pair.change)];
+  const r = pearson(minutes, changes);
+  const figures = { r, pairs, delayWeeks, doubt: doubtAbout(minutes, changes) };
+  if (r === null || !isClear(r)) return { ...figures, label: 'unclear' };
+  return { ...figures, label: r > 0 ? 'together' : 'opposite' };
 }
 
 // A pattern rests on closed weeks alone, so it is worked out once however the open week changes.
@@ -61,20 +74,37 @@ const patternsIn = memoize((closed: WeekRecord[]) =>
   memoize((goal: Goal) => {
     const weeks = comparableWeeks({ goal, closed });
     const changes = weeklyChanges(goal, weeks);
-    return memoize((area: FocusArea) => {
-      if (weeks.length < MIN_CLOSED_WEEKS) return undefined;
+    return memoize((area: FocusArea): Patterns => {
+      if (weeks.length < MIN_CLOSED_WEEKS) return {};
       const firstWeek = firstWeekOf(area, closed);
-      const pairs = changes
-        .filter(({ week }) => firstWeek && week.startDate >= firstWeek.startDate)
-        .map(({ week, change }) => ({ week, change, minutes: areaTime(week, area).loggedMin }));
-      return patternOf(pairs);
+      // A week without records is a gap, not a week of no work.
+      const counts = (week: WeekRecord) =>
+        firstWeek && week.startDate >= firstWeek.startDate && (week.timeLogs.length > 0 || outcomeOf(week));
+
+      function patternAfter(delay: number): Pattern {
+        const pairs = changes.flatMap(({ week: later, index, change }) => {
+          const week = weeks
+            .slice(Math.max(0, index - delay), index + 1)
+            .find((earlier) => weeksApart(earlier, later) === delay);
+          return week && counts(week) ? { week, change, minutes: areaTime(week, area).loggedMin } : [];
+        });
+        return patternOf(pairs, delay);
+      }
+      const sameWeek = patternAfter(0);
+      return area.delayWeeks ? { pattern: patternAfter(area.delayWeeks), sameWeek } : { pattern: sameWeek };
     });
   }),
 );
 
+/** The area's leading pattern, if it is steady. */
+export function steadyPatternFor({ closed, goal }: Records, area: FocusArea): Pattern | undefined {
+  const { pattern } = patternsIn(closed)(goal)(area);
+  return pattern?.doubt ? undefined : pattern;
+}
+
 /** What the records show for each active area in the open week. */
 export function evidenceFor(records: Records): AreaEvidence[] {
-  const patternFor = patternsIn(records.closed)(records.goal);
+  const patternsFor = patternsIn(records.closed)(records.goal);
   const weekMin = totalLogged(records.open);
   return activeAreas(records).map((area) => {
     const time = areaTime(records.open, area);
@@ -82,7 +112,7 @@ export function evidenceFor(records: Records): AreaEvidence[] {
       ...time,
       ofPlan: time.plannedMin > 0 ? time.loggedMin / time.plannedMin : undefined,
       share: weekMin > 0 ? time.loggedMin / weekMin : undefined,
-      pattern: patternFor(area),
+      ...patternsFor(area),
     };
   });
 }

@@ -2,7 +2,6 @@ import { DAYS_IN_WEEK, shiftDay, weeksApart, type Span } from '../model/calendar
 import type { Goal } from '../model/entities';
 import type { WeekRecord } from '../model/records';
 import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
-import { notesIn } from '../week/totals';
 
 /** How many weeks a multi-week review can span. */
 export const RANGE_WEEKS = { min: 2, max: 12 } as const;
@@ -34,5 +33,5 @@ export const outcomePoints = (goal: Goal, slots: Slot[]): OutcomePoint[] =>
   slots.map(({ week, ...span }) => ({
     ...span,
     value: week && hasCurrentMeasure(goal, week) ? outcomeOf(week)?.value : undefined,
-    noteCount: week ? notesIn(week).length : 0,
+    noteCount: week?.changeNotes.length ?? 0,
   }));

@@ -1,12 +1,14 @@
+import { dayText, spanText } from '../format/days';
 import { timeText } from '../format/durations';
-import { amountText, countText, percentText, signedText } from '../format/numbers';
+import { countText, figureText, percentText, signedText } from '../format/numbers';
 import { isolateRtl } from '../format/text';
-import { isConstant, MIN_PAIRS } from '../history/correlation';
+import { CLEAR_R, isConstant, MIN_PAIRS, MIN_STEADY_PAIRS } from '../history/correlation';
 import { evidenceFor, type AreaEvidence, type Pattern } from '../history/evidence';
+import type { Day } from '../model/calendar';
 import type { Goal } from '../model/entities';
 import type { Records } from '../model/records';
-import { readOutcome } from '../week/outcome';
-import { comparisonText } from './outcome';
+import { measureOf, readOutcome } from '../week/outcome';
+import { NO_PREVIOUS_WEEK } from './outcome';
 
 export const DISCLAIMER =
   'This only organises what you entered. It shows no cause and effect and guarantees no result.';
@@ -25,12 +27,27 @@ function movement({ resetsWeekly }: Goal, { label, pairs }: Pattern): string {
   return pairs.some(({ change }) => change < 0) ? 'fell more' : 'rose less';
 }
 
-/** What was compared, over how many weeks, and how little that proves. */
-export function patternSentence(goal: Goal, pattern: Pattern): string {
-  const { label, r, pairs } = pattern;
+/** "Moved together 2 weeks later". */
+export const patternText = ({ label, delayWeeks }: Pattern): string =>
+  delayWeeks > 0 ? `${PATTERN_WORDS[label]} ${delayText(delayWeeks)}` : PATTERN_WORDS[label];
+
+export const delayText = (delayWeeks: number): string => `${countText(delayWeeks, 'week')} later`;
+
+/** How much weight the label can bear. "No clear pattern" claims nothing, so it has no such word. */
+export function steadinessText({ label, doubt }: Pattern): string | undefined {
+  if (label === 'unclear') return undefined;
+  return doubt ? 'Could be chance' : 'Steady';
+}
+
+export const weekCountText = ({ pairs }: Pattern): string => `over ${countText(pairs.length, 'week')}`;
+
+/** What a steady pattern shows, or why there was nothing to compare. Any other pattern gets no sentence. */
+export function patternSentence(goal: Goal, pattern: Pattern): string | undefined {
+  const { r, pairs, delayWeeks, doubt } = pattern;
   const weeks = countText(pairs.length, 'week');
   if (pairs.length < MIN_PAIRS) {
-    return `Comparing time here with the outcome takes ${MIN_PAIRS} weeks with a known change. It has ${weeks} so far.`;
+    const change = delayWeeks > 0 ? `change ${delayText(delayWeeks)}` : 'change';
+    return `A comparison takes ${MIN_PAIRS} weeks with a known ${change}. It has ${weeks} so far.`;
   }
   if (r === null) {
     const constant = isConstant(pairs.map((pair) => pair.minutes))
@@ -38,11 +55,34 @@ export function patternSentence(goal: Goal, pattern: Pattern): string {
       : 'The outcome changed by';
     return `${constant} the same in all ${weeks}, so there is nothing to compare.`;
   }
-  const finding =
-    label === 'unclear'
-      ? 'Time here and the change in the outcome did not line up'
-      : `${isolateRtl(goal.measureName)} ${movement(goal, pattern)} in weeks with more time here`;
-  return `${finding}. This rests on ${weeks}, and chance can do this.`;
+  if (doubt) return undefined;
+  const when =
+    delayWeeks > 0
+      ? `${countText(delayWeeks, 'week')} after you spent more time here`
+      : 'in weeks with more time here';
+  return `${isolateRtl(goal.measureName)} ${movement(goal, pattern)} ${when}.`;
+}
+
+/** Why a pattern is steady, could be chance, or is not clear. */
+export function steadinessReason({ label, pairs, doubt }: Pattern, today: Day): string {
+  if (label === 'unclear') return 'Time here and the outcome did not line up.';
+  if (!doubt) return 'It holds with any one week left out, and chance seldom does that.';
+  if (doubt.reason === 'drift')
+    return 'Time here and the outcome both drifted over these weeks. Any two things that drift will line up.';
+  const odd = doubt.reason === 'odd_week' && pairs[doubt.index];
+  if (odd)
+    return `It leans on one odd week, ${spanText(odd.week, today)}. Without that week it could be luck.`;
+  return pairs.length < MIN_STEADY_PAIRS
+    ? `Too few weeks. It takes at least ${MIN_STEADY_PAIRS} to tell a pattern from chance.`
+    : 'Too few weeks to tell a pattern of this strength from chance.';
+}
+
+/** r to two decimals, or as many more as keep it from reading as the threshold or as a perfect 1. */
+export function correlationText(r: number): string {
+  const roundings = [2, 3, 4, 6, 10].map((decimals) => Number(r.toFixed(decimals)));
+  return signedText(
+    roundings.find((rounded) => ![CLEAR_R, 1].includes(Math.abs(rounded))) ?? Number(r.toFixed(2)),
+  );
 }
 
 /** "3h 15m of 4h planned (81%), 36% of your time". */
@@ -54,19 +94,41 @@ function timeSentence({ loggedMin, plannedMin, ofPlan, share = 0 }: AreaEvidence
   return `${timeText(loggedMin)} ${againstPlan}, ${percentText(share)} of your time`;
 }
 
-function outcomeSentence(records: Records): string {
-  const { measureName, measureUnit } = records.goal;
-  const reading = readOutcome(records, records.open);
-  const value = reading.value === undefined ? 'not recorded' : amountText(reading.value, measureUnit);
-  const change =
-    reading.change !== undefined && reading.before?.weeksAgo === 1 ? ` (${signedText(reading.change)})` : '';
-  return `${isolateRtl(measureName)}: ${value}${change}. ${comparisonText(reading)}.`;
+/** "Meetings rose by 3, to 28." */
+export function outcomeSentence(records: Records): string {
+  const { measureName, measureUnit } = measureOf(records.goal, records.open);
+  const { value, before, change, isFirstWeek } = readOutcome(records, records.open);
+  const name = isolateRtl(measureName);
+  const figure = (amount: number) => figureText(amount, measureUnit);
+
+  if (value === undefined || change === undefined || !before) {
+    const amount = value === undefined ? 'not recorded' : figure(value);
+    return `${name}: ${amount}.${isFirstWeek ? ` ${NO_PREVIOUS_WEEK}.` : ''}`;
+  }
+  const gap =
+    before.weeksAgo > 1 ? ` since ${dayText(before.endDate)} (${countText(before.weeksAgo, 'week')})` : '';
+  return change === 0
+    ? `${name} stayed at ${figure(value)}${gap}.`
+    : `${name} ${change > 0 ? 'rose' : 'fell'} by ${figure(Math.abs(change))}${gap}, to ${figure(value)}.`;
+}
+
+/** ", steady over 8 weeks". */
+function weightText(pattern: Pattern): string {
+  const steadiness = steadinessText(pattern);
+  if (steadiness) return `, ${steadiness.toLowerCase()} ${weekCountText(pattern)}`;
+  return pattern.r === null ? '' : ` ${weekCountText(pattern)}`;
 }
 
 export function evidenceSentence(goal: Goal, evidence: AreaEvidence): string {
-  const { pattern } = evidence;
-  const time = `${timeSentence(evidence)}.`;
-  return pattern ? `${time} ${PATTERN_WORDS[pattern.label]}: ${patternSentence(goal, pattern)}` : time;
+  const { pattern, sameWeek } = evidence;
+  return [
+    `${timeSentence(evidence)}.`,
+    pattern && `${patternText(pattern)}${weightText(pattern)}.`,
+    pattern && patternSentence(goal, pattern),
+    sameWeek && `${patternText(sameWeek)} in the same week${weightText(sameWeek)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** The summary that a review keeps as written, one line for each finding. */
