@@ -6,7 +6,13 @@ import { Button, type ButtonVariant } from '../controls/button';
 import { Text } from '../display/text';
 import { Dialog } from './dialog';
 
-type Question = { title: string; message: string; dismiss?: string };
+type Question = {
+  title: string;
+  message: string;
+  dismiss?: string;
+  /** Puts the way out above the replies, so that two questions in a row are not answered in one place. */
+  dismissFirst?: boolean;
+};
 type Reply = { label: string; variant?: ButtonVariant };
 type Asked = Question & { replies: Reply[]; onSettled: (reply?: Reply) => void };
 
@@ -47,12 +53,14 @@ export function QuestionHost() {
   useEffect(() => settle, []);
   if (!asked) return null;
 
+  const dismiss = <Button variant="outline" label={asked.dismiss ?? 'Cancel'} onPress={answer} />;
   const footer = (
     <>
+      {asked.dismissFirst && dismiss}
       {asked.replies.map((reply) => (
         <Button key={reply.label} label={reply.label} variant={reply.variant} onPress={() => answer(reply)} />
       ))}
-      <Button variant="outline" label={asked.dismiss ?? 'Cancel'} onPress={answer} />
+      {!asked.dismissFirst && dismiss}
     </>
   );
   return (
