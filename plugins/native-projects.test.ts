@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -52,7 +52,26 @@ describe('the Android project', () => {
     expect(resource('values-night/colors.xml')).toContain('<color name="colorAccent">#F58B5C</color>');
   });
 
-  test('asks only for the network and haptics', () => {
+  test('stays open while a purchase visits a bank’s app', () => {
+    expect(AndroidConfig.Manifest.getMainActivityOrThrow(androidManifest).$['android:launchMode']).toBe(
+      'singleTop',
+    );
+  });
+
+  test('has an icon for reminders, and no way to receive a push', () => {
+    const valueOf = (name) => AndroidConfig.Manifest.getMainApplicationMetaDataValue(androidManifest, name);
+    expect(existsSync(join(copy, 'android/app/src/main/res/drawable-xxhdpi/notification_icon.png'))).toBe(
+      true,
+    );
+    expect(valueOf('firebase_messaging_auto_init_enabled')).toBe('false');
+    expect(androidManifest.manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': 'com.google.android.c2dm.permission.RECEIVE', 'tools:node': 'remove' },
+    });
+    expect(read('android/build.gradle') + read('android/app/build.gradle')).not.toContain('google-services');
+    expect(existsSync(join(copy, 'android/app/google-services.json'))).toBe(false);
+  });
+
+  test('itself asks only for the network and haptics', () => {
     const asked = androidManifest.manifest['uses-permission']
       ?.filter(({ $ }) => $['tools:node'] !== 'remove')
       .map(({ $ }) => $['android:name']);
@@ -85,8 +104,18 @@ describe('the iOS project', () => {
     ]);
   });
 
-  test('keeps records out of backups and iCloud, and asks for no permission', () => {
-    expect(readPlist('Info.plist')).not.toMatch(/RCTAsyncStorageExcludeFromBackup|UsageDescription/);
+  test('adopts the scene life cycle, without which iOS 27 stops it at launch', () => {
+    expect(readPlist('Info.plist')).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+    expect(read('ios/Weekvane/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(read('ios/Weekvane/AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
+  test('keeps records out of backups, and claims neither iCloud, push nor personal data', () => {
+    expect(readPlist('Info.plist')).not.toMatch(
+      /RCTAsyncStorageExcludeFromBackup|UsageDescription|UIBackgroundModes/,
+    );
     expect(readPlist('Weekvane.entitlements')).not.toContain('<key>');
   });
 
@@ -98,8 +127,9 @@ describe('the iOS project', () => {
 test.each([
   ['apple', 'StoreBillingModule'],
   ['android', 'app.weekvane.storebilling.StoreBillingModule'],
-])('the %s build links billing, and neither updates nor push', (platform, moduleClass) => {
+])('the %s build links billing and notifications, and no update service', (platform, moduleClass) => {
   const linked = run('expo-modules-autolinking', 'resolve', '--platform', platform, '--json');
   expect(linked).toContain(`"${moduleClass}"`);
-  expect(linked).not.toMatch(/"packageName":"expo-(updates|notifications)"/);
+  expect(linked).toContain('"packageName":"expo-notifications"');
+  expect(linked).not.toContain('"packageName":"expo-updates"');
 });

@@ -28,6 +28,7 @@ const pictures: Picture[] = [
   { file: 'assets/icon.png', height: 1024, markShare: 0.72, ink: CREAM, ground: CLAY },
   { file: 'assets/adaptive-icon.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: CREAM },
   { file: 'assets/monochrome-icon.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: '#000000' },
+  { file: 'assets/notification-icon.png', height: 96, markShare: 0.92, ink: '#FFFFFF' },
   { file: 'assets/splash.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY },
   { file: 'assets/splash-dark.png', height: 1024, markShare: INSIDE_ANDROID_MASK, ink: CLAY_ON_DARK },
   { file: 'assets/badge.png', height: 144, markShare: 0.72, ink: CREAM, ground: CLAY, rounded: true },
