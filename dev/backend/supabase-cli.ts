@@ -11,6 +11,10 @@ export async function supabase(args: string[], env: Record<string, string> = {})
   return stdout;
 }
 
+export const supabaseStatus = async (): Promise<
+  Record<'API_URL' | 'DB_URL' | 'ANON_KEY' | 'SERVICE_ROLE_KEY', string>
+> => JSON.parse(await supabase(['status', '-o', 'json']));
+
 /** All that the functions have logged: in the file that `supabase status` names or, under Docker, their container. */
 export async function readFunctionLog(): Promise<string> {
   const file = (await supabase(['status'])).match(/^Log\b.*?: (.+)$/m)?.[1];

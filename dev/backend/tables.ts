@@ -1,5 +1,9 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
 import type { BackendAddress } from './backend-address';
 import { fetchOk } from './fetch-ok';
+import { supabaseStatus } from './supabase-cli';
 
 export type CounterRow = { scope: string; window_end: string; subject: string; calls: number };
 export type EventRow = {
@@ -33,4 +37,18 @@ export async function emptyTables(backend: BackendAddress): Promise<void> {
   // The data API refuses a delete without a filter.
   await asService(backend, 'call_counters?calls=gte.0', { method: 'DELETE' });
   await asService(backend, 'usage_events?id=gte.0', { method: 'DELETE' });
+}
+
+/** Needs `psql`, since the data API cannot hold a transaction open. */
+export async function whileCountersAreLocked<Value>(run: () => Promise<Value>): Promise<Value> {
+  const psql = spawn('psql', ['--quiet', '--no-psqlrc', (await supabaseStatus()).DB_URL]);
+  await once(psql, 'spawn');
+  psql.stdin.write('begin; lock table public.call_counters; select 1;\n');
+  await once(psql.stdout, 'data');
+  try {
+    return await run();
+  } finally {
+    psql.stdin.end();
+    await once(psql, 'exit');
+  }
 }

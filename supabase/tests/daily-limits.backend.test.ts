@@ -2,7 +2,7 @@ import { callFunction } from '@dev/backend/call-function';
 import { describeBackend } from '@dev/backend/describe-backend';
 import { sampleDraftRequest, sampleEvent } from '@dev/backend/sample-requests';
 import { standInControl } from '@dev/backend/stand-in-model';
-import { readCounters, readEvents, writeCounters } from '@dev/backend/tables';
+import { readCounters, readEvents, whileCountersAreLocked, writeCounters } from '@dev/backend/tables';
 
 const limits = {
   AI_DAILY_LIMIT_PER_INSTALL: 5,
@@ -42,13 +42,33 @@ describeBackend('daily limits', limits, (backend) => {
     expect(await statusesOf(5, () => draft())).toEqual({ 200: 3, 429: 2 });
   });
 
-  it('count both kinds, failed calls and an id in either case against the same install', async () => {
+  it('count both kinds and an id in either case against the same install', async () => {
     const review = sampleDraftRequest('review');
     const summary = { ...sampleDraftRequest('summary'), installId: review.installId.toUpperCase() };
     await statusesOf(3, () => draft(review));
-    await standInControl(backend).behave('http_500');
 
-    expect(await statusesOf(3, () => draft(summary))).toEqual({ 502: 2, 429: 1 });
+    expect(await statusesOf(3, () => draft(summary))).toEqual({ 200: 2, 429: 1 });
+    expect(await (await draft(review)).json()).toEqual({ error: 'over_limit', limit: 5 });
+  });
+
+  it('give failed calls back to the install, while the total still bounds the bill', async () => {
+    const request = sampleDraftRequest();
+    await standInControl(backend).behave('http_500');
+    expect(await statusesOf(5, () => draft(request))).toEqual({ 502: 5 });
+
+    await standInControl(backend).behave('answer');
+    expect(await statusesOf(5, () => draft(request))).toEqual({ 200: 3, 429: 2 });
+    expect(await standInControl(backend).requests()).toHaveLength(8);
+    expect(await (await draft(request)).json()).toEqual({ error: 'over_limit' });
+  });
+
+  it('give up on a locked table, and neither count the call nor ask the model afterwards', async () => {
+    const response = await whileCountersAreLocked(() => draft());
+    expect([response.status, await response.json()]).toEqual([500, { error: 'server_error' }]);
+
+    expect((await draft()).status).toBe(200);
+    expect((await readCounters(backend)).map((row) => row.calls)).toEqual([1, 1]);
+    expect(await standInControl(backend).requests()).toHaveLength(1);
   });
 
   it('say when to come back, in a header that a browser may read', async () => {

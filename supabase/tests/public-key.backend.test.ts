@@ -33,6 +33,7 @@ describeBackend('the data API', {}, (backend) => {
     ['PATCH', 'usage_events?id=gte.0', { action: 'view' }],
     ['DELETE', 'usage_events?id=gte.0', null],
     ['POST', 'rpc/count_call', countArguments],
+    ['POST', 'rpc/refund_call', { call_scope: 'event', install_hash: 'all' }],
   ])('denies the public key %s %s', async (method, path, body) => {
     await callFunction(backend, 'event', sampleEvent());
     const before = await allRows();

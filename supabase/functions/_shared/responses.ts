@@ -23,9 +23,13 @@ export const emptyResponse = (): Response => new Response(null, { status: 204, h
 
 export const jsonResponse = (body: unknown): Response => Response.json(body, { headers: CORS_HEADERS });
 
-/** An error is a fixed code and nothing more, so it cannot echo a record. */
+/** An error is a fixed code and at most a setting's value, so it cannot echo a record. */
 export const errorResponse = (
   error: keyof typeof STATUS_OF_ERROR,
   headers?: Record<string, string>,
+  details?: { limit?: number },
 ): Response =>
-  Response.json({ error }, { status: STATUS_OF_ERROR[error], headers: { ...CORS_HEADERS, ...headers } });
+  Response.json(
+    { error, ...details },
+    { status: STATUS_OF_ERROR[error], headers: { ...CORS_HEADERS, ...headers } },
+  );
