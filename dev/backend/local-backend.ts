@@ -4,8 +4,8 @@ import { basename, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { BackendAddress } from './backend-address';
-import { STAND_IN_API_KEY, startStandInModel } from './stand-in-model';
-import { readFunctionLog, supabase } from './supabase-cli';
+import { standInSettings, startStandInModel } from './stand-in-model';
+import { readFunctionLog, supabase, supabaseStatus } from './supabase-cli';
 import { emptyTables } from './tables';
 
 export { shareBackend, sharedBackend, type BackendAddress } from './backend-address';
@@ -16,7 +16,7 @@ export type LocalBackend = BackendAddress & { stop: () => Promise<void> };
 
 /** By the names in `supabase/functions/.env.example`. An empty string unsets one. */
 export type FunctionSettings = Partial<
-  Record<'AI_BASE_URL' | 'AI_API_KEY' | 'AI_MODEL' | 'AI_TOKEN_FIELD', string> &
+  Record<'AI_BASE_URL' | 'AI_API_KEY' | 'AI_MODEL' | 'AI_TOKEN_FIELD' | 'AI_EXTRA_FIELDS', string> &
     Record<'AI_MAX_TOKENS' | `${'AI' | 'EVENT'}_DAILY_LIMIT_${'PER_INSTALL' | 'TOTAL'}`, number | ''>
 >;
 
@@ -24,13 +24,11 @@ export type FunctionSettings = Partial<
 const START_DEADLINE_MS = 90_000;
 
 function functionEnv(modelUrl: string, settings: FunctionSettings): Record<string, string> {
-  const baseUrl = new URL('/v1', modelUrl);
+  const baseUrl = new URL(modelUrl);
   // Functions that run in a container know this computer by another name.
   baseUrl.hostname = process.env.STAND_IN_MODEL_HOST ?? baseUrl.hostname;
   const all = {
-    AI_BASE_URL: baseUrl.href,
-    AI_API_KEY: STAND_IN_API_KEY,
-    AI_MODEL: 'stand-in',
+    ...standInSettings(baseUrl),
     // Roomy, so that only a test that sets a limit meets one.
     AI_DAILY_LIMIT_PER_INSTALL: 100_000,
     AI_DAILY_LIMIT_TOTAL: 100_000,
@@ -44,7 +42,7 @@ function functionEnv(modelUrl: string, settings: FunctionSettings): Record<strin
 async function copyProject(workdir: string, env: Record<string, string>): Promise<void> {
   const copy = join(workdir, 'supabase');
   await cp('supabase', copy, { recursive: true, filter: (path) => !basename(path).startsWith('.') });
-  const lines = Object.entries(env).map(([name, value]) => `${name}=${value}\n`);
+  const lines = Object.entries(env).map(([name, value]) => `${name}='${value}'\n`);
   await writeFile(join(copy, 'functions', '.env'), lines.join(''));
 }
 
@@ -76,9 +74,7 @@ export async function startLocalBackend(settings: FunctionSettings = {}): Promis
     await copyProject(workdir, env);
     // Passed as variables too, or a real model's settings exported in the shell would win over the file.
     await supabase(['start', '--workdir', workdir], env);
-    const status: Record<'API_URL' | 'ANON_KEY' | 'SERVICE_ROLE_KEY', string> = JSON.parse(
-      await supabase(['status', '-o', 'json']),
-    );
+    const status = await supabaseStatus();
     const backend = {
       url: status.API_URL,
       anonKey: status.ANON_KEY,

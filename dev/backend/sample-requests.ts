@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { DraftRequest } from '@contract/draft';
 import type { UsageEvent } from '@contract/event';
 
+import { requestFor } from '../drafts/build-history';
+
 const AREAS = [
   {
     name: 'Cold outreach',
@@ -36,53 +38,28 @@ const AREAS = [
   },
 ] as const;
 
-const areaId = (index: number) => `a${index + 1}`;
-
-const dayOf = (week: number, weekday: number) =>
-  new Date(Date.UTC(2027, 0, 4 + 7 * week + weekday)).toISOString().slice(0, 10);
-
 /** Five areas with a note each in every week, from an install that has not called before. */
 export function sampleDraftRequest(kind: DraftRequest['kind'] = 'review', weekCount = 3): DraftRequest {
   const weeks = Array.from({ length: weekCount }, (_, week) => week);
-  const isReviewed = (week: number) => kind === 'summary' || week < weekCount - 1;
-  return {
-    installId: randomUUID(),
+  const reviewed = kind === 'summary' ? weeks : weeks.slice(1);
+  return requestFor({
     kind,
-    records: {
-      measure: {
-        name: 'Meetings booked',
-        unit: 'meetings',
-        target: 60,
-        lowerIsBetter: false,
-        resetsWeekly: false,
-      },
-      areas: AREAS.map(({ name, hypothesis }, index) => ({
-        id: areaId(index),
-        name,
-        hypothesis,
-        active: true,
+    measure: { name: 'Meetings booked', unit: 'meetings', target: 60 },
+    outcomes: weeks.map((week) => 10 + 4 * week),
+    areas: AREAS.map(({ name, hypothesis, note, impact }, place) => ({
+      name,
+      hypothesis,
+      plannedMin: 120,
+      logged: weeks.map(() => 180 - 30 * place),
+      notes: weeks.map(() => note),
+      reviews: reviewed.map(() => ({
+        impact,
+        hypothesisCheck: 'partly',
+        decision: 'keep',
+        action: `Start Monday with ${name}`,
       })),
-      weeks: weeks.map((week) => ({
-        startDate: dayOf(week, 0),
-        endDate: dayOf(week, 6),
-        outcome: 10 + 4 * week,
-        areas: AREAS.map(({ name, impact }, index) => ({
-          areaId: areaId(index),
-          plannedMin: 120,
-          loggedMin: 180 - 30 * index,
-          ...(isReviewed(week) && {
-            impact,
-            hypothesisCheck: 'partly',
-            decision: 'keep',
-            action: `Start Monday with ${name}`,
-          }),
-        })),
-      })),
-      changeNotes: weeks.flatMap((week) =>
-        AREAS.map(({ note }, index) => ({ date: dayOf(week, index), areaId: areaId(index), text: note })),
-      ),
-    },
-  };
+    })),
+  });
 }
 
 export const sampleEvent = (): UsageEvent => ({

@@ -1,8 +1,7 @@
+import type { AreaAnswer } from './stand-in-suggestions';
 import type { Answer } from './stand-in-writer';
 
 export type HttpReply = { status: number; contentType: string; body: string };
-
-type Areas = NonNullable<Answer['areas']>;
 
 export const jsonReply = (status: number, body: unknown): HttpReply => ({
   status,
@@ -21,15 +20,23 @@ const completion = (message: { content: string | null; refusal?: string }, finis
     ],
   });
 
-const whole = (answer: Answer) => completion({ content: JSON.stringify(answer) });
+const whole = (answer: object) => completion({ content: JSON.stringify(answer) });
 
 const cutOff = (finishReason: string) => (answer: Answer) =>
   completion({ content: JSON.stringify(answer).slice(0, -20) }, finishReason);
 
-const withAreas = (spoil: (areas: Areas) => Areas) => (answer: Answer) =>
-  whole({ ...answer, areas: spoil(answer.areas ?? []) });
+const withAreas = (change: (areas: [string, AreaAnswer][]) => object) => (answer: Answer) =>
+  whole({ ...answer, areas: change(Object.entries(answer.areas ?? {})) });
 
-/** What the stand-in makes of a good answer. Null is no reply at all. The last four spoil only a review. */
+const withEachArea = (change: (area: AreaAnswer) => Partial<AreaAnswer>) =>
+  withAreas((areas) => Object.fromEntries(areas.map(([id, area]) => [id, { ...area, ...change(area) }])));
+
+const adding = (sentence: string) => (answer: Answer) =>
+  whole({ ...answer, summary: `${answer.summary} ${sentence}` });
+
+const RAMBLING = 'There is plenty more to say about this. '.repeat(60);
+
+/** What the stand-in makes of a good answer. Null is no reply at all.  */
 export const BEHAVIOURS = {
   answer: whole,
   hang: () => null,
@@ -41,12 +48,22 @@ export const BEHAVIOURS = {
   cut_off_json: cutOff('stop'),
   out_of_tokens: cutOff('length'),
   refusal: () => completion({ content: null, refusal: 'I cannot help with that.' }),
-  impact_9: withAreas((areas) => areas.map((area) => ({ ...area, impact: 9 }))),
-  missing_area: withAreas((areas) => areas.slice(1)),
-  repeated_area: withAreas((areas) => [...areas, ...areas.slice(0, 1)]),
-  unknown_area: withAreas((areas) =>
-    areas.map((area, index) => (index === 0 ? { ...area, areaId: 'unknown' } : area)),
-  ),
+  code_fence: (answer) =>
+    completion({ content: `Here it is:\n\`\`\`json\n${JSON.stringify(answer, null, 2)}\n\`\`\`` }),
+  long_summary: adding(RAMBLING),
+  invented_figure: adding('That is 731% more than usual.'),
+  claimed_cause: adding('Your extra time led to the rise.'),
+  // These change only a review.
+  long_lines: withEachArea(({ action, reason }) => ({
+    action: `${action} ${RAMBLING}`,
+    reason: `${reason} ${RAMBLING}`,
+  })),
+  keeps_all: withEachArea(() => ({ decision: 'keep' })),
+  stops_all: withEachArea(() => ({ decision: 'stop' })),
+  impact_9: withEachArea(() => ({ impact: 9 })),
+  missing_area: withAreas((areas) => Object.fromEntries(areas.slice(1))),
+  repeated_area: withAreas((areas) => [...areas, ...areas].map(([areaId, area]) => ({ areaId, ...area }))),
+  unknown_area: withAreas((areas) => ({ ...Object.fromEntries(areas), unknown: areas[0]?.[1] })),
 } satisfies Record<string, (answer: Answer) => HttpReply | null>;
 
 export type Behaviour = keyof typeof BEHAVIOURS;

@@ -12,7 +12,14 @@ import { writeReview, writeSummary, type Answer } from './stand-in-writer';
 export type { Behaviour } from './stand-in-behaviours';
 export { standInControl } from './stand-in-control';
 
-export const STAND_IN_API_KEY = 'stand-in-key';
+const STAND_IN_API_KEY = 'stand-in-key';
+
+/** The function's settings for a stand-in at this address. */
+export const standInSettings = (modelUrl: string | URL) => ({
+  AI_BASE_URL: new URL('/v1', modelUrl).href,
+  AI_API_KEY: STAND_IN_API_KEY,
+  AI_MODEL: 'stand-in',
+});
 
 type State = Conduct & { requests: ReceivedRequest[] };
 

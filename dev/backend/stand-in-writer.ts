@@ -1,53 +1,12 @@
 import pluralize from 'pluralize';
 
-import type { DraftReply } from '@contract/draft';
-
 import type { AreaBriefing, Briefing } from '../../supabase/functions/ai-draft/briefing';
 import type { OutcomeChange, OutcomeFigures } from '../../supabase/functions/ai-draft/outcome-figures';
+import { suggestFor, type AreaAnswer } from './stand-in-suggestions';
 
-type AreaAnswer = Omit<DraftReply['areas'][number], 'aiSuggested' | 'impact'> & { impact: number };
-
-export type Answer = { areas?: AreaAnswer[]; summary: string };
-
-const QUOTE_LENGTH = 90;
-const SETBACK = /\b(no|not|none|nothing|nobody|only|lost|cancell?ed|failed)\b/i;
+export type Answer = { areas?: Record<string, AreaAnswer>; summary: string };
 
 const figure = (value: number) => value.toLocaleString('en-US', { maximumFractionDigits: 6 });
-
-function quote(text: string): string {
-  const characters = [...text.trim().replace(/\.$/, '')];
-  return `“${characters.slice(0, QUOTE_LENGTH).join('')}${characters.length > QUOTE_LENGTH ? '…' : ''}”`;
-}
-
-function impactOf({ latestWeek, earlierWeeks, notes }: AreaBriefing): number {
-  const rated = latestWeek.impact ?? earlierWeeks.at(-1)?.impact;
-  if (rated) return rated;
-  const note = notes.at(-1);
-  if (note && note.date >= latestWeek.weekOf) return SETBACK.test(note.text) ? 2 : 4;
-  return (latestWeek.percentOfPlan ?? 100) < 50 ? 2 : 3;
-}
-
-function verdictOf(impact: number, thinRecords: boolean): Pick<AreaAnswer, 'hypothesisCheck' | 'decision'> {
-  if (thinRecords) return { hypothesisCheck: 'too_early', decision: impact <= 2 ? 'test' : 'keep' };
-  if (impact <= 2) return { hypothesisCheck: 'not_held', decision: 'stop' };
-  if (impact >= 4) return { hypothesisCheck: 'held', decision: 'grow' };
-  return { hypothesisCheck: 'partly', decision: 'keep' };
-}
-
-function answerFor(area: AreaBriefing): AreaAnswer {
-  const { areaId, name, notes, latestWeek } = area;
-  const impact = impactOf(area);
-  const verdict = verdictOf(impact, area.thinRecords);
-  const note = notes.at(-1);
-  const nextStep = note ? `follow up on ${quote(note.text)}` : 'note what comes of each session';
-  const actions = {
-    stop: `Wind up what is still open in ${name} and take its ${latestWeek.planned} off your calendar.`,
-    test: `Give ${name} one focused session early in the week and ${nextStep}.`,
-    keep: `Hold ${name} at ${latestWeek.planned} and ${nextStep}.`,
-    grow: `Book the freed time for ${name} first and ${nextStep}.`,
-  };
-  return { areaId, impact, ...verdict, action: actions[verdict.decision] };
-}
 
 function outcomeSentence({ name, weeks }: OutcomeFigures, change: OutcomeChange | null | undefined): string {
   if (!change) {
@@ -80,8 +39,8 @@ function ratingSentence(areas: AreaBriefing[]): string {
 
 function adviceSentence(areas: AreaBriefing[]): string {
   const active = areas.filter((area) => area.active);
-  const toStop = active.find((area) => answerFor(area).decision === 'stop');
-  const toGrow = active.find((area) => answerFor(area).decision === 'grow');
+  const toStop = active.find((area) => suggestFor(area).decision === 'stop');
+  const toGrow = active.find((area) => suggestFor(area).decision === 'grow');
   if (toStop) {
     const use = toGrow ? ` for ${toGrow.name}` : '';
     return `${toStop.name} has the least to show for its time, and stopping it frees ${toStop.latestWeek.planned}${use}.`;
@@ -92,11 +51,14 @@ function adviceSentence(areas: AreaBriefing[]): string {
 }
 
 /** Simple rules over the figures, worded well enough for a demo. */
-export function writeReview({ outcome, areas }: Briefing): Answer {
+export function writeReview({ outcome, areas, weekUnderWay }: Briefing): Answer {
+  const soFar = weekUnderWay ? `This is day ${weekUnderWay.daysGone} of ${weekUnderWay.days}. ` : '';
   const result = outcomeSentence(outcome, outcome.weeks.at(-1)?.change);
   return {
-    areas: areas.filter((area) => area.active).map(answerFor),
-    summary: `${result} ${timeSentence(areas, 'latestWeek')} ${adviceSentence(areas)}`,
+    areas: Object.fromEntries(
+      areas.filter((area) => area.active).map((area) => [area.areaId, suggestFor(area)]),
+    ),
+    summary: `${soFar}${result} ${timeSentence(areas, 'latestWeek')} ${adviceSentence(areas)}`,
   };
 }
 

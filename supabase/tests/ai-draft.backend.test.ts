@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
 
+import * as z from 'zod';
+
 import { MAX_DRAFT_BODY_BYTES, validReply } from '@contract/draft';
 import { callFunction } from '@dev/backend/call-function';
 import { describeBackend } from '@dev/backend/describe-backend';
 import { readCounters, readEvents, readFunctionLog } from '@dev/backend/local-backend';
 import { sampleDraftRequest } from '@dev/backend/sample-requests';
 import { standInControl } from '@dev/backend/stand-in-model';
+import released from '@dev/released/v1/ai-draft.json';
 
 const MARKER = 'private-marker';
 
@@ -41,7 +44,35 @@ describeBackend('ai-draft', {}, (backend) => {
       expect(reply.areas).toMatchObject(
         ['a1', 'a2', 'a3', 'a4'].map((areaId) => ({ areaId, aiSuggested: true })),
       );
+      expect(reply.areas[0]).toMatchObject({ decision: 'stop', reason: expect.stringContaining('3h of 2h') });
       expect(reply.summary).toContain('from 14 to 18');
+    });
+
+    it('a first week with a way to check each guess', async () => {
+      const request = sampleDraftRequest('review', 1);
+      const { areas } = await (await call(request)).json();
+
+      expect((await modelRequests())[0].body.messages[0].content).toContain('make the guess checkable');
+      expect(areas).toMatchObject(
+        request.records.areas.map(({ hypothesis }) => ({ action: expect.stringContaining(hypothesis) })),
+      );
+    });
+
+    it.each(released.requests)('the 1.0 app’s $kind with a reply that it accepts', async (request) => {
+      const reply = z.fromJSONSchema(released.replySchema).parse(await (await call(request)).json());
+      expect(reply.areas.map(({ areaId }) => areaId)).toEqual(
+        request.kind === 'review' ? ['a1', 'a2', 'a3'] : [],
+      );
+    });
+
+    it.each([
+      ['code_fence', (reply) => reply.summary, /^Meetings booked/],
+      ['long_summary', (reply) => reply.summary, /^.{1980,1999}…$/],
+      ['long_lines', (reply) => reply.areas[0].action, /^.{260,279}…$/],
+    ] as const)('when the model writes a %s', async (behaviour, textOf, expected) => {
+      await standInControl(backend).behave(behaviour);
+      const request = sampleDraftRequest();
+      expect(textOf(validReply(await (await call(request)).json(), request))).toMatch(expected);
     });
 
     it('a summary with no areas', async () => {
@@ -192,3 +223,19 @@ describeBackend('ai-draft with no model set', { AI_MODEL: '', AI_DAILY_LIMIT_TOT
     expect(await standInControl(backend).requests()).toEqual([]);
   });
 });
+
+const EXTRA_FIELDS = {
+  reasoning_effort: 'low',
+  provider: { data_collection: 'deny', require_parameters: true },
+};
+
+describeBackend(
+  'ai-draft with extra fields set',
+  { AI_EXTRA_FIELDS: JSON.stringify(EXTRA_FIELDS) },
+  (backend) => {
+    it('passes them to the vendor', async () => {
+      await callFunction(backend, 'ai-draft', sampleDraftRequest());
+      expect(await standInControl(backend).requests()).toMatchObject([{ body: EXTRA_FIELDS }]);
+    });
+  },
+);

@@ -75,3 +75,52 @@ it('files each note under its area or as general, oldest first', () => {
   ]);
   expect(generalNotes).toEqual([changeNotes[1]]);
 });
+
+it('tells a review on Tuesday from a plan that was skipped', () => {
+  const records = recordsOf(3);
+  for (const week of records.weeks) week.areas[0].loggedMin = 15;
+  const readOn = (daysGone) => {
+    records.weeks[2].daysGone = daysGone;
+    const { weekUnderWay, areas } = briefingOf(records);
+    return [weekUnderWay, areas[0].inARow.planSkipped];
+  };
+
+  expect(readOn(2)).toEqual([{ daysGone: 2, days: 7 }, 2]);
+  expect(readOn(7)).toEqual([null, 3]);
+});
+
+it('counts low ratings and failed guesses back from the latest review', () => {
+  const records = recordsOf(5);
+  records.weeks[0].areas[0].impact = 4;
+  for (const week of [0, 2, 3]) records.weeks[week].areas[0].hypothesisCheck = 'not_held';
+
+  expect(briefingOf(records).areas[0].inARow).toEqual({ lowImpact: 3, notHeld: 2, planSkipped: 0 });
+});
+
+it.each([
+  [0, true, 3],
+  [2, true, 1],
+  [4, false, 0],
+])(
+  'with a delay of %i weeks, holds no rating from within it against the area',
+  (delayWeeks, resultsDue, lowImpact) => {
+    const records = recordsOf(4);
+    records.areas[0].delayWeeks = delayWeeks;
+
+    expect(briefingOf(records).areas[0]).toMatchObject({ delayWeeks, resultsDue, inARow: { lowImpact } });
+  },
+);
+
+it('passes on the running test, ticked actions and the answers already given', () => {
+  const records = recordsOf(2);
+  const test = { weeks: 3, weekNumber: 1, criterion: 'Three replies', hasEnded: false };
+  records.areas[0].test = test;
+  records.weeks[0].areas[0].actionDone = true;
+  Object.assign(records.weeks[1].areas[0], { decision: 'stop', action: 'Close the list' });
+
+  expect(briefingOf(records).areas[0]).toMatchObject({
+    currentTest: test,
+    earlierWeeks: [{ actionDone: true }],
+    latestWeek: { decision: 'stop', action: 'Close the list' },
+  });
+});

@@ -2,24 +2,17 @@ import { draftRequestSchema, MAX_DRAFT_BODY_BYTES, type DraftRequest } from '../
 import { withinDailyLimits } from '../_shared/daily-limit.ts';
 import { openDatabase } from '../_shared/database.ts';
 import { guarded, type Handler } from '../_shared/guarded.ts';
-import { logFailure, type ModelFailure } from '../_shared/log.ts';
+import { logFailure } from '../_shared/log.ts';
 import { errorResponse, jsonResponse } from '../_shared/responses.ts';
 import { publicKeys, type Env } from '../_shared/settings.ts';
-import { answerJsonSchema, replyFromAnswer } from './answer.ts';
-import { askModel } from './model.ts';
-import { promptFor } from './prompt.ts';
 import { draftLimits, modelSettings, type ModelSettings } from './settings.ts';
-
-function modelFailed(failure: ModelFailure): Response {
-  logFailure(failure);
-  return errorResponse(failure === 'model_timed_out' ? failure : 'model_failed');
-}
+import { writeDraft } from './write-draft.ts';
 
 async function draft(model: ModelSettings, request: DraftRequest): Promise<Response> {
-  const answer = await askModel(model, promptFor(request), answerJsonSchema(request));
-  if (!answer.ok) return modelFailed(answer.failure);
-  const reply = replyFromAnswer(answer.content, request);
-  return reply ? jsonResponse(reply) : modelFailed('model_invalid_draft');
+  const written = await writeDraft(model, request);
+  if (written.ok) return jsonResponse(written.reply);
+  logFailure(written.failure);
+  return errorResponse(written.failure === 'model_timed_out' ? written.failure : 'model_failed');
 }
 
 export function draftHandler(env: Env): Handler {

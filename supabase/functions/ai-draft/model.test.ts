@@ -23,6 +23,22 @@ it('sends the token cap under the name that the operator set, and no other', asy
   });
 });
 
+it('adds the extra fields, which cannot replace the prompt or lift the cap', async () => {
+  modelAnswers({ message: { content: '{}' } });
+
+  await askModel(
+    { ...model, extraFields: { reasoning_effort: 'low', messages: 'x', max_tokens: 1e6 } },
+    [],
+    {},
+  );
+
+  expect(JSON.parse(String(fetchMock.mock.lastCall[1].body))).toMatchObject({
+    reasoning_effort: 'low',
+    messages: [],
+    max_tokens: 900,
+  });
+});
+
 it('takes filtered content as a refusal', async () => {
   modelAnswers({ message: { content: '{}' }, finish_reason: 'content_filter' });
   expect(await askModel(model, [], {})).toEqual({ ok: false, failure: 'model_refused' });

@@ -42,6 +42,7 @@ export async function askModel(
       method: 'POST',
       headers: { Authorization: `Bearer ${model.apiKey}`, 'Content-Type': 'application/json' },
       body: JSON.stringify({
+        ...model.extraFields,
         model: model.name,
         messages,
         response_format: { type: 'json_schema', json_schema: { name: 'draft', strict: true, schema } },

@@ -1,5 +1,6 @@
 import type { DraftRecords } from '../_shared/contract/draft.ts';
 import { exactChange } from '../_shared/exact-change.ts';
+import { weeksBetween } from './days.ts';
 
 type Measure = DraftRecords['measure'];
 type Reading = { weekOf: string; value: number };
@@ -20,8 +21,6 @@ export type OutcomeFigures = Measure & {
   leftToTarget: number | null;
 };
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-
 function directionOf(amount: number, { lowerIsBetter }: Measure): OutcomeChange['direction'] {
   if (amount === 0) return 'unchanged';
   const fell = amount < 0;
@@ -38,7 +37,7 @@ function changeAcross(readings: Reading[], measure: Measure): OutcomeChange | nu
     to: last.value,
     amount,
     direction: directionOf(amount, measure),
-    weeksApart: Math.round((Date.parse(last.weekOf) - Date.parse(first.weekOf)) / WEEK_MS),
+    weeksApart: weeksBetween(first.weekOf, last.weekOf),
   };
 }
 

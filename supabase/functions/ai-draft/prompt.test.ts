@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { IMPACT_WORDS } from '@/domain/format/labels';
 import { sampleDraftRequest } from '@dev/backend/sample-requests';
 
 import { INSTRUCTIONS } from './instructions.ts';
@@ -34,9 +35,19 @@ it.each(['review', 'summary'] as const)("keeps any text whole inside a %s's one 
 });
 
 it('explains only fields that the records have', () => {
-  const [system, user] = promptFor(sampleDraftRequest());
+  const request = sampleDraftRequest();
+  const { areas, weeks } = request.records;
+  areas[0].test = { weeks: 2, weekNumber: 2, criterion: '', hasEnded: true };
+  Object.assign(weeks[0].areas[0], { testWeeks: 2, actionDone: true });
+  weeks[2].daysGone = 2;
+  const [system, user] = promptFor(request);
   const fields = system.content.match(/"[a-z]+[A-Z]\w+"/g);
 
   expect(fields).toContain('"thinRecords"');
   expect(fields.filter((field) => !user.content.includes(`${field}:`))).toEqual([]);
+});
+
+it('gives impact the words that the user rated it by', () => {
+  const scale = Object.entries(IMPACT_WORDS).map(([impact, word]) => `${impact} ${word}`);
+  expect(INSTRUCTIONS.review).toContain(scale.join(', '));
 });

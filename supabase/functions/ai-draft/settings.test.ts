@@ -13,3 +13,10 @@ it('takes a base URL that ends in a slash', () => {
 it('allows 10 calls a day for an install and 1,000 in all by default', () => {
   expect(draftLimits({})).toMatchObject({ perInstall: 10, total: 1000 });
 });
+
+it.each(['{provider: {}}', '[]', '"low"', 'null'])(
+  'does not start with the extra fields %s',
+  (AI_EXTRA_FIELDS) => {
+    expect(() => modelSettings({ ...env, AI_EXTRA_FIELDS })).toThrow('AI_EXTRA_FIELDS must be a JSON object');
+  },
+);

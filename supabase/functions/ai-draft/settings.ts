@@ -1,5 +1,8 @@
+import * as z from 'zod/mini';
+
 import { DAILY_AI_LIMIT } from '../_shared/contract/draft.ts';
 import type { DailyLimits } from '../_shared/daily-limit.ts';
+import { parseJson } from '../_shared/json.ts';
 import { wholeNumberSetting, type Env } from '../_shared/settings.ts';
 
 export type ModelSettings = {
@@ -9,7 +12,16 @@ export type ModelSettings = {
   /** Vendors disagree on what the token cap is called, and some refuse a field that they do not know. */
   tokenField: string;
   maxTokens: number;
+  /** What else the vendor wants in the request, such as `reasoning_effort`. */
+  extraFields: Record<string, unknown>;
 };
+
+// A mistyped value stops the function, since it may be what keeps records out of a vendor's training.
+function extraFields({ AI_EXTRA_FIELDS }: Env): ModelSettings['extraFields'] {
+  const { data } = z.record(z.string(), z.unknown()).safeParse(parseJson(AI_EXTRA_FIELDS || '{}'));
+  if (!data) throw new Error('AI_EXTRA_FIELDS must be a JSON object.');
+  return data;
+}
 
 /** Null until the operator has chosen a model: no vendor is the default. */
 export function modelSettings(env: Env): ModelSettings | null {
@@ -20,6 +32,7 @@ export function modelSettings(env: Env): ModelSettings | null {
     name: env.AI_MODEL,
     tokenField: env.AI_TOKEN_FIELD || 'max_completion_tokens',
     maxTokens: wholeNumberSetting(env, 'AI_MAX_TOKENS', 4000),
+    extraFields: extraFields(env),
   };
 }
 

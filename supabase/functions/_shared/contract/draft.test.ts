@@ -40,7 +40,7 @@ describe('a draft request', () => {
   });
 });
 
-/** Five new areas and five with late minutes in each of twelve weeks, and every text at full length. */
+/** Five new areas and five stopped ones with time in each of twelve weeks, and every text at full length. */
 function largestHistory(letter: string, actionsInAWeek: number): DraftRequest {
   const request = sampleDraftRequest('review', 12);
   const { measure, weeks, changeNotes } = request.records;
@@ -53,6 +53,7 @@ function largestHistory(letter: string, actionsInAWeek: number): DraftRequest {
     hypothesisCheck: 'too_early' as const,
     decision: 'stop' as const,
     action: index < actionsInAWeek ? letter.repeat(280) : '',
+    ...(index < actionsInAWeek && { testWeeks: 4 as const, actionDone: false }),
   });
   const records = {
     measure: { ...measure, name: letter.repeat(60), unit: letter.repeat(24), target: longNumber },
@@ -61,6 +62,10 @@ function largestHistory(letter: string, actionsInAWeek: number): DraftRequest {
       name: letter.repeat(40),
       hypothesis: letter.repeat(280),
       active: index >= 65,
+      delayWeeks: 4,
+      ...(index >= 65 && {
+        test: { weeks: 4, weekNumber: 4, criterion: letter.repeat(280), hasEnded: false },
+      }),
     })),
     weeks: weeks.map((dates, week) => ({
       ...dates,

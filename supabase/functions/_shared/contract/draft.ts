@@ -5,40 +5,65 @@ export const DAILY_AI_LIMIT = 10;
 
 export const MAX_WEEKS_SENT = 12;
 export const MAX_NOTES_SENT = 60;
-const MAX_ACTION_LENGTH = 280;
-const MAX_SUMMARY_LENGTH = 2000;
+/** Of an action or a reason. */
+export const MAX_LINE_LENGTH = 280;
+export const MAX_SUMMARY_LENGTH = 2000;
 export const MAX_DRAFT_BODY_BYTES = 256 * 1024;
 
-// Five areas can be replaced in each of the twelve weeks, and late minutes can name five more.
+// Five areas can be replaced in each of the twelve weeks, and time logged on stopped areas can name five more.
 const MAX_AREAS_SENT = 70;
 const MAX_AREAS_IN_A_WEEK = 10;
 const MAX_ACTIVE_AREAS = 5;
+
+export const IMPACTS = [1, 2, 3, 4, 5] as const;
+export const CHECKS = ['held', 'partly', 'not_held', 'too_early'] as const;
+export const DECISIONS = ['stop', 'keep', 'test', 'grow'] as const;
+export const TEST_LENGTHS = [1, 2, 3, 4] as const;
 
 const text = (max: number) => z.string().check(z.maxLength(max));
 const list = <Item extends z.core.SomeType>(item: Item, max: number) => z.array(item).check(z.maxLength(max));
 const areaId = text(64).check(z.minLength(1));
 const day = z.iso.date();
-const minutes = z.int().check(z.gte(0));
-const impact = z.literal([1, 2, 3, 4, 5]);
-const hypothesisCheck = z.enum(['held', 'partly', 'not_held', 'too_early']);
-const decision = z.enum(['stop', 'keep', 'test', 'grow']);
-const action = text(MAX_ACTION_LENGTH);
+const count = z.int().check(z.gte(0));
+const line = text(MAX_LINE_LENGTH);
+const impact = z.literal(IMPACTS);
+const hypothesisCheck = z.enum(CHECKS);
+const decision = z.enum(DECISIONS);
+const testWeeks = z.literal(TEST_LENGTHS);
 
 const weekSchema = z.strictObject({
   startDate: day,
   endDate: day,
+  // Of the week being reviewed: how many of its days have begun.
+  daysGone: z.optional(count),
   outcome: z.optional(z.number()),
   areas: list(
     z.strictObject({
       areaId,
-      plannedMin: minutes,
-      loggedMin: minutes,
+      plannedMin: count,
+      loggedMin: count,
       impact: z.optional(impact),
       hypothesisCheck: z.optional(hypothesisCheck),
       decision: z.optional(decision),
-      action: z.optional(action),
+      testWeeks: z.optional(testWeeks),
+      action: z.optional(line),
+      actionDone: z.optional(z.boolean()),
     }),
     MAX_AREAS_IN_A_WEEK,
+  ),
+});
+
+const areaSchema = z.strictObject({
+  id: areaId,
+  name: text(40),
+  hypothesis: text(280),
+  // A review drafts one answer for each active area.
+  active: z.boolean(),
+  // How many weeks after the work its results should show.
+  delayWeeks: z.optional(count),
+  // The test that the area is on in the last week sent.
+  test: z.optional(
+    z.strictObject({ weeks: testWeeks, weekNumber: count, criterion: line, hasEnded: z.boolean() }),
   ),
 });
 
@@ -50,11 +75,7 @@ const recordsSchema = z.strictObject({
     lowerIsBetter: z.boolean(),
     resetsWeekly: z.boolean(),
   }),
-  // A review drafts one answer for each active area.
-  areas: list(
-    z.strictObject({ id: areaId, name: text(40), hypothesis: text(280), active: z.boolean() }),
-    MAX_AREAS_SENT,
-  ),
+  areas: list(areaSchema, MAX_AREAS_SENT),
   // Oldest first. In a review, the last one is the week being reviewed.
   weeks: list(weekSchema, MAX_WEEKS_SENT).check(z.minLength(1)),
   changeNotes: list(
@@ -91,7 +112,18 @@ export const draftRequestSchema = z
   );
 
 const draftReplySchema = z.object({
-  areas: z.array(z.object({ areaId, impact, hypothesisCheck, decision, action, aiSuggested: z.boolean() })),
+  areas: z.array(
+    z.object({
+      areaId,
+      impact,
+      hypothesisCheck,
+      decision,
+      testWeeks: z.optional(testWeeks),
+      action: line,
+      reason: z.optional(line),
+      aiSuggested: z.boolean(),
+    }),
+  ),
   summary: text(MAX_SUMMARY_LENGTH).check(z.trim(), z.minLength(1)),
 });
 
