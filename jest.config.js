@@ -16,6 +16,14 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.phone.test.{ts,tsx}'],
+  globalSetup: '<rootDir>/dev/testing/compile-styles.js',
+  // As in Metro, React Compiler sees the app's code and no library's.
+  transform: {
+    '^(?!.*node_modules).*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   setupFilesAfterEnv: ['<rootDir>/dev/testing/phone-setup.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/dev/testing/no-styles.js',

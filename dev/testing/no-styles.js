@@ -1,1 +1,2 @@
+// Jest cannot import CSS. phone-app.js registers the compiled styles instead.
 module.exports = {};

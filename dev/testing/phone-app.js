@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { AppState, DeviceEventEmitter } from 'react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { clearMessage } from '@/components/overlays/messages';
 import { noonOf } from '@/domain/model/calendar';
 import { freshSettings } from '@/domain/model/records';
 import { useApp } from '@/state/store';
 import { DocumentStore } from '@/storage/document-store';
+
+beforeEach(() => {
+  setupAllComponents();
+  registerCSS(readFileSync('.builds/phone.css', 'utf8'), { inlineRem: 16 });
+});
 
 const onDisk = () => new DocumentStore(AsyncStorage, randomUUID);
 
@@ -28,6 +36,23 @@ export async function launch({ records, settings, today, path } = {}) {
   await AsyncStorage.clear();
   if (records) await onDisk().replace({ records, settings: { ...freshSettings(randomUUID()), ...settings } });
   await relaunch(today, path);
+}
+
+/** Brings the app back to the front at a local time, such as `2027-01-08T00:02`. */
+export async function resume(at = Date.now()) {
+  jest.setSystemTime(new Date(at));
+  const { calls, results } = AppState.addEventListener.mock;
+  const listening = calls.filter(
+    ([event], call) => event === 'change' && !results[call].value.remove.mock.lastCall,
+  );
+  act(() => listening.forEach(([, listener]) => listener('active')));
+  await settle();
+}
+
+/** Android's back button. */
+export async function pressBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await settle();
 }
 
 export const saved = async () => (await onDisk().load()).value.document;

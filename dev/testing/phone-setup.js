@@ -1,4 +1,5 @@
 require('react-native-gesture-handler/jestSetup');
+require('./clean-console');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
