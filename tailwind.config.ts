@@ -39,6 +39,9 @@ export default {
       detail: type(14, 19),
       caption: type(13, 18),
       eyebrow: type(12, 16, 1.2),
+      // With a line height, iOS sets the text of a one-line field off centre.
+      field: '1rem',
+      'field-figure': `${17 / 16}rem`,
     },
     extend: { maxWidth: { column: `${COLUMN_WIDTH}px` } },
   },

@@ -12,6 +12,7 @@ export const KEYPADS = {
   number: {
     keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
     autoCorrect: false,
+    autoCapitalize: 'none',
   },
   time: {
     keyboardType: Platform.select({ ios: 'numbers-and-punctuation' }),
@@ -46,7 +47,10 @@ export type InputProps = TextInputProps & {
   isNumeric?: boolean;
 };
 
-const PROSE = 'border px-3 py-2.5 font-regular text-body';
+function textClasses({ isNumeric, multiline }: Pick<InputProps, 'isNumeric' | 'multiline'>): string {
+  if (isNumeric) return 'px-1 py-2 text-center font-heavy text-field-figure';
+  return clsx('px-3 py-2.5 font-regular', multiline ? 'text-body' : 'text-field');
+}
 
 /** A text box with no visible label. With `multiline` it grows with its text. */
 export function Input({ label, isInvalid, isNumeric, onFocus, onBlur, ...input }: InputProps) {
@@ -70,8 +74,8 @@ export function Input({ label, isInvalid, isNumeric, onFocus, onBlur, ...input }
         cursorColor={clay}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={clsx(
-          'min-h-11 w-full rounded-control bg-page text-ink',
-          isNumeric ? 'border px-1 py-2 text-center font-heavy text-heading' : PROSE,
+          'min-h-11 w-full rounded-control border bg-page text-ink',
+          textClasses({ isNumeric, multiline: input.multiline }),
           input.multiline && 'absolute h-full overflow-hidden',
           isInvalid ? 'border-danger' : restingBorder,
         )}
