@@ -93,10 +93,13 @@ test('a lapse in mid-review locks at once, and keeps the plan that was chosen', 
   await expect(app.card('Social posts')).toContainText('0m of 2h 15m');
 });
 
-test('delete all wipes the entitlement, a backup cannot grant it, and the store restores it', async ({
-  app,
-}) => {
-  await app.launch({ records: salesWeeks().records, store: { subscribed: true }, path: '/settings' });
+test('delete all wipes the cached entitlement, and a backup cannot grant it', async ({ app }) => {
+  await app.launch({
+    records: salesWeeks().records,
+    settings: subscribed(),
+    store: { online: false },
+    path: '/settings',
+  });
   await expect(app.text('Active')).toBeVisible();
   await app.deleteAll();
 
@@ -105,7 +108,15 @@ test('delete all wipes the entitlement, a backup cannot grant it, and the store 
   await app.reply('Restore');
   await app.tab('Settings').click();
   await expect(app.text('You are on the free plan')).toBeVisible();
-  await app.tap(/^Restore purchases/);
+});
+
+test('after delete all the store is asked again, so a subscriber still has Plus', async ({ app }) => {
+  await app.launch({ records: salesWeeks().records, store: { subscribed: true }, path: '/settings' });
+  await expect(app.text('Active')).toBeVisible();
+  await app.deleteAll();
+  await app.pickBackup(asFile(SALES_BACKUP));
+  await app.reply('Restore');
+  await app.tab('Settings').click();
   await expect(app.text('Active')).toBeVisible();
 });
 

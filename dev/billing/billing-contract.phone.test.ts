@@ -20,8 +20,9 @@ async function theAdapter(): Promise<Subject> {
   const { store, account, changeOutsideApp } = mockNativeStore(Platform.OS);
   return {
     billing: nativeBilling(store, PRODUCT_ID),
-    arrange({ subscribed, ...conditions }) {
+    arrange({ subscribed, held, ...conditions }) {
       Object.assign(account, conditions);
+      if (held) changeOutsideApp([aPurchase({ state: 'suspended' })]);
       if (subscribed !== undefined) changeOutsideApp(subscribed ? [aPurchase()] : []);
     },
   };
@@ -66,7 +67,9 @@ describe.each([
     async (ending) => {
       arrange({ nextPurchase: ending });
       expect(await billing.purchase()).toBe(ending);
-      expect(await billing.getEntitlement()).toBe('inactive');
+      // Only Google Play goes on listing a pending purchase.
+      const isListed = ending === 'pending' && createSubject === theAdapter && Platform.OS === 'android';
+      expect(await billing.getEntitlement()).toBe(isListed ? 'pending' : 'inactive');
     },
   );
 
@@ -91,6 +94,13 @@ describe.each([
     arrange({ subscribed: false });
     await settled();
     expect(heard).toEqual(['active', 'inactive']);
+  });
+
+  test('reports a hold, which a restore does not lift', async () => {
+    arrange({ held: true });
+    expect(await billing.restore()).toBe('held');
+    await settled();
+    expect(heard).toEqual(['held']);
   });
 
   test('reports nothing to a listener that has stopped', async () => {

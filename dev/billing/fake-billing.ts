@@ -9,8 +9,12 @@ import type { Offer } from '@/domain/model/subscription';
 const STORAGE_KEY = 'fake-store';
 const OFFER: Offer = { price: '$4.99', period: { count: 1, unit: 'month' } };
 
+const RESTORES = { active: 'restored', held: 'held', inactive: 'nothing' } as const;
+
 const fakeStoreSchema = z.object({
   subscribed: z._default(z.boolean(), false),
+  /** The subscription is paused, or behind on payment. */
+  held: z.optional(z.boolean()),
   online: z._default(z.boolean(), true),
   nextPurchase: z._default(z.enum(['purchased', 'cancelled', 'failed', 'pending']), 'purchased'),
 });
@@ -21,11 +25,15 @@ export type FakeStore = z.infer<typeof fakeStoreSchema>;
 export const useFakeStore = create<FakeStore>(() => fakeStoreSchema.parse({}));
 
 const listeners = new Set<Parameters<Billing['onChange']>[0]>();
-const entitlementIn = ({ subscribed }: FakeStore) => (subscribed ? 'active' : 'inactive');
+
+function entitlementIn({ subscribed, held }: FakeStore) {
+  if (held) return 'held';
+  return subscribed ? 'active' : 'inactive';
+}
 
 function saveAndAnnounce(store: FakeStore, before: FakeStore) {
   void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(store));
-  if (store.online && store.subscribed !== before.subscribed) {
+  if (store.online && entitlementIn(store) !== entitlementIn(before)) {
     listeners.forEach((listener) => listener(entitlementIn(store)));
   }
 }
@@ -44,7 +52,7 @@ async function ask<const Answer>(answer: (store: FakeStore) => Answer): Promise<
 export const fakeBilling: Billing = {
   getEntitlement: () => ask(entitlementIn).then((answer) => (answer === 'offline' ? 'unknown' : answer)),
   getOffer: () => ask(() => OFFER),
-  restore: () => ask(({ subscribed }) => (subscribed ? 'restored' : 'nothing')),
+  restore: () => ask((store) => RESTORES[entitlementIn(store)]),
   manage: () => ask(() => 'opened'),
 
   purchase: () =>

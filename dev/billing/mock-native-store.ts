@@ -50,8 +50,9 @@ export function mockNativeStore(platform: string) {
       await reachStore();
       const ending = account.nextPurchase;
       if (ending === 'cancelled' || ending === 'failed') throw storeError(codes[ending]);
-      account.purchases = [aPurchase({ state: ending })];
-      return account.purchases;
+      const bought = [aPurchase({ state: ending })];
+      if (ending === 'purchased' || platform !== 'ios') account.purchases = bought;
+      return bought;
     },
 
     async finish(token) {

@@ -25,7 +25,7 @@ const HISTORIES = { '6 weeks': 6, '1 year': 52, '10 years': 520 };
 
 export function DevPanel() {
   const [isOpen, setOpen] = useState(false);
-  const { subscribed, online, nextPurchase } = useFakeStore();
+  const { subscribed, held, online, nextPurchase } = useFakeStore();
   const { top } = useSafeAreaInsets();
   const close = () => setOpen(false);
   if (!['/welcome', '/settings'].includes(usePathname())) return null;
@@ -53,6 +53,12 @@ export function DevPanel() {
             detail="What the fake store answers"
             isOn={subscribed}
             onChange={(isOn) => useFakeStore.setState({ subscribed: isOn })}
+          />
+          <SwitchRow
+            icon="pause-circle"
+            label="On hold"
+            isOn={!!held}
+            onChange={(isOn) => useFakeStore.setState({ held: isOn })}
           />
           <SwitchRow
             icon="wifi"

@@ -20,8 +20,8 @@ function storeHolding(purchases: StorePurchase[] = [], platform: string = Platfo
 
 describe('what the store holds', () => {
   test.each([
-    ['pending', 'inactive', 'nothing'],
-    ['suspended', 'inactive', 'nothing'],
+    ['pending', 'pending', 'pending'],
+    ['suspended', 'held', 'held'],
     ['unverified', 'unknown', 'failed'],
   ] as const)(
     'a purchase that is %s is neither granted nor finished',
@@ -93,7 +93,7 @@ describe('buying', () => {
   test.each([
     ['purchased', 'purchased'],
     ['pending', 'pending'],
-    ['suspended', 'failed'],
+    ['suspended', 'held'],
   ] as const)('"already owned" with a %s purchase ends as %s', async (state, outcome) => {
     const { billing, paymentSheet } = storeHolding([aPurchase({ state })]);
     paymentSheet.mockRejectedValue(storeError('PLAY_ITEM_ALREADY_OWNED'));

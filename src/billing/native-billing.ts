@@ -1,19 +1,13 @@
 import { Linking } from 'react-native';
 
-import type { Entitlement, PurchaseOutcome, RestoreOutcome } from '@/domain/model/subscription';
+import type { Entitlement, PurchaseOutcome } from '@/domain/model/subscription';
 
 import type { NativeStore, StorePurchase } from '../../modules/store-billing';
 import type { Billing } from './billing';
-import { entitlementFrom, needsFinishing, offerFrom, outcomeFrom } from './store-answers';
+import { entitlementFrom, needsFinishing, offerFrom, outcomesFrom } from './store-answers';
 import { codeOf, failureOf, outcomeOfError } from './store-errors';
 
 const PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
-
-const restoreOutcomes: Record<Entitlement, RestoreOutcome> = {
-  active: 'restored',
-  inactive: 'nothing',
-  unknown: 'failed',
-};
 
 /** Sells one subscription through the App Store or Google Play. */
 export function nativeBilling(store: NativeStore, productId: string): Billing {
@@ -35,9 +29,9 @@ export function nativeBilling(store: NativeStore, productId: string): Billing {
     const plan = await basePlan();
     if (!plan) return 'unavailable';
     try {
-      return outcomeFrom(accept(await store.purchase(productId, plan.token)));
+      return outcomesFrom(accept(await store.purchase(productId, plan.token))).purchase;
     } catch (error) {
-      if (codeOf(error) === 'PLAY_ITEM_ALREADY_OWNED') return outcomeFrom(await ownedPurchases());
+      if (codeOf(error) === 'PLAY_ITEM_ALREADY_OWNED') return outcomesFrom(await ownedPurchases()).purchase;
       // Play has just quoted a price, so here this code means a declined payment.
       if (codeOf(error) === 'PLAY_BILLING_UNAVAILABLE') return 'failed';
       throw error;
@@ -46,7 +40,7 @@ export function nativeBilling(store: NativeStore, productId: string): Billing {
 
   async function restore() {
     await store.sync?.();
-    return restoreOutcomes[entitlementFrom(await ownedPurchases())];
+    return outcomesFrom(await ownedPurchases()).restore;
   }
 
   async function manage() {

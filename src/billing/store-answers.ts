@@ -1,4 +1,4 @@
-import type { Entitlement, Offer, PurchaseOutcome } from '@/domain/model/subscription';
+import type { Entitlement, Offer, PurchaseOutcome, RestoreOutcome } from '@/domain/model/subscription';
 
 import type { StorePlan, StorePurchase } from '../../modules/store-billing';
 
@@ -7,14 +7,22 @@ const anyIs = (purchases: StorePurchase[], wanted: StorePurchase['state']) =>
 
 export function entitlementFrom(purchases: StorePurchase[]): Entitlement {
   if (anyIs(purchases, 'purchased')) return 'active';
+  if (anyIs(purchases, 'suspended')) return 'held';
+  if (anyIs(purchases, 'pending')) return 'pending';
   // A receipt that fails its check proves nothing either way, so it neither unlocks nor locks.
   return anyIs(purchases, 'unverified') ? 'unknown' : 'inactive';
 }
 
-export function outcomeFrom(purchases: StorePurchase[]): PurchaseOutcome {
-  if (anyIs(purchases, 'purchased')) return 'purchased';
-  return anyIs(purchases, 'pending') ? 'pending' : 'failed';
-}
+const OUTCOMES: Record<Entitlement, { purchase: PurchaseOutcome; restore: RestoreOutcome }> = {
+  active: { purchase: 'purchased', restore: 'restored' },
+  held: { purchase: 'held', restore: 'held' },
+  pending: { purchase: 'pending', restore: 'pending' },
+  inactive: { purchase: 'failed', restore: 'nothing' },
+  unknown: { purchase: 'failed', restore: 'failed' },
+};
+
+/** How a purchase, or a restore, has ended if it left the account with these. */
+export const outcomesFrom = (purchases: StorePurchase[]) => OUTCOMES[entitlementFrom(purchases)];
 
 /** Finishing tells the store that the app delivered, so it is only for what was paid and verified. */
 export const needsFinishing = ({ state, finished }: StorePurchase): boolean =>

@@ -5,6 +5,7 @@ import { RowCard } from '@/components/layout/card';
 import { RANGE_WEEKS } from '@/domain/history/timeline';
 import type { Records } from '@/domain/model/records';
 import { canCompare } from '@/domain/plan/comparison';
+import { DAILY_AI_LIMIT } from '@/state/ai';
 
 import type { Benefit } from './gate';
 
@@ -13,7 +14,7 @@ const BENEFITS: { id: Benefit; icon: IconName; label: string; detail: string }[]
     id: 'draft',
     icon: 'zap',
     label: 'AI-drafted reviews',
-    detail: 'Ratings, decisions and an action for each area, drafted from your records for you to edit.',
+    detail: `A suggested decision and action for each area, with reasons from your records. Up to ${DAILY_AI_LIMIT} drafts and summaries a day.`,
   },
   {
     id: 'compare',
@@ -32,10 +33,10 @@ const BENEFITS: { id: Benefit; icon: IconName; label: string; detail: string }[]
 /** Said before buying, where the feature asked for would open empty. */
 function nothingToShow(records: Records, wanted?: string): string | undefined {
   if (wanted === 'trends' && records.closed.length < RANGE_WEEKS.min) {
-    return `The multi-week review has nothing to show yet: it needs ${RANGE_WEEKS.min} closed weeks, and you have ${records.closed.length}.`;
+    return `The multi-week review has nothing to show yet. It needs ${RANGE_WEEKS.min} past weeks, and you have ${records.closed.length || 'none'} so far.`;
   }
   if (wanted === 'compare' && !canCompare(records)) {
-    return 'There is nothing to compare yet: it takes two areas to move time between.';
+    return 'There is nothing to compare yet. Your plan needs at least two focus areas.';
   }
   return undefined;
 }

@@ -1,5 +1,5 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/button';
@@ -11,15 +11,23 @@ import { PageTitle } from '@/components/layout/page-title';
 import { goBack } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
 import { countText } from '@/domain/format/numbers';
-import type { Offer, StoreFailure } from '@/domain/model/subscription';
-import { checkEntitlement, loadOffer, restorePurchases, subscribe, useAccess } from '@/state/subscription';
+import type { Access, Offer, StoreFailure } from '@/domain/model/subscription';
+import {
+  checkEntitlement,
+  isSubscribed,
+  loadOffer,
+  manageSubscription,
+  restorePurchases,
+  subscribe,
+  useAccess,
+} from '@/state/subscription';
 
-import { openPrivacyPolicy, openTerms } from '../common/legal-links';
 import { useRecords } from '../common/use-records';
 import { Benefits } from './benefits';
 import { resumeAfterPaywall } from './gate';
+import { LegalButtons } from './legal-buttons';
 import { PlusPicture } from './plus-picture';
-import { STALE_MESSAGE, STORE_MESSAGES } from './store-messages';
+import { reportStoreAnswer, STORE_MESSAGES, type StoreAnswer } from './store-messages';
 
 const periodText = ({ period: { count, unit } }: Offer) => (count === 1 ? unit : countText(count, unit));
 
@@ -32,16 +40,48 @@ const Price = ({ offer }: { offer: Offer }) => (
 
 const RenewalTerms = ({ offer }: { offer: Offer }) => (
   <IconText icon="repeat">
-    {`Charged to your store account, and renewed every ${periodText(offer)} until you cancel. Cancel in the store at least a day before it renews.`}
+    {`Plus renews every ${periodText(offer)} and is charged to your store account. To stop it, cancel at least a day before it renews.`}
   </IconText>
 );
 
+/** Asks for the price and, so that no subscriber is asked to subscribe, whether there is a subscription already. */
 function useOffer() {
   const [offer, setOffer] = useState<Offer | StoreFailure>();
   useEffect(() => {
-    if (!offer) void loadOffer().then(setOffer);
+    if (offer) return;
+    void Promise.all([loadOffer(), checkEntitlement()]).then(([loaded]) => setOffer(loaded));
   }, [offer]);
   return { offer, askAgain: () => setOffer(undefined) };
+}
+
+const STORE_TASKS = { buy: subscribe, restore: restorePurchases, manage: manageSubscription };
+type StoreTask = keyof typeof STORE_TASKS;
+
+/** Runs the store's tasks, and leaves the Paywall as soon as Plus is active, however that came about. */
+function useCheckout(access: Access) {
+  const [working, setWorking] = useState<StoreTask>();
+  const [answer, setAnswer] = useState<StoreAnswer>();
+  const lastTask = useRef<StoreTask>(undefined);
+
+  const isDone = useIsFocused() && access === 'subscribed';
+  useEffect(() => {
+    if (!isDone) return;
+    successHaptic();
+    reportStoreAnswer(lastTask.current === 'restore' ? 'restored' : 'purchased');
+    goBack();
+    resumeAfterPaywall();
+  }, [isDone]);
+
+  async function askStore(task: StoreTask) {
+    lastTask.current = task;
+    setWorking(task);
+    setAnswer(undefined);
+    const outcome = await STORE_TASKS[task]();
+    if (!isSubscribed()) setAnswer(outcome);
+    setWorking(undefined);
+  }
+
+  return { working, answer, askStore, clearAnswer: () => setAnswer(undefined) };
 }
 
 export function PaywallScreen() {
@@ -49,31 +89,21 @@ export function PaywallScreen() {
   const records = useRecords();
   const access = useAccess();
   const { offer, askAgain } = useOffer();
-  const [working, setWorking] = useState<'buy' | 'restore'>();
-  const [answer, setAnswer] = useState<string>();
-
-  // However it came about: bought, restored, or a pending purchase approved.
-  const isDone = useIsFocused() && access === 'subscribed';
-  useEffect(() => {
-    if (!isDone) return;
-    successHaptic();
-    goBack();
-    resumeAfterPaywall();
-  }, [isDone]);
-
-  async function askStore(task: 'buy' | 'restore') {
-    setWorking(task);
-    setAnswer(undefined);
-    setAnswer(STORE_MESSAGES[await (task === 'buy' ? subscribe() : restorePurchases())]);
-    setWorking(undefined);
-  }
+  const { working, answer, askStore, clearAnswer } = useCheckout(access);
 
   const failure = typeof offer === 'string' ? offer : undefined;
-  const message = answer ?? (failure && STORE_MESSAGES[failure]);
+  const standing = access === 'held' || access === 'pending' ? access : failure;
+  const message = (answer && STORE_MESSAGES[answer]) ?? (standing && STORE_MESSAGES[standing]);
+  const canBuy = !failure && access !== 'held';
+
+  const running = (task: StoreTask) => ({
+    isBusy: working === task || (task === 'buy' && !offer),
+    disabled: !!working,
+    onPress: () => askStore(task),
+  });
   const tryAgain = () => {
-    setAnswer(undefined);
+    clearAnswer();
     askAgain();
-    void checkEntitlement();
   };
 
   return (
@@ -82,29 +112,19 @@ export function PaywallScreen() {
       footer={
         <>
           {!!message && <Notice isAlert tone="warning" icon="info" message={message} />}
-          {typeof offer === 'object' && <Price offer={offer} />}
-          {!failure && (
-            <Button
-              label="Subscribe"
-              isBusy={!offer || working === 'buy'}
-              disabled={!!working}
-              onPress={() => askStore('buy')}
-            />
+          {canBuy && typeof offer === 'object' && <Price offer={offer} />}
+          {canBuy && <Button label="Subscribe" {...running('buy')} />}
+          {access === 'held' ? (
+            <Button label="Manage subscription" {...running('manage')} />
+          ) : (
+            failure && <Button label="Try again" onPress={tryAgain} />
           )}
-          {failure && failure !== 'unavailable' && <Button label="Try again" onPress={tryAgain} />}
-          <Button
-            variant="link"
-            size="small"
-            label="Restore purchases"
-            isBusy={working === 'restore'}
-            disabled={!!working}
-            onPress={() => askStore('restore')}
-          />
+          <Button variant="link" size="small" label="Restore purchases" {...running('restore')} />
         </>
       }
     >
       <PageTitle eyebrow="Weekvane Plus" title="See more in every week" />
-      {access === 'stale' && <Notice tone="warning" icon="wifi-off" message={STALE_MESSAGE} />}
+      {access === 'stale' && <Notice tone="warning" icon="wifi-off" message={STORE_MESSAGES.stale} />}
       <PlusPicture />
       <Benefits records={records} wanted={benefit} />
       <View className="gap-2 px-1">
@@ -112,18 +132,7 @@ export function PaywallScreen() {
           Logging, the weekly review, planning, your Playbook and backups stay free.
         </IconText>
         {typeof offer === 'object' && <RenewalTerms offer={offer} />}
-        <View className="flex-row flex-wrap gap-x-5">
-          {openTerms && (
-            <Button role="link" variant="link" size="compact" label="Terms of Use" onPress={openTerms} />
-          )}
-          <Button
-            role="link"
-            variant="link"
-            size="compact"
-            label="Privacy Policy"
-            onPress={openPrivacyPolicy}
-          />
-        </View>
+        <LegalButtons />
       </View>
     </Screen>
   );

@@ -1,17 +1,32 @@
+import { Platform } from 'react-native';
+
+import { showMessage } from '@/components/overlays/messages';
 import type { PurchaseOutcome, RestoreOutcome } from '@/domain/model/subscription';
 
+export type StoreAnswer = PurchaseOutcome | RestoreOutcome | 'opened';
+
+// App Review refuses an app that names another platform's store.
+const STORE = Platform.select({ ios: 'The App Store', android: 'Google Play', default: 'The store' });
+
 /** What to say of each answer from the store. Cancelling is no error, so it has no words. */
-export const STORE_MESSAGES: Record<PurchaseOutcome | RestoreOutcome | 'opened', string | undefined> = {
-  purchased: 'Welcome to Weekvane Plus.',
+export const STORE_MESSAGES = {
+  purchased: 'Weekvane Plus is active.',
   restored: 'Your subscription is restored.',
-  nothing: 'The store has no subscription for this account.',
-  pending: 'Your purchase is waiting for approval. Plus unlocks as soon as the store confirms it.',
-  failed: 'The store could not complete that. Please try again.',
-  offline: 'The store cannot be reached. Connect and try again.',
-  unavailable: 'Purchases are unavailable here. Subscribe in Weekvane from the App Store or Google Play.',
+  nothing: `${STORE} has no subscription for this account.`,
+  pending: 'Your purchase is waiting for approval. Plus will unlock when it goes through.',
+  held: 'Your subscription is paused, or a payment did not go through. Choose Manage subscription to get Plus back.',
+  stale: 'Please connect to check your subscription. Plus works offline for 7 days at a time.',
+  failed: `${STORE} could not complete that. Please try again.`,
+  offline: `${STORE} cannot be reached. Connect and try again.`,
+  unavailable: Platform.select({
+    web: 'Purchases are unavailable here. You can subscribe in the phone app.',
+    default: `${STORE} is not offering Plus right now. Check that you are signed in and that purchases are allowed.`,
+  }),
   cancelled: undefined,
   opened: undefined,
-};
+} satisfies Record<StoreAnswer | 'stale', string | undefined>;
 
-export const STALE_MESSAGE =
-  'Please connect to check your subscription. The store has not confirmed it in the last 7 days.';
+export function reportStoreAnswer(answer: StoreAnswer): void {
+  const message = STORE_MESSAGES[answer];
+  if (message) showMessage(message);
+}

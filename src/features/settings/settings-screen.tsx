@@ -15,6 +15,7 @@ import { useApp } from '@/state/store';
 
 import { deleteEverything, exportRecords, restoreFromFile } from '../backup/flows';
 import { useRecords } from '../common/use-records';
+import { LegalButtons } from '../paywall/legal-buttons';
 import { AnalyticsRow } from './analytics-row';
 import { SubscriptionRows } from './subscription-rows';
 
@@ -63,12 +64,12 @@ export function SettingsScreen() {
           icon="trash-2"
           tone="danger"
           label="Delete all data"
-          detail="Asks twice"
+          detail="Start again from nothing"
           onPress={deleteEverything}
         />
       </RowCard>
       <Text variant="detail" className="px-1">
-        This phone holds the only copy of your records. Its own backup does not include them.
+        Your records are only on this phone, and phone backups leave them out. Export a backup to keep a copy.
       </Text>
 
       <SectionTitle>Privacy</SectionTitle>
@@ -78,7 +79,7 @@ export function SettingsScreen() {
           <LinkRow
             icon="zap-off"
             label="Withdraw AI consent"
-            detail={`Given on ${dateOf(aiConsentAt)}, for ${AI_PROVIDER}`}
+            detail={`You allowed drafts by ${AI_PROVIDER} on ${dateOf(aiConsentAt)}`}
             onPress={withdrawConsent}
           />
         ) : (
@@ -86,7 +87,7 @@ export function SettingsScreen() {
             icon="zap-off"
             tone="quiet"
             label="AI consent not given"
-            detail="You are asked before the first draft"
+            detail="Weekvane will ask before your first draft"
           />
         )}
         <LinkRow
@@ -96,7 +97,8 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/privacy')}
         />
       </RowCard>
-      <Text variant="detail" className="pt-2 text-center">{`Weekvane ${Constants.expoConfig?.version}`}</Text>
+      <LegalButtons />
+      <Text variant="detail" className="text-center">{`Weekvane ${Constants.expoConfig?.version}`}</Text>
     </Screen>
   );
 }

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { LinkRow, ListRow } from '@/components/controls/list-row';
 import { Badge } from '@/components/display/badge';
 import { RowCard } from '@/components/layout/card';
-import { showMessage } from '@/components/overlays/messages';
 import { manageSubscription, restorePurchases, useAccess } from '@/state/subscription';
 
 import { openPaywall } from '../paywall/gate';
-import { STALE_MESSAGE, STORE_MESSAGES } from '../paywall/store-messages';
+import { reportStoreAnswer, STORE_MESSAGES } from '../paywall/store-messages';
 
-function report(answer: keyof typeof STORE_MESSAGES) {
-  const message = STORE_MESSAGES[answer];
-  if (message) showMessage(message);
-}
+const LOCKED = {
+  stale: { icon: 'wifi-off', label: 'Plus needs a connection' },
+  held: { icon: 'pause-circle', label: 'Plus is on hold' },
+  pending: { icon: 'clock', label: 'Purchase pending' },
+} as const;
 
 export function SubscriptionRows() {
   const access = useAccess();
@@ -20,12 +20,20 @@ export function SubscriptionRows() {
 
   async function restore() {
     setRestoring(true);
-    report(await restorePurchases());
+    reportStoreAnswer(await restorePurchases());
     setRestoring(false);
   }
 
   return (
     <RowCard>
+      {access === 'subscribed' && (
+        <ListRow icon="zap" label="Weekvane Plus">
+          <Badge tone="success" icon="check" label="Active" />
+        </ListRow>
+      )}
+      {access !== 'subscribed' && access !== 'free' && (
+        <ListRow tone="warning" {...LOCKED[access]} detail={STORE_MESSAGES[access]} />
+      )}
       {access === 'free' && (
         <LinkRow
           icon="zap"
@@ -34,26 +42,17 @@ export function SubscriptionRows() {
           onPress={() => openPaywall()}
         />
       )}
-      {access === 'stale' && (
-        <ListRow icon="wifi-off" tone="warning" label="Weekvane Plus is paused" detail={STALE_MESSAGE} />
-      )}
-      {access === 'subscribed' && (
-        <ListRow icon="zap" label="Weekvane Plus">
-          <Badge tone="success" icon="check" label="Active" />
-        </ListRow>
-      )}
-      {access !== 'free' && (
-        <LinkRow
-          icon="credit-card"
-          label="Manage subscription"
-          detail="Change or cancel it in the store"
-          onPress={() => manageSubscription().then(report)}
-        />
-      )}
+      {/* Always offered: after a failed renewal, the App Store reports no subscription at all. */}
+      <LinkRow
+        icon="credit-card"
+        label="Manage subscription"
+        detail="Change or cancel it in the store"
+        onPress={() => manageSubscription().then(reportStoreAnswer)}
+      />
       <LinkRow
         icon="refresh-cw"
         label="Restore purchases"
-        detail="Ask the store about your subscription"
+        detail="If you already subscribe"
         isBusy={isRestoring}
         onPress={restore}
       />
