@@ -18,12 +18,38 @@ export async function storedForm(records, settings = {}) {
   return Object.fromEntries(disk.values);
 }
 
+/** Longer than the app takes two taps for a double tap. */
+export const PAUSE_MS = 450;
+
+// Marks the page for as long as a person would still be looking at what a tap did.
+const MARK_TAPS = `{
+  let pause;
+  addEventListener('pointerup', () => {
+    document.documentElement.toggleAttribute('data-just-tapped', true);
+    clearTimeout(pause);
+    pause = setTimeout(() => document.documentElement.removeAttribute('data-just-tapped'), ${PAUSE_MS});
+  }, true);
+}`;
+
 /** Drives the exported app as a user does: by role and label. */
 export class App {
+  private pausing?: Promise<void>;
+
   constructor(
     readonly page: Page,
     public url: string,
   ) {}
+
+  /**
+   * A person pauses between taps, and the app ignores a tap that comes too soon to have been meant. So every action on a
+   * locator first moves the page's clock past that pause. `page.mouse` does not, and can double-tap.
+   */
+  private async pauseBetweenTaps() {
+    await this.page.addInitScript(MARK_TAPS);
+    await this.page.addLocatorHandler(this.page.locator('html[data-just-tapped]'), () =>
+      this.page.clock.fastForward(PAUSE_MS),
+    );
+  }
 
   async seed(values) {
     await this.page.goto(`${this.url}/metadata.json`);
@@ -49,6 +75,7 @@ export class App {
   }
 
   async visit(path) {
+    await (this.pausing ??= this.pauseBetweenTaps());
     await this.page.goto(this.url + path);
     await expect(this.page.getByRole('heading', { level: 1 }).first()).toBeVisible();
     // Text rewraps as the fonts arrive, which could move a control from under a click.

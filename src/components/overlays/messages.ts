@@ -2,6 +2,7 @@ import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { announce } from '../accessibility/assistive';
+import { acceptPress } from '../controls/double-tap';
 import { TAB_BAR_HEIGHT } from '../theme/shape';
 import { currentPalette } from '../theme/use-palette';
 import { nativeSnackbar } from './native-snackbar';
@@ -38,6 +39,11 @@ export function showMessage(text: string, action?: Message['action']): void {
     marginBottom: 2 * TAB_BAR_HEIGHT,
     backgroundColor: ink,
     textColor: page,
-    action: action && { text: action.label, textColor: page, onPress: action.onPress },
+    action: action && {
+      text: action.label,
+      textColor: page,
+      // Any tap dismisses the snackbar, so after a stray one it is shown again.
+      onPress: () => (acceptPress() ? action.onPress() : showMessage(text, action)),
+    },
   });
 }
