@@ -19,7 +19,7 @@ export const plainText = (text: string): string =>
     .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\u066b\u3002]/g, '.')
-    .replace(/[\u066c\u2019]/g, "'")
+    .replace(/[`\u00b4\u02bc\u066c\u2018\u2019\u2032]/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();

@@ -1,27 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { announce } from '@/components/accessibility/assistive';
-import { IconButton } from '@/components/controls/button';
 import { RangeSlider } from '@/components/controls/range-slider';
 import { AreaName } from '@/components/display/area-name';
-import { FieldNote, Input, KEYPADS } from '@/components/fields/text-field';
 import { useTextScale } from '@/components/theme/text-scale';
-import { spokenTime, timeText } from '@/domain/format/durations';
-import { PLAN_FIELD, readDuration } from '@/domain/input/duration-reader';
+import { spokenTime } from '@/domain/format/durations';
 import type { FocusArea, PlanLine } from '@/domain/model/entities';
 import { GRID_MINUTES } from '@/domain/model/limits';
 import type { Command } from '@/domain/model/records';
-import type { Result } from '@/domain/model/result';
-import { stepOnGrid } from '@/domain/plan/allocation';
 
 import { dispatch } from '../common/dispatch';
+import { MinutesInput, MinutesNote, MinutesStepper, useMinutesField } from './minutes-field';
 
 const FIELD_WIDTH = 82;
-
-const hintOf = (typed: Result<number>) => (typed.ok ? spokenTime(typed.value) : typed.reason);
-
-type Typing = { text: string; startedFromMin: number; gaveMin: number; isDone?: boolean };
 
 type Props = {
   area: FocusArea;
@@ -36,67 +27,35 @@ type Props = {
 
 /** One area's minutes, by slider, stepper or typing. */
 export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, badge, children }: Props) {
-  const [lastTyping, setTyping] = useState<Typing>();
-  // The text stands only until something else changes the minutes.
-  const typing = lastTyping?.gaveMin === plannedMin ? lastTyping : undefined;
-  const typed = typing && readDuration(typing.text, PLAN_FIELD);
-  const error =
-    typing?.isDone && typed?.ok === false ? `${typed.reason} Still ${timeText(plannedMin)}.` : undefined;
-
-  function set(minutes: number) {
-    setTyping(undefined);
-    dispatch(plan, { areaId: area.id, plannedMin: minutes });
-  }
-
-  function step(direction: 1 | -1) {
-    const minutes = Math.min(stepOnGrid(plannedMin, direction), PLAN_FIELD.max);
-    set(minutes);
-    announce(spokenTime(minutes));
-  }
-
-  // Each keystroke counts at once, since on a phone a tap on Confirm does not blur the field.
-  function type(text: string) {
-    const startedFromMin = typing?.startedFromMin ?? plannedMin;
-    const read = readDuration(text, PLAN_FIELD);
-    const gaveMin = read.ok ? read.value : startedFromMin;
-    setTyping({ text, startedFromMin, gaveMin });
-    dispatch(plan, { areaId: area.id, plannedMin: gaveMin });
-  }
+  const container = useRef<View>(null);
+  const field = useMinutesField({
+    subject: area.name,
+    minutes: plannedMin,
+    budgetMin,
+    container,
+    onChange: (minutes) => dispatch(plan, { areaId: area.id, plannedMin: minutes }),
+  });
 
   return (
-    <View role="group" aria-label={area.name} className="gap-1.5 py-3">
+    <View ref={container} role="group" aria-label={area.name} className="gap-1.5 py-3">
       <AreaName area={area}>
         {badge}
         <View style={{ width: FIELD_WIDTH * useTextScale() }}>
-          <Input
-            isNumeric
-            selectTextOnFocus
-            label={`Time for ${area.name}`}
-            value={typing?.text ?? timeText(plannedMin)}
-            isInvalid={!!error}
-            onChangeText={type}
-            onBlur={() => setTyping(typing && typed?.ok === false ? { ...typing, isDone: true } : undefined)}
-            {...KEYPADS.time}
-          />
+          <MinutesInput field={field} />
         </View>
       </AreaName>
-      <FieldNote error={error} hint={typed ? hintOf(typed) : explanation} />
+      <MinutesNote field={field} hint={explanation} />
       <View className="flex-row items-center gap-3">
-        <IconButton
-          icon="minus"
-          label={`Less time for ${area.name}`}
-          disabled={plannedMin === 0}
-          onPress={() => step(-1)}
-        />
+        <MinutesStepper field={field} direction={-1} />
         <RangeSlider
           label={`Share of the week for ${area.name}`}
           value={Math.min(plannedMin, budgetMin)}
           spokenValue={spokenTime(plannedMin)}
           range={{ min: 0, max: budgetMin, step: GRID_MINUTES }}
           colour={area.colour}
-          onChange={set}
+          onChange={field.set}
         />
-        <IconButton icon="plus" label={`More time for ${area.name}`} onPress={() => step(1)} />
+        <MinutesStepper field={field} direction={1} />
       </View>
       {children}
     </View>
