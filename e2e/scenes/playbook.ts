@@ -1,5 +1,6 @@
 import { afterReview, crowdedWeeks, firstWeek, oneArea, salesWeeks } from '../support/samples';
-import { on, PLUS } from './launch';
+import { scrollTo, trends } from './evidence';
+import { on } from './launch';
 
 const openWeek = async (app) => {
   await app.tab('By week').click();
@@ -16,17 +17,21 @@ export const PLAYBOOK_SCENES = {
   'area-empty': on(oneArea, '/playbook', (app) => app.tap(/^Writing/)),
   'area-crowded': on(crowdedWeeks, '/playbook', (app) => app.tap(/^Quarterly/)),
   'past-week': on(salesWeeks, '/playbook', openWeek),
+  'past-week-evidence': on(salesWeeks, '/playbook', async (app) => {
+    await openWeek(app);
+    await scrollTo(app.text('Evidence, as written'));
+  }),
   'past-week-crowded': on(crowdedWeeks, '/playbook', openWeek),
-  trends: on(salesWeeks, '/trends', undefined, PLUS),
-  'trends-crowded': on(
-    crowdedWeeks,
-    '/trends',
-    async (app) => {
-      await app.radio('12 weeks').click();
-      await app.heading(/^Annual/).evaluate((heading) => heading.scrollIntoView());
-    },
-    PLUS,
-  ),
-  'trends-empty': on(firstWeek, '/trends', undefined, PLUS),
+  trends: trends(salesWeeks),
+  'trends-areas': trends(salesWeeks, (app) => scrollTo(app.heading(/^Time, ratings/))),
+  'trends-crowded': trends(crowdedWeeks, async (app) => {
+    await app.tap(...Array(4).fill('One week more'));
+    await scrollTo(app.heading(/^Annual/));
+  }),
+  'trends-values': trends(crowdedWeeks, async (app) => {
+    await app.tap(/^Values by week/);
+    await scrollTo(app.button(/^Values by week/));
+  }),
+  'trends-empty': trends(firstWeek),
   'trends-locked': on(salesWeeks, '/trends'),
 };

@@ -2,13 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Svg, Text, type TextProps } from 'react-native-svg';
 
-import { dayText } from '@/domain/format/days';
-import type { Span } from '@/domain/model/calendar';
-
 import { FONTS } from '../theme/shape';
 import { usePalette } from '../theme/use-palette';
-
-const LETTER_WIDTH = 7;
+import { LABEL_SIZE, type PlacedLabel } from './layout/labels';
 
 type Size = { width: number; height: number };
 
@@ -36,7 +32,7 @@ export function Label({ isStrong, ...text }: TextProps & { isStrong?: boolean })
   return (
     <Text
       fontFamily={isStrong ? FONTS.heavy : FONTS.semi}
-      fontSize={12}
+      fontSize={LABEL_SIZE}
       textAnchor="middle"
       fill={isStrong ? ink : quiet}
       {...text}
@@ -44,34 +40,11 @@ export function Label({ isStrong, ...text }: TextProps & { isStrong?: boolean })
   );
 }
 
-/** Where each of `count` equal columns has its middle, and which of them have room for a label. */
-export function columnsOf(width: number, count: number) {
-  const step = width / count;
-  return {
-    step,
-
-    middle: (index: number) => (index + 0.5) * step,
-    /** The middle, moved in where a label would cross the edge. */
-    labelAt(index: number, label: string) {
-      const half = (label.length * LETTER_WIDTH) / 2;
-      return Math.min(width - half, Math.max(half, (index + 0.5) * step));
-    },
-    /** Counted back from `last`, which always has its label. */
-    hasRoom: (index: number, letters: number, last = count - 1) =>
-      (last - index) % Math.ceil(((letters + 1) * LETTER_WIDTH) / step) === 0,
-  };
-}
-
-export function WeekLabels({ weeks, width, height }: Size & { weeks: Span[] }) {
-  const columns = columnsOf(width, weeks.length);
-  return weeks.map(({ startDate }, index) => {
-    const label = dayText(startDate);
-    return (
-      columns.hasRoom(index, weeks.length > 8 ? 7 : 6) && (
-        <Label key={startDate} x={columns.labelAt(index, label)} y={height - 4}>
-          {label}
-        </Label>
-      )
-    );
-  });
-}
+export const Labels = ({ labels }: { labels: PlacedLabel[] }) =>
+  labels.flatMap(({ lines, x, y, isStrong }, place) =>
+    lines.map((line, row) => (
+      <Label key={`${place} ${row}`} x={x} y={y - (lines.length - 1 - row) * LABEL_SIZE} isStrong={isStrong}>
+        {line}
+      </Label>
+    )),
+  );

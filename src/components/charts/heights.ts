@@ -1,1 +1,1 @@
-export const CHART_HEIGHTS = { outcome: 168, plannedActual: 52, stackedTime: 176 };
+export const CHART_HEIGHTS = { outcome: 168, plannedActual: 52, scatter: 124, stackedTime: 184 };

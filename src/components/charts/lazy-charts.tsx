@@ -35,3 +35,4 @@ export const PlannedActualChart = whenLoaded(
   CHART_HEIGHTS.plannedActual,
 );
 export const StackedTimeChart = whenLoaded((charts) => charts.StackedTimeChart, CHART_HEIGHTS.stackedTime);
+export const ScatterChart = whenLoaded((charts) => charts.ScatterChart, CHART_HEIGHTS.scatter);

@@ -1,125 +1,89 @@
-import { Circle, G, Line, Path } from 'react-native-svg';
+import { Circle, Line, Path } from 'react-native-svg';
 
 import { spanText } from '@/domain/format/days';
-import { briefNumber, countText, numberText } from '@/domain/format/numbers';
-import type { OutcomePoint } from '@/domain/history/timeline';
+import { countText, figureText } from '@/domain/format/numbers';
 
+import { IconText } from '../display/icon-text';
 import { usePalette } from '../theme/use-palette';
 import { useCardWidth } from '../theme/widths';
-import { Canvas, columnsOf, Label, WeekLabels } from './canvas';
+import { Canvas, Labels } from './canvas';
 import { CHART_HEIGHTS } from './heights';
+import { OUTCOME_FLOOR, outcomeLayout, type OutcomeSeries } from './layout/outcome-layout';
 import { Victory } from './victory';
 
-const height = CHART_HEIGHTS.outcome;
-const padding = { top: 24, bottom: 24 };
-const floor = height - padding.bottom;
+export type OutcomeChartProps = OutcomeSeries & { measureName: string; marksNotes?: boolean };
 
-export type OutcomeChartProps = {
-  measureName: string;
-  unit?: string;
-  points: OutcomePoint[];
-  target?: number;
-  marksNotes?: boolean;
-};
-
-function describe({ measureName, points, target, marksNotes }: OutcomeChartProps): string {
+function describe({ measureName, unit = '', points, target, marksNotes }: OutcomeChartProps): string {
   const weeks = points.map((point) => {
     const notes = marksNotes && point.noteCount > 0 ? `, ${countText(point.noteCount, 'change note')}` : '';
-    return `${spanText(point)}: ${point.value === undefined ? 'not recorded' : numberText(point.value)}${notes}`;
+    return `${spanText(point)}: ${point.value === undefined ? 'not recorded' : figureText(point.value, unit)}${notes}`;
   });
   return [
     `${measureName} by week`,
     ...weeks,
-    ...(target === undefined ? [] : [`Target ${numberText(target)}`]),
+    ...(target === undefined ? [] : [`Target ${figureText(target, unit)}`]),
   ].join('. ');
 }
 
-/** From a little under the lowest value, so that its dot stands clear of the dates. */
-function rangeOf(values: number[]): [number, number] {
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  const margin = (high - low) * 0.15 || Math.abs(high) || 1;
-  return [low - margin, low === high ? high + margin : high];
-}
+// The layout has already put each point in its place.
+const IN_PLACE = { x: (x: number) => x, y: (y: number) => y };
 
 export function OutcomeChart(props: OutcomeChartProps) {
-  const { points, target, marksNotes } = props;
+  const { points, unit = '', target, marksNotes } = props;
   const { ember, card, quiet } = usePalette();
   const width = useCardWidth();
-  const columns = columnsOf(width, points.length);
-
-  const recorded = points.flatMap(({ value }, index) =>
-    value === undefined ? [] : { value, index, label: briefNumber(value) },
-  );
-  const [low, high] = rangeOf([
-    ...recorded.map(({ value }) => value),
-    ...(target === undefined ? [] : [target]),
-  ]);
-  const level = (value: number) => floor - ((value - low) / (high - low)) * (floor - padding.top);
-  const newest = recorded.at(-1)?.index;
-  const longestLabel = Math.max(...recorded.map(({ label }) => label.length));
+  const { scale, dots, targetLevel, namesTarget, labels } = outcomeLayout(props, width);
+  const newest = dots.at(-1);
 
   const series = {
-    scale: { x: columns.middle, y: level },
+    scale: IN_PLACE,
     interpolation: 'linear',
     // A week with no value leaves a gap in the line.
-    data: points.map(({ value }, index) => ({ _x: index, _y: value, _y0: low })),
+    data: points.map(({ value }, index) => ({
+      _x: scale.x(index),
+      _y: value === undefined ? undefined : scale.y(value),
+      _y0: OUTCOME_FLOOR,
+    })),
   };
-  // The target's name goes at the end that the line is further from.
-  const distance = (point?: { value: number }) => Math.abs((point?.value ?? 0) - (target ?? 0));
-  const isTargetNamedFirst = distance(recorded[0]) >= distance(recorded.at(-1));
+
+  function targetText(value: number): string {
+    const side = dots.every((dot) => dot.value < value) ? 'above' : 'below';
+    return `Target ${figureText(value, unit)} is ${targetLevel === undefined ? `${side} this chart` : 'the dashed line'}`;
+  }
 
   return (
-    <Canvas width={width} height={height} description={describe(props)}>
-      {target !== undefined && (
-        <G>
-          <Line
-            x1={0}
-            x2={width}
-            y1={level(target)}
-            y2={level(target)}
-            stroke={quiet}
-            strokeDasharray="3 4"
-          />
-          <Label
-            x={isTargetNamedFirst ? 0 : width}
-            y={level(target) - 6}
-            textAnchor={isTargetNamedFirst ? 'start' : 'end'}
-          >
-            {`Target ${numberText(target)}`}
-          </Label>
-        </G>
-      )}
-      <Victory.Area {...series} style={{ fill: ember, fillOpacity: 0.12, stroke: 'none' }} />
-      <Victory.Curve {...series} style={{ stroke: ember, strokeWidth: 3, strokeLinejoin: 'round' }} />
-      {recorded.map(({ value, index, label }) => (
-        <G key={index}>
+    <>
+      <Canvas width={width} height={CHART_HEIGHTS.outcome} description={describe(props)}>
+        {targetLevel !== undefined && (
+          <Line x1={0} x2={width} y1={targetLevel} y2={targetLevel} stroke={quiet} strokeDasharray="3 4" />
+        )}
+        <Victory.Area {...series} style={{ fill: ember, fillOpacity: 0.12, stroke: 'none' }} />
+        <Victory.Curve {...series} style={{ stroke: ember, strokeWidth: 3, strokeLinejoin: 'round' }} />
+        {dots.map((dot) => (
           <Circle
-            cx={columns.middle(index)}
-            cy={level(value)}
-            r={index === newest ? 5.5 : 4}
+            key={dot.index}
+            cx={dot.x}
+            cy={dot.y}
+            r={dot === newest ? 5.5 : 4}
             stroke={ember}
             strokeWidth={2.5}
-            fill={index === newest ? ember : card}
+            fill={dot === newest ? ember : card}
           />
-          {columns.hasRoom(index, longestLabel, newest) && (
-            <Label x={columns.labelAt(index, label)} y={level(value) - 11} isStrong={index === newest}>
-              {label}
-            </Label>
+        ))}
+        {marksNotes &&
+          points.map(
+            ({ startDate, noteCount }, index) =>
+              noteCount > 0 && (
+                <Path
+                  key={startDate}
+                  d={`M${scale.x(index)} ${OUTCOME_FLOOR - 4}l4 4l-4 4l-4 -4z`}
+                  fill={quiet}
+                />
+              ),
           )}
-        </G>
-      ))}
-      {marksNotes &&
-        points.map(
-          ({ startDate, noteCount }, index) =>
-            noteCount > 0 && (
-              <Path
-                key={startDate}
-                d={`M${columns.middle(index)} ${floor - 4}l4 4l-4 4l-4 -4z`}
-                fill={quiet}
-              />
-            ),
-        )}
-      <WeekLabels weeks={points} width={width} height={height} />
-    </Canvas>
+        <Labels labels={labels} />
+      </Canvas>
+      {target !== undefined && !namesTarget && <IconText icon="flag">{targetText(target)}</IconText>}
+    </>
   );
 }

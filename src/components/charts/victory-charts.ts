@@ -3,4 +3,5 @@ import './victory';
 
 export { OutcomeChart } from './outcome-chart';
 export { PlannedActualChart } from './planned-actual-chart';
+export { ScatterChart } from './scatter-chart';
 export { StackedTimeChart } from './stacked-time-chart';

@@ -1,6 +1,6 @@
 import { spanText } from './days';
 import { spokenTime, timeText } from './durations';
-import { amountText, briefNumber, changeText, figureText, signedText } from './numbers';
+import { amountText, briefFigures, changeText, figureText, signedText } from './numbers';
 
 test('durations read short in figures and whole to a screen reader', () => {
   expect([0, 45, 60, 270].map(timeText)).toEqual(['0m', '45m', '1h', '4h 30m']);
@@ -45,8 +45,16 @@ test('a figure or a change keeps a sign for its unit, and leaves out a word', ()
   ]);
 });
 
-test('only long figures are shortened for charts', () => {
-  expect([4.5, 12_400, 125_400, -1_377_696].map(briefNumber)).toEqual(['4.5', '12,400', '125k', '-1.38M']);
+test.each([
+  [[4.5, 12_400], '', ['4.5', '12,400']],
+  [[125_400, -1_377_696], '', ['125k', '-1.38M']],
+  [[1_200_500, 1_201_700, 1_204_900], '$', ['$1,200,500', '$1,201,700', '$1,204,900']],
+  [[999_999], '', ['999,999']],
+  [[500_000, 999_999, 1_200_000], '$', ['$500k', '$1M', '$1.2M']],
+  [[500_000, 999_999, 1_000_000], '', ['500,000', '999,999', '1,000,000']],
+  [[12.34, 1204.56], '€', ['€12.34', '€1.2k']],
+])('on one chart, %p %s read %p', (values, unit, labels) => {
+  expect(values.map(briefFigures(values, unit))).toEqual(labels);
 });
 
 test('a week names its months, and its year when that is another', () => {

@@ -1,6 +1,5 @@
 import pluralize from 'pluralize';
 
-import { clamp } from '../model/arithmetic';
 import { isolateRtl } from './text';
 
 const grouped = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 15 });
@@ -15,14 +14,6 @@ export const numberText = (value: number): string => grouped.format(value + 0);
 
 export const editableNumber = (value: number | undefined): string =>
   value === undefined ? '' : ungrouped.format(value + 0);
-
-/** Short enough for a chart: 1,377,696 is "1.38M". Hermes has no compact notation on iOS. */
-export function briefNumber(value: number): string {
-  const exact = numberText(value);
-  if (exact.length <= 6) return exact;
-  const thousands = clamp(Math.floor(Math.log10(Math.abs(value)) / 3), { min: 0, max: 4 });
-  return `${numberText(Number((value / 1000 ** thousands).toPrecision(3)))}${['', 'k', 'M', 'B', 'T'][thousands]}`;
-}
 
 /** "1 week", "3 weeks". */
 export const countText = (count: number, noun: string): string =>
@@ -48,6 +39,35 @@ export function figureText(value: number, unit: string, scale = ''): string {
 /** "+$130", "−2%", "+3". */
 export const changeText = (change: number, unit: string): string =>
   signedText(change, (size) => figureText(size, unit));
+
+const SCALES = ['', 'k', 'M', 'B', 'T'];
+
+const toDigits = (value: number, digits: number) => Number(value.toPrecision(digits));
+
+/** The fewest digits at which different values read differently, and none is off by more than 2% of their spread. */
+function digitsToTellApart(values: number[], digits = 3): number {
+  const slack = (Math.max(...values) - Math.min(...values)) / 50;
+  const isEnough =
+    new Set(values.map((value) => toDigits(value, digits))).size === new Set(values).size &&
+    values.every((value) => Math.abs(toDigits(value, digits) - value) <= slack);
+  return isEnough || digits === 15 ? digits : digitsToTellApart(values, digits + 1);
+}
+
+/** Writes the values of one chart as briefly as is true of them: 1,377,696 may be "1.38M". Hermes has no compact notation on iOS. */
+export function briefFigures(values: number[], unit: string): (value: number) => string {
+  if (values.every((value) => numberText(Math.abs(value)).length <= 6))
+    return (value) => figureText(value, unit);
+  const digits = digitsToTellApart(values);
+  return (value) => {
+    const rounded = toDigits(value, digits);
+    const thousands = SCALES.findLastIndex((_, power) => Math.abs(rounded) >= 1000 ** power);
+    if (thousands > 0 && digits <= 4)
+      return figureText(toDigits(rounded / 1000 ** thousands, digits), unit, SCALES[thousands]);
+    // Written out, a number keeps its units and cents, since a zero from rounding would pass for its own.
+    const needsOnlyCents = Number(value.toFixed(2)) === value || Math.abs(value) >= 10 ** (digits - 2);
+    return figureText(needsOnlyCents ? Number(value.toFixed(2)) : rounded, unit);
+  };
+}
 
 // What follows the thing counted: "hours in meetings", "calls/week", "deals won".
 const QUALIFIER =

@@ -5,12 +5,16 @@ export const MIN_STEADY_PAIRS = 6;
 export const CLEAR_R = 0.3;
 // One-sided 5% of a normal distribution.
 const STEADY_SCORE = 1.64;
+// From here on, drift costs a third of the weeks.
+const CLEAR_DRIFT = 0.2;
 
 export const isConstant = (values: number[]): boolean => values.every((value) => value === values[0]);
 
+const meanOf = (values: number[]) => sum(values.map((value) => value / values.length));
+
 // Scaled to at most 1, so that squaring neither overflows nor vanishes.
 function deviations(values: number[]): number[] {
-  const mean = sum(values.map((value) => value / values.length));
+  const mean = meanOf(values);
   const widest = values.reduce((most, value) => Math.max(most, Math.abs(value - mean)), 0);
   return values.map((value) => (value - mean) / widest);
 }
@@ -23,6 +27,14 @@ export function pearson(xs: number[], ys: number[]): number | null {
   const [dx, dy] = [deviations(xs), deviations(ys)];
   const r = dot(dx, dy) / Math.sqrt(dot(dx, dx) * dot(dy, dy));
   return Number.isFinite(r) ? clamp(r, { min: -1, max: 1 }) : null;
+}
+
+/** The least-squares line through the pairs. `xs` must vary. */
+export function fittedLine(xs: number[], ys: number[]): (x: number) => number {
+  const [meanX, meanY] = [meanOf(xs), meanOf(ys)];
+  const dx = xs.map((x) => x - meanX);
+  const slope = dot(dx, ys) / dot(dx, dx);
+  return (x) => meanY + slope * (x - meanX);
 }
 
 // Rounded, so that an r of exactly 0.3 does not fall either way by a float's last digit.
@@ -57,20 +69,11 @@ export function doubtAbout(xs: number[], ys: number[]): Doubt | undefined {
   const weakest = Math.min(...strengths);
   const drift = autocorrelation(xs) * autocorrelation(ys);
   // Fisher's z. Weeks that resemble their neighbours count as fewer.
-  function score(strength: number, likeness: number): number {
-    const freedom = (xs.length * (1 - likeness)) / (1 + likeness) - 3;
-    return freedom > 0 ? Math.atanh(strength) * Math.sqrt(freedom) : 0;
-  }
-  if (score(weakest, drift) >= STEADY_SCORE) return undefined;
+  const freedom = (xs.length * (1 - drift)) / (1 + drift) - 3;
+  if (freedom > 0 && Math.atanh(weakest) * Math.sqrt(freedom) >= STEADY_SCORE) return undefined;
 
-  const plain = score(Math.abs(r), 0);
-  const [withoutOddWeek, withoutDrift] = [score(weakest, 0), score(Math.abs(r), drift)];
-  // Any week left out weakens r a little, so a cause is named only when it costs a third of the score.
-  if (plain < STEADY_SCORE || Math.min(withoutOddWeek, withoutDrift) > (plain * 2) / 3)
-    return { reason: 'few_weeks' };
-  return withoutOddWeek <= withoutDrift
-    ? { reason: 'odd_week', index: strengths.indexOf(weakest) }
-    : { reason: 'drift' };
+  if (Math.abs(r) - weakest >= CLEAR_R) return { reason: 'odd_week', index: strengths.indexOf(weakest) };
+  return { reason: drift >= CLEAR_DRIFT ? 'drift' : 'few_weeks' };
 }
 
 export const isSteady = (xs: number[], ys: number[]): boolean => doubtAbout(xs, ys) === undefined;

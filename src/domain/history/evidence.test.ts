@@ -1,9 +1,17 @@
+import { slowWeeks } from '@dev/evidence-weeks';
 import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
 import { shiftDay } from '../model/calendar';
 import { reachesTarget, readOutcome, trendOf } from '../week/outcome';
-import { DISCLAIMER, evidenceText, patternSentence } from '../wording/evidence';
+import {
+  correlationText,
+  DISCLAIMER,
+  evidenceByArea,
+  evidenceText,
+  outcomeSentence,
+  patternSentence,
+} from '../wording/evidence';
 import { comparisonText } from '../wording/outcome';
 import { pearson } from './correlation';
 import { evidenceFor, steadyPatternFor } from './evidence';
@@ -190,4 +198,86 @@ test('each area has its time against plan and its share of all time', () => {
     [0, 0],
     [0.5, 0.25],
   ]);
+});
+
+describe('slow work', () => {
+  const delayed = ({ records }, delayWeeks) => ({
+    records: { ...records, areas: records.areas.map((area) => ({ ...area, delayWeeks })) },
+  });
+
+  test('leads with its own delay, and keeps the same-week label', () => {
+    const story = slowWeeks();
+    const [content] = evidenceFor(story.records);
+    expect(pattern(delayed(story, 0)).label).toBe('opposite');
+    expect(content.sameWeek).toEqual(pattern(delayed(story, 0)));
+    expect(steadyPatternFor(story.records, content.area)).toMatchObject({
+      label: 'together',
+      r: expect.closeTo(1),
+    });
+    expect(evidenceText(story.records)).toMatch(
+      /Moved together 2 weeks later, steady over 10 weeks\. .* rose more 2 weeks after .* Moved opposite in the same week/,
+    );
+  });
+
+  test('is not searched for a better delay', () => {
+    expect(pattern(delayed(slowWeeks(), 4))).toMatchObject({ delayWeeks: 4, label: 'opposite' });
+  });
+
+  test('counts its delay in calendar weeks, and a missed or empty week is not one of no work', () => {
+    const story = lived([[10, 1], [], [30, 3]], { resetsWeekly: true });
+    story.on(story.records.open.endDate).log(0, 40).outcome(4).on(shiftDay(story.today, 8)).review();
+    live(story, [
+      [60, 6],
+      [70, 7],
+      [80, 8],
+    ]);
+    expect(pairs(delayed(story, 2))).toEqual([
+      [10, 3],
+      [40, 6],
+      [60, 8],
+    ]);
+  });
+});
+
+test('r never reads as the threshold, or as perfect, unless it is', () => {
+  expect([0.296, 0.302, -0.29996, 0.3, 0.996, 1, -0.694, -0.001].map(correlationText).join(' ')).toBe(
+    '+0.296 +0.302 −0.29996 +0.3 +0.996 +1 −0.69 0',
+  );
+});
+
+test('the outcome’s change is said with its unit, and with the gap that it spans', () => {
+  const story = lived([[60, 1370]], { measureName: 'Revenue', measureUnit: '$' });
+  expect(outcomeSentence(story.outcome(1500).records)).toBe('Revenue rose by $130, to $1,500.');
+  live(story, [[60], [60]]).on(story.records.open.endDate);
+  expect(outcomeSentence(story.outcome(1400).records)).toBe(
+    'Revenue fell by $100 since 17 Jan (2 weeks), to $1,400.',
+  );
+  expect(outcomeSentence(story.outcome(1500).records)).toBe(
+    'Revenue stayed at $1,500 since 17 Jan (2 weeks).',
+  );
+});
+
+test('a stored summary is sorted by area whatever the names, and other text is kept whole', () => {
+  const areas = ['Calls: 1h slots', 'Idle'].map((name) => ({ name, hypothesis: '' }));
+  const story = lived([...RISING, [300, 15]], { areas });
+  const { review } = story.records.closed.at(-1);
+  expect(evidenceByArea(review)).toEqual({
+    general: ['Meetings booked so far rose by 5, to 15.'],
+    areas: [
+      {
+        areaId: story.areaId(0),
+        time: '5h of 5h planned (100%), 100% of your time.',
+        pattern: 'Moved together, could be chance over 3 weeks.',
+      },
+      {
+        areaId: story.areaId(1),
+        time: 'no time logged, 5h planned.',
+        pattern: expect.stringMatching(/^No clear pattern\. Time here was the same/),
+      },
+    ],
+  });
+  expect(evidenceByArea({ ...review, evidenceText: 'Meetings: 6.' })).toEqual({
+    general: ['Meetings: 6.'],
+    areas: [],
+  });
 });

@@ -1,6 +1,8 @@
 import { sumOf } from '../model/arithmetic';
-import type { ChangeNote, FocusArea, ReviewArea } from '../model/entities';
+import type { Day } from '../model/calendar';
+import type { ChangeNote, Check, FocusArea, ReviewArea } from '../model/entities';
 import { allWeeks, rowFor, type Records, type WeekRecord } from '../model/records';
+import { hasBegun } from '../week/dates';
 import { areaTime, timeAcross, tookPart, type AreaTime } from '../week/totals';
 
 export type AreaWeek = AreaTime & { week: WeekRecord; verdict?: ReviewArea; notes: ChangeNote[] };
@@ -21,18 +23,58 @@ export const weeksOfArea = (records: Records, area: FocusArea): WeekRecord[] =>
     .filter((week) => tookPart(week, area) || week.changeNotes.some((note) => note.areaId === area.id))
     .reverse();
 
-export function areaSummary(records: Records, area: FocusArea) {
-  const weeks = allWeeks(records).filter((week) => tookPart(week, area));
+export type VerdictTally = ReturnType<typeof tallyVerdicts>;
+
+/** What the reviews of these weeks said of an area. Mean impact is to one decimal. */
+export function tallyVerdicts(weeks: WeekRecord[], area: FocusArea) {
   const verdicts = weeks.flatMap((week) => verdictIn(week, area) ?? []);
-  const judged = verdicts.filter((verdict) => verdict.hypothesisCheck !== 'too_early');
+  const checked = (check: Check) => verdicts.filter((verdict) => verdict.hypothesisCheck === check).length;
+  // An action that was carried over to the next review is still one action.
+  const actions = verdicts.filter(
+    (verdict, index) =>
+      verdict.action !== '' && (verdict.actionDone || verdict.action !== verdicts[index + 1]?.action),
+  );
   return {
-    totalMin: timeAcross(weeks, area),
-    weekCount: weeks.length,
     /** Oldest first. */
     decisions: verdicts.map((verdict) => verdict.decision),
     meanImpact:
-      verdicts.length > 0 ? sumOf(verdicts, (verdict) => verdict.impact) / verdicts.length : undefined,
-    judgedCount: judged.length,
-    heldCount: judged.filter((verdict) => verdict.hypothesisCheck === 'held').length,
+      verdicts.length > 0
+        ? Math.round((10 * sumOf(verdicts, (verdict) => verdict.impact)) / verdicts.length) / 10
+        : undefined,
+    judgedCount: verdicts.length - checked('too_early'),
+    heldCount: checked('held'),
+    partlyCount: checked('partly'),
+    actionCount: actions.length,
+    doneCount: actions.filter((verdict) => verdict.actionDone).length,
+  };
+}
+
+export type StopEffect = { freedMin: number; gains: { area: FocusArea; minutes: number }[] };
+
+/** The time that a stopped area had, and the areas that got more in the first plan without it. */
+function stopEffect(records: Records, stopped: FocusArea): StopEffect | undefined {
+  const planned = (week: WeekRecord, { id }: FocusArea) => rowFor(week.allocations, id)?.plannedMin ?? 0;
+  const before = records.closed.findLast((week) => verdictIn(week, stopped)?.decision === 'stop');
+  const after =
+    before &&
+    allWeeks(records).find((week) => week.startDate > before.startDate && planned(week, stopped) === 0);
+  if (!before || !after || planned(before, stopped) === 0) return undefined;
+  const gains = records.areas.map((area) => ({
+    area,
+    minutes: planned(after, area) - planned(before, area),
+  }));
+  return { freedMin: planned(before, stopped), gains: gains.filter(({ minutes }) => minutes > 0) };
+}
+
+export type AreaSummary = ReturnType<typeof areaSummary>;
+
+export function areaSummary(records: Records, area: FocusArea, today: Day) {
+  const weeks = allWeeks(records).filter((week) => tookPart(week, area));
+  return {
+    ...tallyVerdicts(weeks, area),
+    totalMin: timeAcross(weeks, area),
+    // Time logged after an early review counts toward the coming week, which is then under way.
+    weekCount: weeks.filter((week) => hasBegun(week, today) || areaTime(week, area).loggedMin > 0).length,
+    stop: area.status === 'stopped' ? stopEffect(records, area) : undefined,
   };
 }

@@ -5,7 +5,7 @@ import { isolateRtl } from '../format/text';
 import { CLEAR_R, isConstant, MIN_PAIRS, MIN_STEADY_PAIRS } from '../history/correlation';
 import { evidenceFor, type AreaEvidence, type Pattern } from '../history/evidence';
 import type { Day } from '../model/calendar';
-import type { Goal } from '../model/entities';
+import type { Goal, Review } from '../model/entities';
 import type { Records } from '../model/records';
 import { measureOf, readOutcome } from '../week/outcome';
 import { NO_PREVIOUS_WEEK } from './outcome';
@@ -71,7 +71,7 @@ export function steadinessReason({ label, pairs, doubt }: Pattern, today: Day): 
     return 'Time here and the outcome both drifted over these weeks. Any two things that drift will line up.';
   const odd = doubt.reason === 'odd_week' && pairs[doubt.index];
   if (odd)
-    return `It leans on one odd week, ${spanText(odd.week, today)}. Without that week it could be luck.`;
+    return `It leans on one odd week, ${spanText(odd.week, today)}. Without that week it is much weaker.`;
   return pairs.length < MIN_STEADY_PAIRS
     ? `Too few weeks. It takes at least ${MIN_STEADY_PAIRS} to tell a pattern from chance.`
     : 'Too few weeks to tell a pattern of this strength from chance.';
@@ -140,3 +140,21 @@ export const evidenceText = (records: Records): string =>
     ),
     DISCLAIMER,
   ].join('\n');
+
+// The name is passed over, since the area may have been renamed.
+const AREA_LINE = /^.*?: ((?:no time logged|\d+[hm])[^:]*?(?:planned|your time)\.)(?: (.*))?$/;
+
+/** A review's summary, sorted into what it said of each area and the rest. Text in any other form is all `general`. */
+export function evidenceByArea({ evidenceText: text, perAreaJson }: Review) {
+  const lines = text.split('\n').filter((line) => line !== '' && line !== DISCLAIMER);
+  const findings = lines.map((line) => AREA_LINE.exec(line)).filter((match) => match !== null);
+  if (findings.length !== perAreaJson.length) return { general: lines, areas: [] };
+  return {
+    general: lines.filter((line) => !AREA_LINE.test(line)),
+    areas: perAreaJson.map(({ areaId }, place) => ({
+      areaId,
+      time: findings[place]?.[1],
+      pattern: findings[place]?.[2],
+    })),
+  };
+}

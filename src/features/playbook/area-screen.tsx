@@ -15,9 +15,9 @@ import { usePalette } from '@/components/theme/use-palette';
 import { spanText } from '@/domain/format/days';
 import { countText, numberText } from '@/domain/format/numbers';
 import { reactivateArea } from '@/domain/goal/areas';
-import { areaSummary, areaWeek, weeksOfArea } from '@/domain/history/playbook';
+import { areaSummary, areaWeek, weeksOfArea, type AreaSummary } from '@/domain/history/playbook';
 import type { FocusArea } from '@/domain/model/entities';
-import { findArea, type Records, type WeekRecord } from '@/domain/model/records';
+import { findArea, type WeekRecord } from '@/domain/model/records';
 import { useToday } from '@/state/store';
 
 import { dispatch } from '../common/dispatch';
@@ -25,12 +25,11 @@ import { useRecords } from '../common/use-records';
 import { offerTime } from '../goal/offer-time';
 import { VerdictLines } from './verdict-lines';
 
-function statsOf(records: Records, area: FocusArea): Stat[] {
-  const { totalMin, weekCount, meanImpact, heldCount, judgedCount } = areaSummary(records, area);
+function statsOf({ totalMin, weekCount, meanImpact, heldCount, judgedCount }: AreaSummary): Stat[] {
   return [
-    timeStat(totalMin, `in ${countText(weekCount, 'week')}`),
+    timeStat(totalMin, weekCount > 0 ? `in ${countText(weekCount, 'week')}` : 'so far'),
     meanImpact
-      ? { value: numberText(Number(meanImpact.toFixed(1))), label: 'mean impact' }
+      ? { value: numberText(meanImpact), label: 'mean impact' }
       : { ...NO_STAT, label: 'not rated yet' },
     judgedCount > 0
       ? { value: `${heldCount} of ${judgedCount}`, label: 'guess held' }
@@ -64,9 +63,11 @@ function WeekItem({ week, area }: { week: WeekRecord; area: FocusArea }) {
 export function AreaScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const records = useRecords();
+  const today = useToday();
   const area = findArea(records, id);
   if (!area) return <Redirect href="/playbook" />;
 
+  const summary = areaSummary(records, area, today);
   const reactivate = () =>
     dispatch(reactivateArea, { areaId: id, starting: 'now' }, 'edit_area') && offerTime(area.name);
   return (
@@ -93,7 +94,7 @@ export function AreaScreen() {
         lead={area.hypothesis && `My guess: ${area.hypothesis}`}
       />
       <Card>
-        <Stats stats={statsOf(records, area)} />
+        <Stats stats={statsOf(summary)} />
       </Card>
       {area.status === 'stopped' && (
         <Button variant="tonal" size="small" icon="rotate-ccw" label="Reactivate" onPress={reactivate} />

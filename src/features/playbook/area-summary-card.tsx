@@ -12,34 +12,50 @@ import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS } from '@/domain/format/labels';
 import { countText } from '@/domain/format/numbers';
 import { areaSummary } from '@/domain/history/playbook';
-import type { FocusArea } from '@/domain/model/entities';
+import type { Decision, FocusArea } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
+import { lessonsOf } from '@/domain/wording/playbook';
+import { useToday } from '@/state/store';
 
 const DECISIONS_SHOWN = 8;
+const LESSONS_SHOWN = 2;
+
+function StandingBadge({ area, latest }: { area: FocusArea; latest?: Decision }) {
+  if (!latest) return <Badge label="Not reviewed yet" />;
+  return latest === 'stop' && area.status === 'active' ? (
+    <Badge icon="rotate-ccw" label="Brought back" />
+  ) : (
+    <DecisionBadge decision={latest} />
+  );
+}
 
 export function AreaSummaryCard({ records, area }: { records: Records; area: FocusArea }) {
-  const { totalMin, weekCount, decisions } = areaSummary(records, area);
+  const summary = areaSummary(records, area, useToday());
+  const { totalMin, weekCount, decisions } = summary;
   const recent = decisions.slice(-DECISIONS_SHOWN);
-  const latest = recent.at(-1);
+  const lesson = lessonsOf(summary)
+    .slice(0, LESSONS_SHOWN)
+    .map(({ text }) => text)
+    .join(' ');
+  const line = lesson || (area.hypothesis && `My guess: ${area.hypothesis}`);
   return (
     <Pressable onPress={() => router.navigate({ pathname: '/playbook/area/[id]', params: { id: area.id } })}>
       <Card>
         <View className="gap-0.5">
           <AreaName area={area}>
-            {latest ? <DecisionBadge decision={latest} /> : <Badge label="Not reviewed yet" />}
+            <StandingBadge area={area} latest={recent.at(-1)} />
             <Icon name="chevron-right" tone="quiet" />
           </AreaName>
           <Text variant="detail">
             {totalMin > 0 ? `${timeText(totalMin)} in ${countText(weekCount, 'week')}` : 'No time logged'}
           </Text>
         </View>
-        {latest ? (
+        {!!line && <Text>{line}</Text>}
+        {recent.length > 0 && (
           <DecisionStrip
             decisions={Array.from({ length: DECISIONS_SHOWN }, (_, place) => recent[place])}
             label={`Recent decisions: ${recent.map((decision) => DECISION_WORDS[decision]).join(', ')}`}
           />
-        ) : (
-          !!area.hypothesis && <Text>{area.hypothesis}</Text>
         )}
       </Card>
     </Pressable>

@@ -12,14 +12,14 @@ import { BackButton } from '@/components/screens/leaving';
 import { ListScreen } from '@/components/screens/screen';
 import { dayText, spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
-import { amountText, signedText } from '@/domain/format/numbers';
+import { amountText, changeText } from '@/domain/format/numbers';
 import { areaWeek } from '@/domain/history/playbook';
-import type { PlanComparison } from '@/domain/model/entities';
-import { rowFor, type Records, type WeekRecord } from '@/domain/model/records';
+import type { PlanComparison, Review } from '@/domain/model/entities';
+import { findArea, rowFor, type Records, type WeekRecord } from '@/domain/model/records';
 import { entryListOf } from '@/domain/week/entry-list';
 import { measureOf, readOutcome } from '@/domain/week/outcome';
 import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
-import { DISCLAIMER } from '@/domain/wording/evidence';
+import { DISCLAIMER, evidenceByArea } from '@/domain/wording/evidence';
 import { bridgeNote } from '@/domain/wording/week';
 import { useToday } from '@/state/store';
 
@@ -41,7 +41,7 @@ function Totals({ records, week }: { records: Records; week: WeekRecord }) {
             ? { ...NO_STAT, label: 'not recorded' }
             : { value: amountText(value, measureUnit), label: 'outcome' },
           ...(before && change !== undefined
-            ? [{ value: signedText(change), label: `since ${dayText(before.endDate)}` }]
+            ? [{ value: changeText(change, measureUnit), label: `since ${dayText(before.endDate)}` }]
             : []),
           timeStat(totalLogged(week), `of ${timeText(totalPlanned(week.allocations))} planned`),
         ]}
@@ -50,20 +50,34 @@ function Totals({ records, week }: { records: Records; week: WeekRecord }) {
   );
 }
 
-const Evidence = ({ text }: { text: string }) => (
-  <Card>
-    <Text variant="eyebrow">Evidence, as written at the review</Text>
-    {text
-      .split('\n')
-      .filter((line) => line !== DISCLAIMER)
-      .map((line, place) => (
-        <Text key={place} variant="detail" tone="ink">
-          {line}
-        </Text>
-      ))}
-    <IconText icon="info">{DISCLAIMER}</IconText>
-  </Card>
-);
+function WrittenEvidence({ records, review }: { records: Records; review: Review }) {
+  const { general, areas } = evidenceByArea(review);
+  return (
+    <RowCard>
+      <View className="gap-2 py-4">
+        <Text variant="eyebrow">Evidence, as written at the review</Text>
+        {general.length > 0 && <Text variant="strong">{general.join('\n')}</Text>}
+        <Text variant="detail">{DISCLAIMER}</Text>
+      </View>
+      {areas.map(({ areaId, time, pattern }) => {
+        const area = findArea(records, areaId);
+        return (
+          area && (
+            <View key={areaId} role="group" aria-label={`Evidence for ${area.name}`} className="gap-1.5 py-4">
+              <AreaName area={area} />
+              <IconText icon="clock">{time}</IconText>
+              {!!pattern && (
+                <IconText icon="activity" tone="ink">
+                  {pattern}
+                </IconText>
+              )}
+            </View>
+          )
+        );
+      })}
+    </RowCard>
+  );
+}
 
 const ComparedPlans = ({
   records,
@@ -131,7 +145,7 @@ export function PastWeekScreen() {
         })}
       </RowCard>
       {!!review?.aiSummary && <AiSummary text={review.aiSummary} />}
-      {!!review?.evidenceText && <Evidence text={review.evidenceText} />}
+      {!!review?.evidenceText && <WrittenEvidence records={records} review={review} />}
       {comparison && <ComparedPlans records={records} comparison={comparison} />}
       <SectionTitle>
         {entryList.length > 0 ? 'The week’s log' : 'Nothing was recorded this week'}

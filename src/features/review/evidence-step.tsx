@@ -1,78 +1,103 @@
 import { View } from 'react-native';
 
-import { Disclosure } from '@/components/controls/disclosure';
+import { ScatterChart } from '@/components/charts/lazy-charts';
 import { AreaName } from '@/components/display/area-name';
 import { Badge } from '@/components/display/badge';
-import { IconText } from '@/components/display/icon-text';
-import { NO_STAT, Stats, timeStat, type Stat } from '@/components/display/stats';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { Card, Divider } from '@/components/layout/card';
-import { dayText } from '@/domain/format/days';
-import { percentText, signedText } from '@/domain/format/numbers';
+import { timeText } from '@/domain/format/durations';
+import { percentText } from '@/domain/format/numbers';
 import { comparableWeeks, evidenceFor, MIN_CLOSED_WEEKS, type AreaEvidence } from '@/domain/history/evidence';
+import type { Goal } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
-import { progressOf } from '@/domain/review/answers';
-import { readOutcome } from '@/domain/week/outcome';
-import { DISCLAIMER, PATTERN_WORDS, patternSentence } from '@/domain/wording/evidence';
-import { NO_PREVIOUS_WEEK } from '@/domain/wording/outcome';
+import { currentDraftSummary } from '@/domain/review/draft';
+import { hasCurrentMeasure } from '@/domain/week/outcome';
+import {
+  delayText,
+  DISCLAIMER,
+  outcomeSentence,
+  PATTERN_WORDS,
+  patternSentence,
+} from '@/domain/wording/evidence';
 
 import { AiSummary } from '../ai/ai-summary';
 import { PatternWeeks } from './pattern-weeks';
 
-function changeStat(records: Records): Stat {
-  const { change, before, isFirstWeek } = readOutcome(records, records.open);
-  if (change === undefined)
-    return { ...NO_STAT, label: isFirstWeek ? NO_PREVIOUS_WEEK : 'change not recorded' };
-  return {
-    value: signedText(change),
-    label: before && before.weeksAgo > 1 ? `overall since ${dayText(before.endDate)}` : 'outcome overall',
-  };
+const Strong = ({ children }: { children: string }) => <Text variant="amount">{children}</Text>;
+
+function TimeLine({ loggedMin, plannedMin, ofPlan, share = 0 }: AreaEvidence) {
+  if (loggedMin === 0)
+    return (
+      <Text variant="detail">{`No time logged · ${plannedMin > 0 ? `${timeText(plannedMin)} planned` : 'unplanned'}`}</Text>
+    );
+  return (
+    <Text variant="detail">
+      <Strong>{ofPlan === undefined ? timeText(loggedMin) : percentText(ofPlan)}</Strong>
+      {ofPlan === undefined ? ' unplanned · ' : ' of plan · '}
+      <Strong>{percentText(share)}</Strong>
+      {' of your time'}
+    </Text>
+  );
 }
 
-function timeStats({ loggedMin, ofPlan, share = 0 }: AreaEvidence): Stat[] {
-  return [
-    ofPlan === undefined
-      ? timeStat(loggedMin, 'unplanned')
-      : { value: percentText(ofPlan), label: 'of plan' },
-    loggedMin === 0
-      ? { ...NO_STAT, label: 'no time logged' }
-      : { value: percentText(share), label: 'of your time' },
-  ];
+function EvidenceCard({ goal, evidence }: { goal: Goal; evidence: AreaEvidence }) {
+  const { area, pattern, sameWeek } = evidence;
+  const sentence = pattern && patternSentence(goal, pattern);
+  return (
+    <Card role="group" aria-label={area.name}>
+      <View className="gap-1">
+        <AreaName area={area}>{pattern && <Badge label={PATTERN_WORDS[pattern.label]} />}</AreaName>
+        <TimeLine {...evidence} />
+      </View>
+      {pattern && pattern.r !== null && (
+        <ScatterChart
+          pairs={pattern.pairs}
+          unit={goal.measureUnit}
+          changeName={`change ${pattern.delayWeeks > 0 ? delayText(pattern.delayWeeks) : 'that week'}`}
+          colour={area.colour}
+          showsTrend={!pattern.doubt}
+        />
+      )}
+      {!!sentence && (
+        <Text variant="detail" tone={pattern.doubt ? 'quiet' : 'ink'}>
+          {sentence}
+        </Text>
+      )}
+      {!!pattern?.pairs.length && (
+        <View className="-my-2">
+          <PatternWeeks goal={goal} pattern={pattern} />
+        </View>
+      )}
+      {!!sameWeek?.pairs.length && (
+        <>
+          <Divider />
+          <PatternWeeks goal={goal} pattern={sameWeek} isSecondary />
+        </>
+      )}
+    </Card>
+  );
 }
 
 export function EvidenceStep({ records }: { records: Records }) {
-  const change = changeStat(records);
+  const { goal, open } = records;
   const closedCount = comparableWeeks(records).length;
-  const { draft } = progressOf(records);
+  const draftSummary = currentDraftSummary(records);
 
   return (
     <>
-      <View className="px-1">
-        <IconText icon="info">{DISCLAIMER}</IconText>
-      </View>
-      {draft?.applied && <AiSummary text={draft.summary} />}
-      {evidenceFor(records).map((evidence) => {
-        const { area, pattern } = evidence;
-        return (
-          <Card key={area.id} role="group" aria-label={area.name}>
-            <AreaName area={area}>{pattern && <Badge label={PATTERN_WORDS[pattern.label]} />}</AreaName>
-            <Stats stats={[...timeStats(evidence), change]} />
-            {pattern && (
-              <>
-                <Divider />
-                <Disclosure summary={<Text variant="detail">{patternSentence(records.goal, pattern)}</Text>}>
-                  <PatternWeeks pattern={pattern} />
-                </Disclosure>
-              </>
-            )}
-          </Card>
-        );
-      })}
-      {closedCount < MIN_CLOSED_WEEKS && (
+      <Text variant="detail" className="-mt-1 px-1">
+        <Strong>{`${outcomeSentence(records)} `}</Strong>
+        <Text variant="detail">{DISCLAIMER}</Text>
+      </Text>
+      {!!draftSummary && <AiSummary text={draftSummary} />}
+      {evidenceFor(records).map((evidence) => (
+        <EvidenceCard key={evidence.area.id} goal={goal} evidence={evidence} />
+      ))}
+      {closedCount < MIN_CLOSED_WEEKS && hasCurrentMeasure(goal, open) && (
         <Notice
           icon="clock"
-          message={`After ${MIN_CLOSED_WEEKS} closed weeks with this measure, this step also sets time beside the outcome across weeks. You have ${closedCount}.`}
+          message={`After ${MIN_CLOSED_WEEKS} closed weeks, each area gets a picture of its time against this measure. You have ${closedCount}.`}
         />
       )}
     </>

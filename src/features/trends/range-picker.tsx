@@ -1,103 +1,46 @@
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/button';
-import { SegmentedControl } from '@/components/controls/segmented-control';
 import type { IconName } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
-import { Grid } from '@/components/layout/grid';
 import { countText } from '@/domain/format/numbers';
 import { RANGE_WEEKS } from '@/domain/history/timeline';
 
 /** `count` calendar weeks, ending `weeksBack` closed weeks before the newest. */
 export type Range = { count: number; weeksBack: number };
 
-const PRESETS = [4, 8, 12].map((value) => ({ value, label: countText(value, 'week') }));
-
-type Step = { icon: IconName; label: string; to: Range | false };
-
-function Stepper({
-  text,
-  steps,
-  onChange,
-}: {
-  text: string;
-  steps: [Step, Step];
-  onChange: (range: Range) => void;
-}) {
-  const [down, up] = steps.map(({ icon, label, to }) => (
-    <IconButton key={label} icon={icon} label={label} disabled={!to} onPress={() => to && onChange(to)} />
-  ));
-  return (
-    <View className="flex-1 flex-row items-center">
-      {down}
-      <Text variant="caption" aria-live="polite" className="flex-1 text-center">
-        {text}
-      </Text>
-      {up}
-    </View>
-  );
-}
-
 type Props = {
   range: Range;
   /** Fewer than `range.count` where the history is shorter. */
   shownCount: number;
-  ending: string;
   canGrow: boolean;
   canGoEarlier: boolean;
   onChange: (range: Range) => void;
 };
 
-export function RangePicker({
-  range: { count, weeksBack },
-  shownCount,
-  ending,
-  canGrow,
-  canGoEarlier,
-  onChange,
-}: Props) {
+/** A window on a track: its own buttons set its length, and the track's slide it through the weeks. */
+export function RangePicker({ range, shownCount, canGrow, canGoEarlier, onChange }: Props) {
+  const { count, weeksBack } = range;
+  const step = (icon: IconName, label: string, change: Partial<Range> | false) => (
+    <IconButton
+      variant="link"
+      icon={icon}
+      label={label}
+      disabled={!change}
+      onPress={() => onChange({ ...range, ...change })}
+    />
+  );
   return (
-    <>
-      <SegmentedControl
-        label="Range"
-        options={PRESETS}
-        value={shownCount}
-        onChange={(preset) => onChange({ count: preset, weeksBack })}
-      />
-      <Grid cellWidth={125}>
-        <Stepper
-          text={countText(shownCount, 'week')}
-          onChange={onChange}
-          steps={[
-            {
-              icon: 'minus',
-              label: 'One week fewer',
-              to: shownCount > RANGE_WEEKS.min && { count: shownCount - 1, weeksBack },
-            },
-            {
-              icon: 'plus',
-              label: 'One week more',
-              to: canGrow && count < RANGE_WEEKS.max && { count: count + 1, weeksBack },
-            },
-          ]}
-        />
-        <Stepper
-          text={`to ${ending}`}
-          onChange={onChange}
-          steps={[
-            {
-              icon: 'chevron-left',
-              label: 'Earlier weeks',
-              to: canGoEarlier && { count, weeksBack: weeksBack + 1 },
-            },
-            {
-              icon: 'chevron-right',
-              label: 'Later weeks',
-              to: weeksBack > 0 && { count, weeksBack: weeksBack - 1 },
-            },
-          ]}
-        />
-      </Grid>
-    </>
+    <View role="group" aria-label="Range" className="flex-row items-center rounded-button bg-sunken p-1">
+      {step('chevron-left', 'Earlier weeks', canGoEarlier && { weeksBack: weeksBack + 1 })}
+      <View className="flex-1 flex-row items-center rounded-control border border-line bg-raised">
+        {step('minus', 'One week fewer', shownCount > RANGE_WEEKS.min && { count: shownCount - 1 })}
+        <Text variant="amount" aria-live="polite" className="flex-1 text-center">
+          {countText(shownCount, 'week')}
+        </Text>
+        {step('plus', 'One week more', canGrow && count < RANGE_WEEKS.max && { count: count + 1 })}
+      </View>
+      {step('chevron-right', 'Later weeks', weeksBack > 0 && { weeksBack: weeksBack - 1 })}
+    </View>
   );
 }

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/feedback/empty-state';
 import { PageTitle } from '@/components/layout/page-title';
 import { BackButton } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
-import { dayText, spanText } from '@/domain/format/days';
+import { spanText } from '@/domain/format/days';
 import { RANGE_WEEKS, recentSlots, weeksIn } from '@/domain/history/timeline';
 import type { Records } from '@/domain/model/records';
 import { DISCLAIMER } from '@/domain/wording/evidence';
@@ -16,7 +16,8 @@ import { useAccess } from '@/state/subscription';
 
 import { useRecords } from '../common/use-records';
 import { openPaywall } from '../paywall/gate';
-import { DecisionsCard, OutcomeCard, RangeStats, TimeCard } from './range-cards';
+import { RangeAreas } from './range-areas';
+import { OutcomeCard, RangeStats, TimeCard } from './range-cards';
 import { RangePicker, type Range } from './range-picker';
 import { RangeSummary } from './range-summary';
 
@@ -35,7 +36,6 @@ function Trends({ records }: { records: Records }) {
       <RangePicker
         range={range}
         shownCount={slots.length}
-        ending={dayText(span.endDate)}
         canGrow={history[0]?.startDate !== span.startDate}
         canGoEarlier={history.length > RANGE_WEEKS.min}
         onChange={setRange}
@@ -43,7 +43,7 @@ function Trends({ records }: { records: Records }) {
       <RangeStats records={records} slots={slots} />
       <OutcomeCard records={records} slots={slots} />
       <TimeCard records={records} slots={slots} />
-      <DecisionsCard records={records} slots={slots} />
+      <RangeAreas records={records} slots={slots} />
       <RangeSummary key={`${span.startDate} ${span.endDate}`} records={records} weeks={weeksIn(slots)} />
       <View className="px-1">
         <IconText icon="info">{DISCLAIMER}</IconText>
