@@ -31,7 +31,7 @@ const folderOrder = {
   'src/domain': 'model format input week history review plan goal wording confirm backup',
   'src/components': 'theme accessibility display layout controls feedback fields charts overlays screens',
   'src/features':
-    'common backup paywall reminder ai goal plan compare entries week evidence review playbook trends settings setup shell',
+    'common backup paywall reminder ai goal plan compare entries week evidence next-week review playbook trends settings setup shell',
 };
 for (const [layer, names] of Object.entries(folderOrder)) {
   const order = names.split(' ');

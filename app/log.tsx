@@ -1,1 +1,1 @@
-export { LogSheet as default } from '@/features/week/log-sheet';
+export { LogSheet as default } from '@/features/entries/log-sheet';

@@ -1,1 +1,1 @@
-export { ChangeNoteSheet as default } from '@/features/week/change-note-sheet';
+export { ChangeNoteSheet as default } from '@/features/entries/change-note-sheet';

@@ -1,1 +1,1 @@
-export { OutcomeSheet as default } from '@/features/week/outcome-sheet';
+export { OutcomeSheet as default } from '@/features/entries/outcome-sheet';

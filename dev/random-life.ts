@@ -1,14 +1,22 @@
 import { confirmNextWeek } from '@/domain/confirm/close-week';
+import { reopenReview } from '@/domain/confirm/reopen';
+import { returnToToday } from '@/domain/confirm/return-to-today';
 import { addArea, editArea, reactivateArea, withdrawArea } from '@/domain/goal/areas';
-import { shiftDay } from '@/domain/model/calendar';
-import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, WEEKDAYS } from '@/domain/model/entities';
+import { removeArea } from '@/domain/goal/remove-area';
+import { tickAction } from '@/domain/history/actions';
+import { shiftDay, type Day } from '@/domain/model/calendar';
+import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, TEST_LENGTHS, WEEKDAYS } from '@/domain/model/entities';
 import { activeAreas, allWeeks, type Records } from '@/domain/model/records';
 import { choosePlan, stepComparedPlan } from '@/domain/plan/comparison';
-import { editNextPlan, fitNextPlan } from '@/domain/plan/next-plan';
+import { editNextPlan, fitNextPlan } from '@/domain/plan/edits';
+import { takeBudgetOffer, takeOffer } from '@/domain/plan/offers';
 import { planArea } from '@/domain/plan/open-plan';
-import { answerArea, goToStep, startReview } from '@/domain/review/answers';
+import { setNextBudget } from '@/domain/plan/short-week';
+import { answerArea } from '@/domain/review/answering';
 import { receiveDraft, setDraftApplied } from '@/domain/review/draft';
 import { takeHints } from '@/domain/review/hints';
+import { goToStep } from '@/domain/review/progress';
+import { otherWeeksToReview, startReview } from '@/domain/review/start';
 import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
 
 import { seededRandom } from './seeded-random';
@@ -17,7 +25,10 @@ import { Story } from './story';
 const TEXTS = ['Plain', 'Said "no", twice\nCafé ☕🙂', '<b>bold</b> & \\ =SUM(A1)', '日本語のメモ'];
 
 /** Any command on any day, allowed or not. After each, yields the records and the minutes that they must hold. */
-export function* randomLife(seed: number, steps: number): Generator<{ records: Records; loggedMin: number }> {
+export function* randomLife(
+  seed: number,
+  steps: number,
+): Generator<{ records: Records; today: Day; loggedMin: number }> {
   const { pick, below, chance } = seededRandom(seed);
   const story = Story.setUp(shiftDay('2027-01-01', below(365)), { weekStartDay: pick(WEEKDAYS) }, seed);
   let loggedMin = 0;
@@ -32,6 +43,7 @@ export function* randomLife(seed: number, steps: number): Generator<{ records: R
       hypothesisCheck: pick(CHECKS),
       decision: pick(DECISIONS),
       action: pick(TEXTS),
+      testWeeks: pick(TEST_LENGTHS),
     }));
 
   function log() {
@@ -48,6 +60,13 @@ export function* randomLife(seed: number, steps: number): Generator<{ records: R
     for (const verdict of verdicts()) story.try(answerArea, verdict);
   }
   const passTime = () => story.on(shiftDay(story.today, pick([1, 1, 2, 3, 7, 25, -1, -10])));
+  // A clock that is set a year ahead, and put right some steps later.
+  let daysAhead = 0;
+  function changeClock() {
+    story.on(shiftDay(story.today, daysAhead ? -daysAhead : 365));
+    daysAhead = daysAhead ? 0 : 365;
+    if (chance(0.7)) story.try(returnToToday, undefined);
+  }
   const confirm = () => story.try(confirmNextWeek, undefined);
 
   const moves = [
@@ -57,9 +76,15 @@ export function* randomLife(seed: number, steps: number): Generator<{ records: R
     () => story.try(addArea, { name: `Area ${below(12)}`, hypothesis: pick(TEXTS), starting: starting() }),
     () => story.try(editArea, { areaId: areaId(), name: `Area ${below(12)}`, hypothesis: pick(TEXTS) }),
     () => story.try(reactivateArea, { areaId: areaId(), starting: starting() }),
-    () => story.try(withdrawArea, areaId()),
+    () => story.try(pick([withdrawArea, removeArea, takeOffer]), areaId()),
+    () => story.try(reopenReview, undefined),
+    () => (daysAhead || chance(0.3)) && changeClock(),
+    () =>
+      story.try(startReview, pick([undefined, ...otherWeeksToReview(story.records, story.today)])?.startDate),
+    () => story.try(tickAction, { areaId: areaId(), isDone: chance(0.7) }),
+    () => story.try(setNextBudget, pick([240, story.records.goal.weeklyBudgetMin])),
     () => story.try(pick([planArea, editNextPlan]), { areaId: areaId(), plannedMin: below(7000) }),
-    () => story.try(pick([takeHints, fitNextPlan]), undefined),
+    () => story.try(pick([takeHints, fitNextPlan, takeBudgetOffer]), undefined),
     () => story.try(goToStep, pick(REVIEW_STEPS)),
     () =>
       story.try(receiveDraft, {
@@ -74,6 +99,6 @@ export function* randomLife(seed: number, steps: number): Generator<{ records: R
   ];
   for (let step = 0; step < steps; step += 1) {
     pick(moves)();
-    yield { records: story.records, loggedMin };
+    yield { records: story.records, today: story.today, loggedMin };
   }
 }

@@ -3,9 +3,12 @@ import { addArea, hasRoom, reactivateArea, stoppedAreas } from '@/domain/goal/ar
 import { noonOf, shiftDay, weekContaining, type Day } from '@/domain/model/calendar';
 import { CHECKS, IMPACTS } from '@/domain/model/entities';
 import { activeAreas, type Records } from '@/domain/model/records';
-import { continuing, editNextPlan, fitNextPlan, nextPlan } from '@/domain/plan/next-plan';
-import { answerArea, answersOf, continuingCount, startReview } from '@/domain/review/answers';
+import { editNextPlan, fitNextPlan } from '@/domain/plan/edits';
+import { continuing, nextPlan } from '@/domain/plan/next-plan';
+import { answerArea } from '@/domain/review/answering';
+import { answersOf, continuingCount } from '@/domain/review/answers';
 import { hintFor } from '@/domain/review/hints';
+import { startReview } from '@/domain/review/start';
 import { saveChangeNote, saveLog, saveOutcome } from '@/domain/week/entries';
 
 import { seededRandom, type Random } from './seeded-random';

@@ -1,14 +1,18 @@
 import { confirmNextWeek } from '@/domain/confirm/close-week';
+import { reopenReview } from '@/domain/confirm/reopen';
 import { editGoal } from '@/domain/goal/goal';
 import { confirmFirstWeek, firstRecords } from '@/domain/goal/setup';
 import { findTemplate, startingSetup } from '@/domain/goal/templates';
 import { asTypedGoal, goalForm, type AreaInput, type GoalInput } from '@/domain/input/forms';
 import { noonOf, type Day } from '@/domain/model/calendar';
-import type { Decision, Verdict } from '@/domain/model/entities';
+import type { Decision } from '@/domain/model/entities';
 import { activeAreas, type Command, type Now, type Records } from '@/domain/model/records';
 import type { Result } from '@/domain/model/result';
-import { answerArea, startReview } from '@/domain/review/answers';
+import { answerArea } from '@/domain/review/answering';
+import type { OwnAnswer } from '@/domain/review/answers';
+import { startReview } from '@/domain/review/start';
 import { saveLog, saveOutcome } from '@/domain/week/entries';
+import { currentWeek } from '@/domain/week/open-weeks';
 
 import { seededRandom, type Random } from './seeded-random';
 
@@ -81,7 +85,7 @@ export class Story {
     });
   }
 
-  answer(place: number, given: Partial<Verdict>): this {
+  answer(place: number, given: OwnAnswer): this {
     return this.do(startReview, undefined).do(answerArea, { areaId: this.areaId(place), ...given });
   }
 
@@ -97,6 +101,15 @@ export class Story {
       });
     });
     return this;
+  }
+
+  /** Moves to the last day of the current week. */
+  atWeekEnd(): this {
+    return this.on(currentWeek(this.records, this.today).endDate);
+  }
+
+  reopen(): this {
+    return this.do(reopenReview, undefined);
   }
 
   confirm(): this {

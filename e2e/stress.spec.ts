@@ -1,5 +1,4 @@
-import { allWeeks } from '@/domain/model/records';
-import { entriesOf } from '@/domain/week/entries';
+import { allWeeks, entriesOf } from '@/domain/model/records';
 import { seededRandom } from '@dev/seeded-random';
 
 import { TODAY } from './support/app';

@@ -1,7 +1,8 @@
 import { shiftDay } from '@/domain/model/calendar';
 import { activeAreas } from '@/domain/model/records';
-import { goToStep, startReview } from '@/domain/review/answers';
 import { receiveDraft } from '@/domain/review/draft';
+import { goToStep } from '@/domain/review/progress';
+import { startReview } from '@/domain/review/start';
 import { saveChangeNote, saveLog } from '@/domain/week/entries';
 import { Story } from '@dev/story';
 

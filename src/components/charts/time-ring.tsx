@@ -10,8 +10,8 @@ import { useTextScale } from '../theme/text-scale';
 import { usePalette } from '../theme/use-palette';
 import type { Share } from './bars';
 
-const SIZE = 108;
-const STROKE = 10;
+const SIZE = 88;
+const STROKE = 8;
 const GAP = 2.5;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
@@ -46,8 +46,8 @@ export function TimeRing({ shares, plannedMin }: { shares: Share[]; plannedMin: 
           ))}
         </Svg>
       </View>
-      <Text variant={logged.length > 4 ? 'heading' : 'figure'}>{logged}</Text>
-      <Text variant="caption" tone="quiet">{`of ${timeText(plannedMin)}`}</Text>
+      <Text variant={logged.length > 4 ? 'amount' : 'heading'}>{logged}</Text>
+      <Text variant="small" tone="quiet">{`of ${timeText(plannedMin)}`}</Text>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DECISION_WORDS } from '@/domain/format/labels';
@@ -29,21 +30,31 @@ export const DecisionPicker = (props: Pick<RadioGroupProps<Decision>, 'label' | 
   <RadioGroup options={OPTIONS} cellWidth={72} {...props} />
 );
 
-/** A run of decisions as icons, in equal cells. `label` says the same in words. */
-export function DecisionStrip({ decisions, label }: { decisions: (Decision | undefined)[]; label: string }) {
-  return (
-    <View accessible role="img" aria-label={label} className="flex-row gap-0.5">
-      {decisions.map((decision, place) => (
-        <View
-          key={place}
-          className={clsx(
-            'h-7 flex-1 items-center justify-center rounded-tile',
-            decision ? TONE_BACKGROUNDS[decision] : 'border border-dashed border-line',
-          )}
-        >
-          {decision && <Icon name={ICONS[decision]} tone={decision} size={14} />}
-        </View>
-      ))}
-    </View>
-  );
-}
+/** A decision's icon in an equal share of its row. With no decision it is an outline around `children`. */
+export const DecisionCell = ({ decision, children }: { decision?: Decision; children?: ReactNode }) => (
+  <View
+    className={clsx(
+      'h-7 flex-1 items-center justify-center rounded-tile',
+      decision
+        ? TONE_BACKGROUNDS[decision]
+        : ['border border-dashed', children ? 'border-quiet' : 'border-line'],
+    )}
+  >
+    {decision ? <Icon name={ICONS[decision]} tone={decision} size={14} /> : children}
+  </View>
+);
+
+/** A run of decisions as icons. `label` says the same in words. */
+export const DecisionStrip = ({
+  decisions,
+  label,
+}: {
+  decisions: (Decision | undefined)[];
+  label: string;
+}) => (
+  <View accessible role="img" aria-label={label} className="flex-row gap-0.5">
+    {decisions.map((decision, place) => (
+      <DecisionCell key={place} decision={decision} />
+    ))}
+  </View>
+);

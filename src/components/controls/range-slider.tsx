@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { clamp } from '@/domain/model/arithmetic';
 
 import { usePalette } from '../theme/use-palette';
+import { useGuardedTouch } from './double-tap';
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
   label: string;
-  /** With no value the track is bare, so that unanswered does not look like the lowest answer. */
-  value: number | undefined;
+  value: number;
   spokenValue: string;
   range: { min: number; max: number; step: number };
   colour: string;
@@ -26,8 +26,9 @@ export function RangeSlider({
   onChange,
 }: Props) {
   const { line } = usePalette();
+  const { key, wrapperProps } = useGuardedTouch();
   const report = (slid: number) => slid !== value && onChange(Math.round(slid));
-  const tint = value === undefined ? line : colour;
+
   // VoiceOver cannot adjust the library's own view, so this one speaks for it.
   return (
     <View
@@ -36,29 +37,27 @@ export function RangeSlider({
       aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}
-      aria-valuenow={value ?? min}
+      aria-valuenow={value}
       aria-valuetext={spokenValue}
       accessibilityActions={ADJUSTMENTS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        report(
-          value === undefined
-            ? min
-            : clamp(value + (actionName === 'increment' ? step : -step), { min, max }),
-        )
+        report(clamp(value + (actionName === 'increment' ? step : -step), { min, max }))
       }
       className="flex-1"
+      {...wrapperProps}
     >
       <View aria-hidden>
         <Slider
+          key={key}
           style={{ height: 44 }}
           minimumValue={min}
           maximumValue={max}
           step={step}
-          value={value ?? min}
+          value={value}
           tapToSeek
-          minimumTrackTintColor={tint}
+          minimumTrackTintColor={colour}
           maximumTrackTintColor={line}
-          thumbTintColor={tint}
+          thumbTintColor={colour}
           onValueChange={report}
           onSlidingComplete={report}
         />

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { timeText } from '@/domain/format/durations';
 import type { FocusArea } from '@/domain/model/entities';
+import type { AreaTime } from '@/domain/week/totals';
 
 import { useTextScale } from '../theme/text-scale';
 import { Text } from './text';
@@ -40,4 +42,12 @@ export const Legend = ({ areas }: { areas: FocusArea[] }) => (
       </View>
     ))}
   </View>
+);
+
+/** "2h of 4h". */
+export const LoggedOfPlanned = ({ loggedMin, plannedMin }: Pick<AreaTime, 'loggedMin' | 'plannedMin'>) => (
+  <Text variant="detail" className="text-right">
+    <Text variant="amount">{timeText(loggedMin)}</Text>
+    {plannedMin > 0 && ` of ${timeText(plannedMin)}`}
+  </Text>
 );

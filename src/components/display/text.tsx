@@ -17,6 +17,7 @@ const textClasses = cva('min-w-0', {
       control: 'font-semi text-control',
       detail: 'font-regular text-detail',
       caption: 'font-semi text-caption',
+      small: 'font-semi text-eyebrow tracking-normal',
       eyebrow: 'font-heavy text-eyebrow uppercase',
     },
     tone: {

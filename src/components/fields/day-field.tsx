@@ -1,26 +1,23 @@
-import { shiftDay, type Day } from '@/domain/model/calendar';
+import { DAYS_IN_WEEK, daysOf, laterDay, shiftDay, type Day } from '@/domain/model/calendar';
 
-import { RadioGroup } from '../controls/radio-group';
 import { DayPicker, type DayPickerProps } from './day-picker';
+import { DayStrip } from './day-strip';
 import { FieldLabel, FieldNote } from './text-field';
 
-export function DayField({ today, error, ...picker }: DayPickerProps & { today: Day; error?: string }) {
-  const shortcuts = [
-    { label: 'Today', value: today },
-    { label: 'Yesterday', value: shiftDay(today, -1) },
-  ].filter(({ value }) => value >= picker.range.min && value <= picker.range.max);
+type Props = DayPickerProps & { today: Day; error?: string };
 
+/** The last seven days of the range as chips, and a calendar for any earlier one. */
+export function DayField({ today, error, ...picker }: Props) {
+  const { min, max } = picker.range;
+  const days = daysOf({ startDate: laterDay(min, shiftDay(max, 1 - DAYS_IN_WEEK)), endDate: max });
   return (
     <FieldLabel label="Date">
-      {shortcuts.length > 0 && (
-        <RadioGroup
-          label="Day"
-          options={shortcuts}
-          cellWidth={90}
-          value={picker.value}
-          onChange={picker.onChange}
-        />
-      )}
+      <DayStrip
+        days={days.map((day) => ({ day, detail: String(Number(day.slice(-2))) }))}
+        today={today}
+        value={picker.value}
+        onChange={picker.onChange}
+      />
       <DayPicker {...picker} />
       <FieldNote error={error} />
     </FieldLabel>

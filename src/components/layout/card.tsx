@@ -6,8 +6,12 @@ import { SHADOWS } from '../theme/shape';
 
 const SURFACE = 'rounded-card border border-line bg-card px-4';
 
-export const Card = ({ className, ...view }: ViewProps) => (
-  <View className={clsx(SURFACE, 'gap-3 py-4', className)} style={SHADOWS.card} {...view} />
+export const Card = ({ className, isDense, ...view }: ViewProps & { isDense?: boolean }) => (
+  <View
+    className={clsx(SURFACE, isDense ? 'gap-2 py-3' : 'gap-3 py-4', className)}
+    style={SHADOWS.card}
+    {...view}
+  />
 );
 
 /** A card of rows with a line between each. The rows bring their own vertical space. */

@@ -25,7 +25,8 @@ export function KeyboardScrollView({
     if (!content.current || visibleHeight === 0) return;
     field?.measureLayout(content.current, (_left, top, _width, height) => {
       const needed = Math.min(top, top + height + CLEARANCE - visibleHeight);
-      if (needed > offset) scroll.current?.scrollTo({ y: needed, animated: false });
+      if (needed > offset || top < offset)
+        scroll.current?.scrollTo({ y: Math.min(top, Math.max(needed, offset)), animated: false });
     });
   }
 

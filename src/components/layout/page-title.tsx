@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type Text as NativeText } from 'react-native';
 
@@ -28,30 +29,31 @@ export function PageTitle({
   title,
   lead,
   takesFocus = true,
+  isCentred,
   children,
-}: TitleProps & { children?: ReactNode }) {
+}: TitleProps & { isCentred?: boolean; children?: ReactNode }) {
   const heading = useRef<NativeText>(null);
   useEffect(() => {
     if (takesFocus && heading.current) moveFocusTo(heading.current);
   }, [takesFocus]);
 
   return (
-    <View className="gap-1">
+    <View className={clsx('gap-1', isCentred && 'max-w-full items-center')}>
       {!!eyebrow && <Eyebrow>{eyebrow}</Eyebrow>}
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="max-w-full flex-row flex-wrap items-center justify-between gap-2">
         <Text
           ref={heading}
           role="heading"
           aria-level={1}
           variant={useIsCompact() ? 'figure' : 'title'}
-          className="shrink px-1"
+          className={clsx('shrink px-1', isCentred && 'text-center')}
         >
           {title}
         </Text>
         {children}
       </View>
       {!!lead && (
-        <Text variant="detail" className="px-1">
+        <Text variant="detail" className={clsx('px-1', isCentred && 'text-center')}>
           {lead}
         </Text>
       )}

@@ -12,7 +12,9 @@ export const BannerContext = createContext<ReactNode>(null);
 type FrameProps = {
   /** Pinned above the content. */
   header?: ReactNode;
-  /** Pinned below it, and above the keyboard. */
+  /** Pinned under the header, for news that must not scroll out of sight. */
+  notice?: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
   footer?: ReactNode;
   isUnderTabBar?: boolean;
   children: ReactNode;
@@ -22,7 +24,7 @@ function useBottomSpace(isUnderTabBar?: boolean) {
   return Math.max(useSafeAreaInsets().bottom, GUTTER) + (isUnderTabBar ? TAB_BAR_HEIGHT : 0);
 }
 
-function ScreenFrame({ header, footer, isUnderTabBar, children }: FrameProps) {
+function ScreenFrame({ header, notice, footer, isUnderTabBar, children }: FrameProps) {
   const { top } = useSafeAreaInsets();
   const bottomSpace = useBottomSpace(isUnderTabBar);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -31,6 +33,7 @@ function ScreenFrame({ header, footer, isUnderTabBar, children }: FrameProps) {
       <View className="w-full max-w-column gap-2 self-center px-4 pb-2" style={{ paddingTop: top + 12 }}>
         {use(BannerContext)}
         {header && <View className="flex-row items-center justify-between gap-3">{header}</View>}
+        {notice}
       </View>
       {children}
       {footer && (

@@ -13,6 +13,7 @@ import {
   weekSchema,
 } from '../model/entities';
 import { FORMAT_VERSION } from '../model/migrations';
+import { weekRecordSchema } from '../model/records';
 
 export const backupFileSchema = z.object({
   schemaVersion: z.int().check(z.gte(1), z.lte(FORMAT_VERSION)),
@@ -20,6 +21,12 @@ export const backupFileSchema = z.object({
   goals: z.array(goalSchema),
   focusAreas: z.array(focusAreaSchema),
   weeks: z.array(weekSchema),
+  // `weeks` has one week that is not closed. The entries of these carry its id, and are told apart by date.
+  otherOpenWeeks: z.optional(
+    z.array(
+      z.omit(weekRecordSchema, { state: true, timeLogs: true, changeNotes: true, outcomeEntries: true }),
+    ),
+  ),
   allocations: z.array(allocationSchema),
   timeLogs: z.array(timeLogSchema),
   changeNotes: z.array(changeNoteSchema),

@@ -4,27 +4,38 @@ import {
   compareText,
   inAreaOrder,
   oldestFirst,
+  openWeeks,
+  type Dated,
   type NoFields,
   type Records,
   type WeekRecord,
 } from '../model/records';
+import { noEntries } from '../week/new-week';
+import { refiled } from '../week/open-weeks';
 import type { BackupFile } from './format';
 
 /** The records as the file's flat lists. */
 export function toRows(records: Records): Omit<BackupFile, 'schemaVersion' | 'exportedAt' | 'settings'> {
   const { goal, areas, closed, open, otherOpen, ...unwritten } = records;
   unwritten satisfies NoFields;
-  const weeks = [...closed, open, ...otherOpen];
+  const weeks = [...closed, open];
+  const entries = <Item extends Dated>(listOf: (week: WeekRecord) => Item[]) => [
+    ...closed.flatMap(listOf),
+    ...openWeeks(records)
+      .flatMap(listOf)
+      .map((item) => ({ ...item, weekId: open.id })),
+  ];
   return {
     goals: [goal],
     focusAreas: areas,
     weeks: weeks.map(
       ({ allocations, timeLogs, changeNotes, outcomeEntries, review, comparison, ...week }) => week,
     ),
+    otherOpenWeeks: otherOpen.map(({ state, timeLogs, changeNotes, outcomeEntries, ...week }) => week),
     allocations: weeks.flatMap((week) => week.allocations),
-    timeLogs: weeks.flatMap((week) => week.timeLogs),
-    changeNotes: weeks.flatMap((week) => week.changeNotes),
-    outcomeEntries: weeks.flatMap((week) => week.outcomeEntries),
+    timeLogs: entries((week) => week.timeLogs),
+    changeNotes: entries((week) => week.changeNotes),
+    outcomeEntries: entries((week) => week.outcomeEntries),
     reviews: weeks.flatMap((week) => week.review ?? []),
     planComparisons: weeks.flatMap((week) => week.comparison ?? []),
   };
@@ -68,5 +79,10 @@ export function toRecords(file: BackupFile): Records | undefined {
   );
   const [goal] = file.goals;
   const open = closed.pop();
-  return goal && open && { goal, areas, closed, open, otherOpen: [] };
+  const otherOpen = (file.otherOpenWeeks ?? []).map((week): WeekRecord => ({
+    ...week,
+    state: 'planning',
+    ...noEntries(),
+  }));
+  return goal && open && refiled({ goal, areas, closed, open, otherOpen });
 }

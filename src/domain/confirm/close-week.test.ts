@@ -4,10 +4,11 @@ import { recentSlots } from '../history/timeline';
 import { allWeeks } from '../model/records';
 import { recordableDays, reviewableDays } from '../week/dates';
 import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '../week/entries';
+import { currentWeek } from '../week/open-weeks';
 import { readOutcome } from '../week/outcome';
 import { totalLogged, weekTime } from '../week/totals';
 import { comparisonText } from '../wording/outcome';
-import { calendarNote, confirmNotes } from '../wording/week';
+import { reviewLineText } from '../wording/week';
 import { confirmNextWeek } from './close-week';
 
 const planOf = (week) => week.allocations.map((allocation) => allocation.plannedMin);
@@ -16,7 +17,7 @@ const openSpan = ({ records: { open } }) => `${open.startDate} ${open.endDate}`;
 test('fourteen weeks, with a Saturday install, a Friday review, a Tuesday review and three weeks away', () => {
   const story = Story.setUp('2027-01-09');
   expect(openSpan(story)).toBe('2027-01-04 2027-01-10');
-  expect(calendarNote(story.records, story.today)).toMatch('2 of 7 days');
+  expect(reviewLineText(story.records, story.records.open, story.today)).toMatch('2 of 7 days');
   story.log(0, 90, '2027-01-05').on('2027-01-10').outcome(100).review();
 
   // Reviewed on Friday: the weekend counts toward the week that opens.
@@ -24,16 +25,14 @@ test('fourteen weeks, with a Saturday install, a Friday review, a Tuesday review
   story.on('2027-01-16').log(1, 45);
   expect(openSpan(story)).toBe('2027-01-18 2027-01-24');
   expect(story.records.open.timeLogs).toMatchObject([{ date: '2027-01-16' }]);
-  expect(calendarNote(story.records, story.today)).toMatch('counts toward it');
+  expect(reviewLineText(story.records, story.records.open, story.today)).toMatch('counts toward this week');
   story.on('2027-01-24').log(1, 60).outcome(200).review();
 
   // Reviewed on Tuesday: Monday's hour stays out, and moves on although its area is stopped.
   story.on('2027-01-27').log(0, 300).on('2027-02-01').log(0, 60).on('2027-02-02').outcome(260, '2027-01-31');
   story.decide('stop', 'grow', 'keep');
   expect(totalLogged(story.records.open)).toBe(300);
-  expect(confirmNotes(story.records, story.today)).toEqual([
-    '1 record dated after 31 Jan will move to the new week.',
-  ]);
+  expect(totalLogged(currentWeek(story.records, story.today))).toBe(60);
   story.confirm();
   expect(weekTime(story.records, story.records.open)).toMatchObject([
     { area: { status: 'stopped' }, plannedMin: 0, loggedMin: 60 },
@@ -48,8 +47,12 @@ test('fourteen weeks, with a Saturday install, a Friday review, a Tuesday review
   story.on('2027-02-26').log(1, 200).outcome(400).on('2027-03-10').log(2, 30).on('2027-03-23').log(1, 15);
   story.review('test', 'grow');
   expect(openSpan(story)).toBe('2027-03-22 2027-03-28');
-  const missed = story.records.closed.at(-1);
-  expect([missed.startDate, missed.review, planOf(missed)]).toEqual(['2027-03-08', undefined, [480, 120]]);
+  expect(story.records.closed.at(-1)).toMatchObject({
+    startDate: '2027-03-08',
+    review: { plannedStart: '2027-03-22' },
+  });
+  const missed = story.records.closed.at(-2);
+  expect([missed.startDate, missed.review, planOf(missed)]).toEqual(['2027-02-22', undefined, [480, 120]]);
   story.outcome(800);
   expect(comparisonText(readOutcome(story.records, story.records.open))).toBe('+400 since 28 Feb (4 weeks)');
 
@@ -70,7 +73,7 @@ test('statuses change only at confirm, and some area must go on', () => {
   expect(story.records.areas.map((area) => area.status)).toEqual(['active', 'active', 'active']);
 });
 
-test('notes and outcomes dated after the week move with the logs', () => {
+test('notes and outcomes dated after the week belong to the next one', () => {
   const story = Story.setUp('2027-01-04').outcome(5).on('2027-01-11').outcome(9);
   const { closed, open } = story
     .do(saveChangeNote, { date: '2027-01-11', text: 'New list' })
@@ -83,18 +86,18 @@ test('notes and outcomes dated after the week move with the logs', () => {
 });
 
 test('a changed start day leaves the open week alone and adds one bridge', () => {
-  const story = Story.setUp('2027-04-21').changeGoal({ weekStartDay: 0 });
+  const story = Story.setUp('2027-04-21').log(0, 30).changeGoal({ weekStartDay: 0 });
   expect(openSpan(story)).toBe('2027-04-19 2027-04-25');
   expect(openSpan(story.on('2027-04-26').review())).toBe('2027-04-26 2027-05-01');
-  expect(calendarNote(story.records, story.today)).toMatch('bridge week of 6 days');
+  expect(reviewLineText(story.records, story.records.open, story.today)).toMatch('bridge week of 6 days');
   expect(openSpan(story.on('2027-05-01').review())).toBe('2027-05-02 2027-05-08');
 });
 
 describe('dates', () => {
   test('run from the week’s start to today, and stop at its end inside the review', () => {
     const story = Story.setUp('2027-01-06').on('2027-01-12');
-    expect(recordableDays(story.records.open, story.today)).toEqual({ min: '2027-01-04', max: '2027-01-12' });
-    expect(reviewableDays(story.records.open, story.today).max).toBe('2027-01-10');
+    expect(recordableDays(story.records, story.today)).toEqual({ min: '2027-01-04', max: '2027-01-12' });
+    expect(reviewableDays(story.records, story.today).max).toBe('2027-01-10');
     for (const date of ['2027-01-03', '2027-01-13'])
       expect(() => story.log(0, 15, date)).toThrow('from 4 Jan to today');
   });

@@ -1,45 +1,76 @@
 import { withAreas } from '../goal/areas';
 import { AREA_LIMIT_MESSAGE } from '../input/forms';
-import type { Span } from '../model/calendar';
-import type { PlanComparison, PlanName, Review } from '../model/entities';
+import type { Day } from '../model/calendar';
+import type { PlanComparison, PlanName, Review, ReviewArea } from '../model/entities';
 import { MAX_ACTIVE_AREAS } from '../model/limits';
-import type { Command, Dated, Now, Records, WeekRecord } from '../model/records';
+import {
+  entriesOf,
+  hasEntries,
+  rowFor,
+  type Command,
+  type Now,
+  type Records,
+  type WeekRecord,
+} from '../model/records';
 import { accept, refuse } from '../model/result';
 import { comparedPlans } from '../plan/comparison';
-import { continuing, nextPlan, sourceOf } from '../plan/next-plan';
-import { answersOf, progressOf, reviewOf, unansweredBefore } from '../review/answers';
-import { nextWeekSpan } from '../week/dates';
-import { entriesOf } from '../week/entries';
-import { allocate, newWeek } from '../week/new-week';
-import { budgetOf, isLate } from '../week/totals';
+import { continuing, nextBudget, nextPlan, sourceOf, usualBudget } from '../plan/next-plan';
+import { answersOf, type Answer } from '../review/answers';
+import { currentDraftSummary } from '../review/draft';
+import { progressOf, reviewOf, unansweredBefore } from '../review/progress';
+import { hasBegun } from '../week/dates';
+import { allocate } from '../week/new-week';
+import { withEntries } from '../week/open-weeks';
+import { weekToPlan } from '../week/review-day';
+import { budgetOf } from '../week/totals';
 import { evidenceText } from '../wording/evidence';
 
-function completedReview(records: Records, now: Now): Review {
-  const { id, weekId, aiDraftStatus } = reviewOf(records, now);
-  const { draft } = progressOf(records);
+function verdictOf(answer: Answer, plannedStart: Day): ReviewArea | [] {
+  const {
+    area,
+    own,
+    impact,
+    hypothesisCheck,
+    decision,
+    action = '',
+    aiSuggested,
+    hypothesis,
+    reason,
+    test,
+    testWeeks,
+  } = answer;
+  if (!impact || !hypothesisCheck || !decision) return [];
   return {
-    id,
-    weekId,
-    perAreaJson: answersOf(records).flatMap(
-      ({ area, impact, hypothesisCheck, decision, action = '', aiSuggested }) =>
-        impact && hypothesisCheck && decision
-          ? {
-              areaId: area.id,
-              impact,
-              hypothesisCheck,
-              decision,
-              action: action.trim(),
-              aiSuggested,
-              hypothesis: area.hypothesis,
-            }
-          : [],
-    ),
-    evidenceText: evidenceText(records),
-    aiDraftUsed: draft?.applied ?? false,
+    areaId: area.id,
+    impact,
+    hypothesisCheck,
+    decision,
+    action: action.trim(),
+    aiSuggested,
+    hypothesis,
+    reason,
+    actionDone: own.actionDone,
+    ...(decision === 'test' && { testWeeks, testStart: test && !test.hasEnded ? test.start : plannedStart }),
+  };
+}
+
+function completedReview(records: Records, plannedStart: Day, now: Now): Review {
+  const { progress, reopenedAt, ...review } = reviewOf(records, now);
+  const evidence = evidenceText(records);
+  return {
+    ...review,
+    perAreaJson: answersOf(records).flatMap((answer) => verdictOf(answer, plannedStart)),
+    evidenceText: evidence,
+    aiDraftUsed: progress?.draft?.applied || review.aiDraftUsed,
     // A reply still on its way will be dropped, and must not cost the free draft.
-    aiDraftStatus: aiDraftStatus === 'pending' ? 'failed' : aiDraftStatus,
-    ...(draft?.applied && { aiSummary: draft.summary }),
+    aiDraftStatus: review.aiDraftStatus === 'pending' ? 'failed' : review.aiDraftStatus,
+    // A reopened review keeps its summary only if its figures are the same.
+    aiSummary:
+      currentDraftSummary(records) ?? (evidence === review.evidenceText ? review.aiSummary : undefined),
     completedAt: now.instant,
+    plannedStart,
+    joinedAreaIds: progress?.joining.map(({ id }) => id) ?? [],
+    formerBudgetMin: progress?.newBudgetMin && records.goal.weeklyBudgetMin,
   };
 }
 
@@ -54,43 +85,33 @@ function savedComparison(records: Records, weekId: string, now: Now): PlanCompar
   return { id: now.newId(), weekId, planA: allocations('A'), planB: allocations('B'), chosen: plans.chosen };
 }
 
-/** `week`, holding those of `source`'s entries that belong to it. */
-function withEntriesFrom(
-  week: WeekRecord,
-  source: WeekRecord,
-  belongs: (entry: Dated) => boolean,
-): WeekRecord {
-  const taken = <Item extends Dated>(items: Item[]) =>
-    items.filter(belongs).map((item) => ({ ...item, weekId: week.id }));
+/** After Reopen: the week that the review planned before, if the plan in force is still the one on screen. */
+function alreadyPlanned(records: Records, target: WeekRecord): WeekRecord | undefined {
+  const plan = continuing(nextPlan(records));
+  const isSame =
+    budgetOf(records, target) === nextBudget(records) &&
+    plan.length === target.allocations.length &&
+    plan.every((row) => row.plannedMin === rowFor(target.allocations, row.areaId)?.plannedMin);
+  return records.otherOpen.find(
+    (week) => isSame && week.confirmedAt && week.startDate === records.open.review?.plannedStart,
+  );
+}
+
+function plannedWeek(records: Records, target: WeekRecord, now: Now): WeekRecord {
+  const { comparison, shortWeek } = progressOf(records);
   return {
-    ...week,
-    timeLogs: taken(source.timeLogs),
-    changeNotes: taken(source.changeNotes),
-    outcomeEntries: taken(source.outcomeEntries),
+    ...target,
+    confirmedAt: now.instant,
+    budgetMin: nextBudget(records),
+    usualBudgetMin: shortWeek && usualBudget(records),
+    allocations: allocate(target.id, continuing(nextPlan(records)), now),
+    comparison: comparison && savedComparison(records, target.id, now),
   };
 }
 
-/** Weeks that passed unreviewed but have records. They close with the old plan; the others stay gaps. */
-function missedWeeks(records: Records, next: Span, now: Now): WeekRecord[] {
-  const { goal, open } = records;
-  const days = entriesOf(open).flatMap(({ item }) =>
-    isLate(open, item) && item.date < next.startDate ? item.date : [],
-  );
-  const spans = [...new Set(days)].sort().map((day) => nextWeekSpan(records, day));
-  return spans
-    .filter((span, index) => span.startDate !== spans[index - 1]?.startDate)
-    .map((span) => {
-      const week = {
-        ...newWeek({ goal, span, state: 'closed', plan: open.allocations }, now),
-        budgetMin: budgetOf(records, open),
-      };
-      return withEntriesFrom(week, open, ({ date }) => date >= span.startDate && date <= span.endDate);
-    });
-}
-
-/** Locks the review, applies its decisions and opens the next week, as one change. */
+/** Locks the review, applies its decisions and opens the week that it plans, as one change. */
 export const confirmNextWeek: Command = (records, _, now) => {
-  const { goal, open } = records;
+  const { goal, open, otherOpen } = records;
   if (open.state !== 'in_review') return refuse('This week has already been confirmed.');
   const unanswered = unansweredBefore(records, 'plan');
   if (unanswered) return refuse(unanswered.reason);
@@ -100,24 +121,28 @@ export const confirmNextWeek: Command = (records, _, now) => {
   if (plan.length === 0) return refuse('Every area is stopped. Keep one, add one or bring one back.');
   if (plan.length > MAX_ACTIVE_AREAS) return refuse(AREA_LIMIT_MESSAGE);
 
-  const span = nextWeekSpan(records, now.today);
-  const next = newWeek({ goal, span, state: 'active', plan }, now);
-  const reviewed: WeekRecord = { ...open, state: 'closed', review: completedReview(records, now) };
-  return accept({
+  const target = weekToPlan(records, now.today);
+  const unchanged = alreadyPlanned(records, target);
+  const next = unchanged ?? plannedWeek(records, target, now);
+  // Earlier weeks close unreviewed, with the plan they had. One without records becomes a gap.
+  const skipped = otherOpen.filter((week) => week.startDate < open.startDate && hasEntries(week));
+  const later = otherOpen.filter((week) => week.startDate > open.startDate && week !== (unchanged ?? target));
+  const replanned = unchanged ? [] : later.filter((week) => !hasBegun(week, now.today) || !hasEntries(week));
+
+  const confirmed: Records = {
     ...records,
+    goal: { ...goal, weeklyBudgetMin: usualBudget(records) },
     areas: withAreas(
       records.areas,
       rows.map((row) => ({ ...row.area, status: plan.includes(row) ? 'active' : 'stopped' })),
     ),
     closed: [
       ...records.closed,
-      withEntriesFrom(reviewed, open, (entry) => !isLate(open, entry)),
-      ...missedWeeks(records, span, now),
+      ...skipped.map((week): WeekRecord => ({ ...week, state: 'closed', review: undefined })),
+      { ...open, state: 'closed', review: completedReview(records, next.startDate, now) },
     ],
-    open: {
-      ...withEntriesFrom(next, open, ({ date }) => date >= span.startDate),
-      confirmedAt: now.instant,
-      ...(progressOf(records).comparison && { comparison: savedComparison(records, next.id, now) }),
-    },
-  });
+    open: { ...next, state: 'active' },
+    otherOpen: later.filter((week) => !replanned.includes(week)),
+  };
+  return accept(withEntries(confirmed, replanned.flatMap(entriesOf)));
 };

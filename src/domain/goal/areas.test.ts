@@ -66,7 +66,7 @@ describe('editing the goal', () => {
       .changeGoal({ measureUnit: 'calls' })
       .changeGoal({ measureName: 'Revenue', measureUnit: '$', target: 5000 }, true);
     expect(story.records.goal).toMatchObject({ measureSince: story.records.open.startDate, target: 5000 });
-    expect([newestOutcome(story.records), units(story)]).toEqual([undefined, ['calls', '$']]);
+    expect([newestOutcome(story.records, story.today), units(story)]).toEqual([undefined, ['calls', '$']]);
     expect(story.records.open.outcomeEntries).toMatchObject([
       { value: 8, formerMeasure: { measureUnit: 'calls' } },
     ]);

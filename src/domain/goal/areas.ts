@@ -2,10 +2,22 @@ import { AREA_LIMIT_MESSAGE, isSameName, REPEATED_NAME_MESSAGE, type AreaInput }
 import { freeColour } from '../model/area-colours';
 import type { FocusArea } from '../model/entities';
 import { MAX_ACTIVE_AREAS } from '../model/limits';
-import { activeAreas, findArea, type Command, type Now, type Records } from '../model/records';
+import {
+  activeAreas,
+  findArea,
+  openWeeks,
+  rowFor,
+  type Command,
+  type Now,
+  type Records,
+} from '../model/records';
 import { accept, refuse, type Refusal, type Result } from '../model/result';
-import { planArea } from '../plan/open-plan';
-import { changeProgress, continuingCount, progressOf } from '../review/answers';
+import { setJoining } from '../plan/edits';
+import { withPlanned } from '../plan/open-plan';
+import { answerArea } from '../review/answering';
+import { answerFor, continuingCount } from '../review/answers';
+import { progressOf } from '../review/progress';
+import { currentWeek, withWeeks } from '../week/open-weeks';
 
 /** An area starts at once, or joins with next week's plan when the review is confirmed. */
 export type Starting = 'now' | 'nextWeek';
@@ -20,6 +32,7 @@ export function newArea(
     goalId: goal.id,
     name: input.name,
     hypothesis: input.hypothesis,
+    delayWeeks: input.delayWeeks,
     status: 'active',
     colour: freeColour(areas),
     order: areas.reduce((next, area) => Math.max(next, area.order + 1), 0),
@@ -52,7 +65,7 @@ function nameClash(records: Records, name: string, ownId?: string): Refusal | un
 
 const withJoining = (records: Records, change: (joining: FocusArea[]) => FocusArea[], now: Now) =>
   records.open.state === 'in_review'
-    ? changeProgress(records, { joining: change(progressOf(records).joining) }, now)
+    ? setJoining(records, change(progressOf(records).joining), now)
     : accept(records);
 
 /** Takes an area that was to join next week off the plan again. */
@@ -63,13 +76,19 @@ function activate(records: Records, area: FocusArea, starting: Starting, now: No
   const others = withdrawArea(records, area.id, now);
   if (!others.ok) return others;
   if (!hasRoom(others.value, starting)) return refuse(AREA_LIMIT_MESSAGE);
-  if (starting === 'nextWeek') {
-    return changeProgress(records, { joining: withAreas(progressOf(records).joining, [area]) }, now);
-  }
-  return planArea(
-    { ...others.value, areas: withAreas(records.areas, [area]) },
-    { areaId: area.id, plannedMin: 0 },
-    now,
+  if (starting === 'nextWeek')
+    return setJoining(records, withAreas(progressOf(records).joining, [area]), now);
+
+  // It takes part from the current week on, and not in an ended week whose review is waiting.
+  const joined = { ...others.value, areas: withAreas(records.areas, [area]) };
+  const current = currentWeek(joined, now.today);
+  const weeks = [current, ...openWeeks(joined).filter((week) => week.startDate > current.startDate)];
+  const unplanned = weeks.filter((week) => !rowFor(week.allocations, area.id));
+  return accept(
+    withWeeks(
+      joined,
+      unplanned.map((week) => withPlanned(joined, week, { areaId: area.id, plannedMin: 0 }, now)),
+    ),
   );
 }
 
@@ -102,12 +121,19 @@ export const reactivateArea: Command<{ areaId: string; starting: Starting; newGu
 
 export const editArea: Command<AreaInput & { areaId: string }> = (
   records,
-  { areaId, name, hypothesis },
+  { areaId, name, ...guess },
   now,
 ) => {
   const edit = (areas: FocusArea[]) =>
-    areas.map((area) => (area.id === areaId ? { ...area, name, hypothesis } : area));
+    areas.map((area) => (area.id === areaId ? { ...area, name, ...guess } : area));
   return (
     nameClash(records, name, areaId) ?? withJoining({ ...records, areas: edit(records.areas) }, edit, now)
   );
+};
+
+/** Rewords a guess for the weeks to come. The review under way keeps the words that it checked. */
+export const rewordGuess: Command<AreaInput & { areaId: string }> = (records, input, now) => {
+  const { areaId } = input;
+  const kept = answerArea(records, { areaId, hypothesis: answerFor(records, areaId)?.hypothesis }, now);
+  return kept.ok ? editArea(kept.value, input, now) : kept;
 };

@@ -1,8 +1,9 @@
 import type { GoalInput } from '../input/forms';
 import type { Goal } from '../model/entities';
-import type { Command, Records, WeekRecord } from '../model/records';
+import { openWeeks, type Command, type Records, type WeekRecord } from '../model/records';
 import { accept } from '../model/result';
 import { goalSnapshot } from '../week/new-week';
+import { currentWeek, refiled, withWeeks } from '../week/open-weeks';
 import { measureOf } from '../week/outcome';
 import { budgetOf } from '../week/totals';
 
@@ -22,24 +23,41 @@ function withGoalSnapshot(records: Records, week: WeekRecord): WeekRecord {
   return isUpToDate ? week : { ...week, ...shown };
 }
 
-export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (records, edit) => {
-  const { open } = records;
-  const formerMeasure = measureOf(records.goal, open);
-  const goal = { ...records.goal, ...edit.goal, ...(edit.isNewMeasure && { measureSince: open.startDate }) };
-  return accept({
-    ...records,
-    goal,
-    closed: records.closed.map((week) => withGoalSnapshot(records, week)),
-    open: {
-      ...open,
-      ...goalSnapshot(goal),
-      budgetMin: budgetOf(records, open),
-      outcomeEntries: edit.isNewMeasure
-        ? open.outcomeEntries.map((entry) => ({ formerMeasure, ...entry }))
-        : open.outcomeEntries,
-    },
-  });
+/** Ended weeks keep their measure, and every week that has opened keeps its dates and budget. */
+export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (records, edit, now) => {
+  const current = currentWeek(records, now.today);
+  const formerMeasure = measureOf(records.goal, current);
+  const goal = {
+    ...records.goal,
+    ...edit.goal,
+    ...(edit.isNewMeasure && { measureSince: current.startDate }),
+  };
+  const weeks = openWeeks(withWeeks(records, [current])).map((week) =>
+    week.startDate < current.startDate
+      ? withGoalSnapshot(records, week)
+      : {
+          ...week,
+          ...goalSnapshot(goal),
+          budgetMin: budgetOf(records, week),
+          outcomeEntries: week.outcomeEntries.map((entry) =>
+            edit.isNewMeasure ? { formerMeasure, ...entry } : entry,
+          ),
+        },
+  );
+  const edited = withWeeks(
+    { ...records, goal, closed: records.closed.map((week) => withGoalSnapshot(records, week)) },
+    weeks,
+  );
+
+  // A week ahead that holds only a wrong clock's records is laid out afresh, on the new start day.
+  const ahead = edited.otherOpen.filter((week) => week.startDate > current.startDate && !week.confirmedAt);
+  return accept(
+    refiled({ ...edited, otherOpen: edited.otherOpen.filter((week) => !ahead.includes(week)) }, ahead),
+  );
 };
+
+export const setReviewDay: Command<Goal['reviewDayOffset']> = (records, reviewDayOffset) =>
+  accept({ ...records, goal: { ...records.goal, reviewDayOffset } });
 
 export type FigureName = 'baseline' | 'target';
 
@@ -47,5 +65,5 @@ export type FigureName = 'baseline' | 'target';
 export const withoutOldFigures = (edit: GoalInput, retyped: ReadonlySet<FigureName>): GoalInput => ({
   ...edit,
   baseline: retyped.has('baseline') ? edit.baseline : undefined,
-  target: retyped.has('target') ? edit.target : undefined,
+  ...(!retyped.has('target') && { target: undefined, targetDate: undefined }),
 });

@@ -82,6 +82,7 @@ export const startingSetup = (template: RoleTemplate | undefined): TypedSetup =>
     measureUnit: '',
     baseline: '',
     target: '',
+    targetDate: '',
     lowerIsBetter: false,
     resetsWeekly: false,
     weeklyBudgetMin: '10h',

@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 
 import { timeText } from '../format/durations';
 import { editableNumber, NUMBER_LOCALE } from '../format/numbers';
-import { WEEKDAYS, type Goal } from '../model/entities';
+import type { Day } from '../model/calendar';
+import { DELAYS, WEEKDAYS, type Goal } from '../model/entities';
 import { MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
 import type { Result } from '../model/result';
 import { BUDGET_FIELD, LOG_FIELD, readDuration } from './duration-reader';
@@ -39,12 +40,15 @@ export const readOptionalNumber = (text: string, unit: string): Result<number | 
 
 const day = z.iso.date('Choose a day.');
 
+export const isDay = (text: unknown): text is Day => day.safeParse(text).success;
+
 const goalFields = z.object({
   title: line(MAX_LENGTH.goalTitle).check(z.minLength(1, 'Write your goal.')),
   measureName: line(MAX_LENGTH.measureName).check(z.minLength(1, 'Name the number you want to move.')),
   measureUnit: line(MAX_LENGTH.measureUnit),
   baseline: z.string(),
   target: z.string(),
+  targetDate: z.union([z.literal(''), day], 'Choose a day.'),
   lowerIsBetter: z.boolean(),
   resetsWeekly: z.boolean(),
   weeklyBudgetMin: typed((text) => readDuration(text, BUDGET_FIELD)),
@@ -55,6 +59,7 @@ const readFigures = (goal: z.output<typeof goalFields>, form: z.core.ParsePayloa
   ...goal,
   baseline: valueOrIssue(readOptionalNumber(goal.baseline, goal.measureUnit), form, ['baseline']),
   target: valueOrIssue(readOptionalNumber(goal.target, goal.measureUnit), form, ['target']),
+  targetDate: (goal.target.trim() && goal.targetDate) || undefined,
 });
 
 // The figures need the unit, so they are read across fields. `when` shows their errors along with the others.
@@ -66,10 +71,12 @@ export const goalForm = z.pipe(
 export const areaForm = z.object({
   name: line(MAX_LENGTH.areaName).check(z.minLength(1, 'Give this area a name.')),
   hypothesis: prose(MAX_LENGTH.hypothesis),
+  delayWeeks: z.optional(z.literal(DELAYS)),
 });
 
 export const areaListForm = z.object({
-  areas: z.array(areaForm).check(
+  // An area has an id once setup has planned it, so that its hours stay with it.
+  areas: z.array(z.object({ ...areaForm.shape, areaId: z.optional(z.string()) })).check(
     z.minLength(1),
     z.maxLength(MAX_ACTIVE_AREAS, AREA_LIMIT_MESSAGE),
     z.superRefine((areas, form) => {
@@ -111,6 +118,7 @@ export const asTypedGoal = (goal: Goal): TypedGoal => ({
   measureUnit: goal.measureUnit,
   baseline: editableNumber(goal.baseline),
   target: editableNumber(goal.target),
+  targetDate: goal.targetDate ?? '',
   lowerIsBetter: goal.lowerIsBetter ?? false,
   resetsWeekly: goal.resetsWeekly ?? false,
   weeklyBudgetMin: timeText(goal.weeklyBudgetMin),

@@ -8,3 +8,10 @@ export const sumOf = <Item>(items: readonly Item[], amount: (item: Item) => numb
 
 export const clamp = (value: number, { min, max }: { min: number; max: number }): number =>
   Math.min(max, Math.max(min, value));
+
+export function median(values: number[]): number {
+  const middle = [...values]
+    .sort((a, b) => a - b)
+    .slice(Math.floor((values.length - 1) / 2), Math.floor(values.length / 2) + 1);
+  return sum(middle) / middle.length;
+}

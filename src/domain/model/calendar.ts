@@ -52,3 +52,11 @@ export function laterWeekFor(day: Day, week: Span, weekStartDay: Weekday): Span 
 /** 1 when `later` follows `earlier` directly, and one more for each missing week. */
 export const weeksApart = (earlier: Span, later: Span): number =>
   1 + Math.round((daysBetween(earlier.endDate, later.startDate) - 1) / DAYS_IN_WEEK);
+
+export const weekdayOf = (day: Day): Weekday => noonOf(day).getDay() as Weekday;
+
+export const daysOf = (span: Span): Day[] =>
+  Array.from({ length: lengthInDays(span) }, (_, index) => shiftDay(span.startDate, index));
+
+/** To the nearest whole week, so that a bridge week counts as one. */
+export const weeksBetween = (from: Day, to: Day): number => Math.round(daysBetween(from, to) / DAYS_IN_WEEK);

@@ -113,18 +113,14 @@ const verdictSchema = z.object({
   action: text(MAX_LENGTH.action),
 });
 
-const followUpShape = {
+const reviewAreaSchema = z.object({
+  areaId: id,
+  ...verdictSchema.shape,
+  aiSuggested: z.boolean(),
   // The guess that was checked, as it was worded then.
   hypothesis: z.optional(text(MAX_LENGTH.hypothesis)),
   testWeeks: z.optional(z.literal(TEST_LENGTHS)),
   actionDone: z.optional(z.boolean()),
-};
-
-const reviewAreaSchema = z.object({
-  areaId: id,
-  ...verdictSchema.shape,
-  ...followUpShape,
-  aiSuggested: z.boolean(),
   // The first day of a Test's first week.
   testStart: z.optional(day),
   // Why the AI draft suggested this decision.
@@ -137,7 +133,7 @@ const planName = z.enum(['A', 'B']);
 const progressSchema = z.object({
   step: z.enum(REVIEW_STEPS),
   // Only what the user chose. The draft is kept apart, so undoing it leaves these alone.
-  answers: z.array(z.object({ areaId: id, ...z.partial(verdictSchema).shape, ...followUpShape })),
+  answers: z.array(z.object({ ...z.partial(reviewAreaSchema).shape, areaId: id })),
   // `basis` stands for the week's figures when the draft was asked for, which tells whether it is stale.
   draft: z.optional(z.object({ ...draftSchema.shape, applied: z.boolean(), basis: z.optional(z.string()) })),
   // Areas added or brought back for next week. They become active only at confirm.
@@ -154,6 +150,15 @@ const progressSchema = z.object({
       A: z.array(planLineSchema),
       B: z.array(planLineSchema),
       chosen: z.optional(planName),
+      // What plan B was started from.
+      startOfB: z.optional(z.enum(['usual', 'shifted', 'copy'])),
+      // For each plan: the minutes set by hand, oldest first, and the plan before any were.
+      byHand: z.optional(
+        z.partialRecord(
+          planName,
+          z.object({ lines: z.array(planLineSchema), from: z.array(planLineSchema) }),
+        ),
+      ),
       // The plan as it stood before the latest run of steps on one area.
       run: z.optional(z.object({ name: planName, areaId: id, from: z.array(planLineSchema) })),
     }),
@@ -169,6 +174,10 @@ export const reviewSchema = z.object({
   aiDraftStatus: z.enum(['none', 'pending', 'done', 'failed']),
   completedAt: z.optional(instant),
   aiSummary: z.optional(z.string()),
+  // The first day of the week that it planned.
+  plannedStart: z.optional(day),
+  // Set from Reopen until it is confirmed again.
+  reopenedAt: z.optional(instant),
   // What confirming changed besides the decisions, so that Reopen can undo it.
   joinedAreaIds: z.optional(z.array(id)),
   formerBudgetMin: z.optional(minutes(BUDGET_MINUTES)),

@@ -1,12 +1,12 @@
 import { randomLife } from '@dev/random-life';
 
-import { entriesOf } from '../week/entries';
+import { weekFor } from '../week/open-weeks';
 import { evidenceText } from '../wording/evidence';
 import { sumOf } from './arithmetic';
-import { activeAreas, allWeeks, weekRecordSchema } from './records';
+import { activeAreas, allWeeks, entriesOf, weekRecordSchema } from './records';
 
 test.each(Array.from({ length: 30 }, (_, seed) => seed))(
-  'life %i never loses a minute, and has one open week',
+  'life %i never loses a minute, and has one week active or in review',
   (seed) => {
     let weeks;
     for (const { records, loggedMin } of randomLife(seed, 300)) {
@@ -16,11 +16,14 @@ test.each(Array.from({ length: 30 }, (_, seed) => seed))(
           weeks.flatMap((week) => week.timeLogs),
           (log) => log.minutes,
         ),
-        open: weeks.filter((week) => week.state !== 'closed').map((week) => week.id),
+        open: weeks.filter((week) => ['active', 'in_review'].includes(week.state)).map((week) => week.id),
         overlaps: weeks.some((week, index) => index > 0 && week.startDate <= weeks[index - 1].endDate),
         misfiled: weeks.some((week) =>
           entriesOf(week).some(
-            ({ item }) => item.weekId !== week.id || (week !== records.open && item.date > week.endDate),
+            ({ item }) =>
+              item.weekId !== week.id ||
+              item.date > week.endDate ||
+              (week.state !== 'closed' && weekFor(records, item.date) !== week),
           ),
         ),
         hasOneToFiveAreas: [1, 2, 3, 4, 5].includes(activeAreas(records).length),

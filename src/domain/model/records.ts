@@ -110,3 +110,11 @@ export const oldestFirst = (a: Dated, b: Dated): number =>
 
 /** For what is left after destructuring. A field added later then fails the type check until it is handled. */
 export type NoFields = Record<string, never>;
+
+/** A log, change note or outcome, with the name of the list that it is in. */
+export type Entry = { [List in EntryList]: { list: List; item: WeekRecord[List][number] } }[EntryList];
+
+export const entriesOf = (week: WeekRecord): Entry[] =>
+  ENTRY_LISTS.flatMap((list) => week[list].map((item) => ({ list, item }) as Entry));
+
+export const hasEntries = (week: WeekRecord): boolean => ENTRY_LISTS.some((list) => week[list].length > 0);

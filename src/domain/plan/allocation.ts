@@ -101,3 +101,6 @@ export const previewAllocation = (areas: DecidedArea[], budgetMin: number): Prev
 /** The next value on the grid, up or down. */
 export const stepOnGrid = (minutes: number, direction: 1 | -1): number =>
   Math.max(0, ((direction > 0 ? Math.floor : Math.ceil)(minutes / GRID_MINUTES) + direction) * GRID_MINUTES);
+
+export const isOverTestCap = ({ decision, balancingMin, plannedMin }: PreviewRow) =>
+  decision === 'test' && balancingMin > 0 && plannedMin > TEST_CAP_MINUTES;

@@ -1,6 +1,7 @@
 import type { PlanLine, PlanName, Progress } from '../model/entities';
 import { rowFor, type Command, type Records } from '../model/records';
-import { changeProgress, continuingCount, progressOf } from '../review/answers';
+import { continuingCount } from '../review/answers';
+import { changeProgress, progressOf } from '../review/progress';
 import { fitToBudget, stepOnGrid } from './allocation';
 import { atBudget, nextPlan } from './next-plan';
 

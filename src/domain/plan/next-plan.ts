@@ -1,15 +1,31 @@
 import { spokenTime } from '../format/durations';
-import { allocationSchema, type FocusArea, type PlanLine, type PlanName } from '../model/entities';
+import {
+  allocationSchema,
+  type Decision,
+  type FocusArea,
+  type PlanLine,
+  type PlanName,
+} from '../model/entities';
 import { PLANNED_MINUTES } from '../model/limits';
 import { memoize } from '../model/memoize';
-import { rowFor, type Command, type Now, type Records } from '../model/records';
+import { openWeeks, rowFor, type Records, type WeekRecord } from '../model/records';
 import { refuse } from '../model/result';
-import { answersOf, changeProgress, progressOf } from '../review/answers';
+import { answersOf, savedProgress } from '../review/answers';
+import { progressOf } from '../review/progress';
 import type { SourcedLine } from '../week/new-week';
-import { areaTime } from '../week/totals';
-import { beforeBalancing, fitToBudget, previewAllocation, type PreviewRow } from './allocation';
+import { satOutAreas } from '../week/reviewed-areas';
+import { usualPlanned } from '../week/totals';
+import { fitToBudget, freedMinutes, previewAllocation, type PreviewRow } from './allocation';
 
-export type PlanRow = SourcedLine & { area: FocusArea; isJoining: boolean; preview: PreviewRow };
+export type PlanRow = SourcedLine & {
+  area: FocusArea;
+  /** Rated in this review, added to its plan, or added in the days since the week reviewed. */
+  role: 'reviewed' | 'joining' | 'satOut';
+  /** Worked out at the goal's budget, even for a short week. */
+  preview: PreviewRow;
+  /** Its minutes before hand edits: the preview's, fitted to a short week if there is one. */
+  uneditedMin: number;
+};
 
 export const isPlannable = (minutes: number): boolean =>
   allocationSchema.shape.plannedMin.safeParse(minutes).success;
@@ -18,38 +34,74 @@ export const UNPLANNABLE = refuse(`Plan whole minutes, up to ${spokenTime(PLANNE
 export const continuing = (rows: PlanRow[]): PlanRow[] =>
   rows.filter((row) => row.preview.decision !== 'stop');
 
-/** The plan that the decisions give. An area still undecided counts as kept. */
-export const previewRows = memoize((records: Records): PlanRow[] => {
-  const decided = [
-    ...answersOf(records).map(({ area, decision = 'keep' }) => ({ area, decision, isJoining: false })),
-    ...progressOf(records).joining.map((area) => ({ area, decision: 'test' as const, isJoining: true })),
-  ].sort((a, b) => a.area.order - b.area.order);
+/** The budget from next week on, short weeks aside. */
+export const usualBudget = (records: Records): number =>
+  savedProgress(records).newBudgetMin ?? records.goal.weeklyBudgetMin;
 
-  const previews = previewAllocation(
-    decided.map(({ area, decision, isJoining }) => ({
-      areaId: area.id,
-      previousMin: isJoining ? 0 : areaTime(records.open, area).plannedMin,
-      decision,
-    })),
-    records.goal.weeklyBudgetMin,
-  );
-  return decided.flatMap(({ area, isJoining }) => {
-    const preview = rowFor(previews, area.id);
+export const nextBudget = (records: Records): number =>
+  savedProgress(records).shortWeek?.budgetMin ?? usualBudget(records);
+
+/** An area still undecided counts as kept. One that sat the week out keeps any time it has been given since. */
+function decidedAreas(records: Records) {
+  const newest = openWeeks(records).at(-1) ?? records.open;
+  const plannedIn = (week: WeekRecord, area: FocusArea) => usualPlanned(rowFor(week.allocations, area.id));
+  const row = (role: PlanRow['role'], area: FocusArea, previousMin: number, decision: Decision) => ({
+    role,
+    area,
+    areaId: area.id,
+    previousMin,
+    decision,
+  });
+  return [
+    ...answersOf(records).map(({ area, decision = 'keep' }) =>
+      row('reviewed', area, plannedIn(records.open, area), decision),
+    ),
+    ...satOutAreas(records).map((area) =>
+      row('satOut', area, plannedIn(newest, area), plannedIn(newest, area) > 0 ? 'keep' : 'test'),
+    ),
+    ...savedProgress(records).joining.map((area) => row('joining', area, 0, 'test')),
+  ].sort((a, b) => a.area.order - b.area.order);
+}
+
+/** These minutes, where they name an area that continues. */
+export const overlaid = (rows: PlanRow[], plan: PlanLine[]): PlanLine[] =>
+  continuing(rows).map((row) => ({
+    areaId: row.areaId,
+    plannedMin: (rowFor(plan, row.areaId) ?? row).plannedMin,
+  }));
+
+/** The plan that the decisions give. */
+export const previewRows = memoize((records: Records): PlanRow[] => {
+  const decided = decidedAreas(records);
+  const previews = previewAllocation(decided, records.goal.weeklyBudgetMin);
+  const rows = decided.flatMap(({ area, areaId, role }): PlanRow | [] => {
+    const preview = rowFor(previews, areaId);
     return preview
-      ? { area, isJoining, preview, areaId: area.id, plannedMin: preview.plannedMin, source: 'review' }
+      ? {
+          area,
+          areaId,
+          role,
+          preview,
+          plannedMin: preview.plannedMin,
+          uneditedMin: preview.plannedMin,
+          source: 'review',
+        }
       : [];
+  });
+
+  const { shortWeek } = savedProgress(records);
+  if (!shortWeek) return rows;
+  const usual = fitToBudget(overlaid(rows, shortWeek.usualEdits), usualBudget(records));
+  const fitted = fitToBudget(usual, shortWeek.budgetMin);
+  return rows.map((row) => {
+    const plannedMin = rowFor(fitted, row.areaId)?.plannedMin ?? 0;
+    return { ...row, plannedMin, uneditedMin: plannedMin, usualMin: rowFor(usual, row.areaId)?.plannedMin };
   });
 });
 
 /** These minutes for the areas that now continue, at the present budget. Either may have changed since. */
 export const atBudget = (records: Records, plan: PlanLine[]): PlanLine[] =>
-  fitToBudget(
-    continuing(previewRows(records)).map((row) => ({
-      areaId: row.areaId,
-      plannedMin: (rowFor(plan, row.areaId) ?? row).plannedMin,
-    })),
-    records.goal.weeklyBudgetMin,
-  );
+  fitToBudget(overlaid(previewRows(records), plan), nextBudget(records));
 
 export const sourceOf = (name: PlanName) => `compare${name}` as const;
 
@@ -64,42 +116,5 @@ export const nextPlan = memoize((records: Records): PlanRow[] => {
   });
 });
 
-function editByHand(records: Records, rows: PlanRow[], now: Now) {
-  const { comparison } = progressOf(records);
-  const planEdits = rows
-    .filter((row) => row.plannedMin !== row.preview.plannedMin)
-    .map(({ areaId, plannedMin }) => ({ areaId, plannedMin }));
-  return changeProgress(
-    records,
-    { planEdits, comparison: comparison && { ...comparison, chosen: undefined } },
-    now,
-  );
-}
-
-export const editNextPlan: Command<PlanLine> = (records, { areaId, plannedMin }, now) => {
-  if (!isPlannable(plannedMin)) return UNPLANNABLE;
-  const rows = continuing(nextPlan(records)).map((row) =>
-    row.areaId === areaId ? { ...row, plannedMin } : row,
-  );
-  return editByHand(records, rows, now);
-};
-
-export const fitNextPlan: Command = (records, _, now) =>
-  editByHand(records, fitToBudget(continuing(nextPlan(records)), records.goal.weeklyBudgetMin), now);
-
-export const resetNextPlan: Command = (records, _, now) => editByHand(records, [], now);
-
-/** The preview with a budget cut shared by all areas, instead of falling on the largest. */
-export const withCutSpread = (records: Records): PlanRow[] =>
-  fitToBudget(
-    continuing(previewRows(records)).map((row) => ({ ...row, plannedMin: beforeBalancing(row.preview) })),
-    records.goal.weeklyBudgetMin,
-  );
-
-export const spreadCut: Command = (records, _, now) => editByHand(records, withCutSpread(records), now);
-
-/** Gives an area only what its decision called for, without what was added to meet the budget. */
-export const leaveRestUnplanned: Command<string> = (records, areaId, now) => {
-  const row = rowFor(previewRows(records), areaId);
-  return row ? editNextPlan(records, { areaId, plannedMin: beforeBalancing(row.preview) }, now) : UNPLANNABLE;
-};
+export const freedByDecisions = (records: Records): number =>
+  freedMinutes(previewRows(records).map((row) => row.preview));

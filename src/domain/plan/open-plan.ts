@@ -1,34 +1,58 @@
-import type { PlanLine } from '../model/entities';
+import type { Day } from '../model/calendar';
+import type { Allocation, PlanLine } from '../model/entities';
 import {
   activeAreas,
   findArea,
   inAreaOrder,
   rowFor,
   runEach,
-  withOpenWeek,
   type Command,
+  type Now,
+  type Records,
+  type WeekRecord,
 } from '../model/records';
 import { accept, refuse } from '../model/result';
-import { areaTime, budgetOf } from '../week/totals';
+import { currentWeek, withWeeks } from '../week/open-weeks';
+import { areaTime, budgetOf, totalPlanned } from '../week/totals';
 import { fitToBudget } from './allocation';
 import { isPlannable, UNPLANNABLE } from './next-plan';
 
-/** Sets one area's planned minutes in the open week, by hand. */
-export const planArea: Command<PlanLine> = (records, { areaId, plannedMin }, now) => {
-  if (findArea(records, areaId)?.status !== 'active') return refuse('A stopped area gets no time.');
-  if (!isPlannable(plannedMin)) return UNPLANNABLE;
-  const { id: weekId, allocations } = records.open;
-  const existing = rowFor(allocations, areaId);
-  if (existing?.plannedMin === plannedMin) return accept(records);
-  const edited = { id: existing?.id ?? now.newId(), weekId, areaId, plannedMin, source: 'manual' as const };
-  const others = allocations.filter((allocation) => allocation !== existing);
-  return accept(withOpenWeek(records, { allocations: inAreaOrder(records.areas, [...others, edited]) }));
+/** The week with one area's minutes set by hand. */
+export function withPlanned(
+  { areas }: Records,
+  week: WeekRecord,
+  { areaId, plannedMin }: PlanLine,
+  now: Now,
+): WeekRecord {
+  const existing = rowFor(week.allocations, areaId);
+  if (existing?.plannedMin === plannedMin) return week;
+  const edited: Allocation = {
+    ...(existing ?? { id: now.newId(), weekId: week.id, areaId }),
+    plannedMin,
+    source: 'manual',
+  };
+  return {
+    ...week,
+    allocations: inAreaOrder(areas, [...week.allocations.filter((row) => row !== existing), edited]),
+  };
+}
+
+/** Sets one area's planned minutes in the current week. */
+export const planArea: Command<PlanLine> = (records, line, now) => {
+  if (findArea(records, line.areaId)?.status !== 'active') return refuse('A stopped area gets no time.');
+  if (!isPlannable(line.plannedMin)) return UNPLANNABLE;
+  return accept(withWeeks(records, [withPlanned(records, currentWeek(records, now.today), line, now)]));
 };
 
+/** The current week's plan for the active areas, against its budget. */
+export function openPlan(records: Records, today: Day) {
+  const week = currentWeek(records, today);
+  const times = activeAreas(records).map((area) => areaTime(week, area));
+  return { week, times, totalMin: totalPlanned(times), budgetMin: budgetOf(records, week) };
+}
+
 export const fitOpenPlan: Command = (records, _, now) => {
-  const lines = activeAreas(records).map((area) => ({
-    areaId: area.id,
-    plannedMin: areaTime(records.open, area).plannedMin,
-  }));
-  return runEach(planArea, fitToBudget(lines, budgetOf(records, records.open)), records, now);
+  const { times, budgetMin } = openPlan(records, now.today);
+  const lines = times.map(({ area, plannedMin }) => ({ areaId: area.id, plannedMin }));
+  return runEach(planArea, fitToBudget(lines, budgetMin), records, now);
 };

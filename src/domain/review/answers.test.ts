@@ -1,11 +1,12 @@
 import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
-import { editNextPlan } from '../plan/next-plan';
-import { hintReason } from '../wording/hints';
-import { answersOf, goToStep, progressOf, startReview } from './answers';
+import { editNextPlan } from '../plan/edits';
+import { answersOf } from './answers';
 import { hasFreeDraft, receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
 import { hintFor, takeHints } from './hints';
+import { goToStep, progressOf } from './progress';
+import { startReview } from './start';
 
 const inReview = () => Story.setUp('2027-01-10').do(startReview);
 const firstAnswer = (story) => answersOf(story.records)[0];
@@ -29,39 +30,6 @@ test('an area added since the review began sends it back to be rated', () => {
     .do(addArea, { name: 'Events', hypothesis: '', starting: 'now' });
   expect(progressOf(story.records).step).toBe('impact');
   expect(progressOf(story.answer(3, { impact: 4 }).records).step).toBe('impact');
-});
-
-describe('hints', () => {
-  const hint = (story, impact, hypothesisCheck) =>
-    hintFor(story.answer(0, { impact, hypothesisCheck }).records, firstAnswer(story));
-
-  test.each([
-    ['held', ['test', 'test', 'keep', 'grow', 'grow']],
-    ['partly', ['test', 'test', 'keep', 'keep', 'keep']],
-    ['not_held', ['stop', 'stop', 'test', 'test', 'test']],
-    ['too_early', ['test', 'test', 'keep', 'keep', 'keep']],
-  ])('with the guess %s, impacts 1 to 5 give %p', (check, decisions) => {
-    expect([1, 2, 3, 4, 5].map((impact) => hint(inReview(), impact, check).decision)).toEqual(decisions);
-  });
-
-  test('a middling area is stopped at its third failed guess running', () => {
-    const story = inReview();
-    const hints = ['not_held', 'partly', 'not_held', 'not_held', 'not_held'].map((check) => {
-      const given = hint(story.decide(), 3, check);
-      story.confirm();
-      return given;
-    });
-    expect(hints.map((given) => given.decision)).toEqual(['test', 'keep', 'test', 'test', 'stop']);
-    expect(hintReason(hints.at(-1))).toBe('impact 3, guess not held in three reviews running');
-  });
-
-  test('one command takes them all', () => {
-    const story = inReview()
-      .decide('grow', 'stop')
-      .answer(0, { impact: 1, hypothesisCheck: 'not_held' })
-      .do(takeHints);
-    expect(answersOf(story.records).map((answer) => answer.decision)).toEqual(['stop', 'keep', 'keep']);
-  });
 });
 
 describe('a draft', () => {

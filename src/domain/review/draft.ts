@@ -4,15 +4,9 @@ import { withOpenWeek, type Command, type Records } from '../model/records';
 import { refuse } from '../model/result';
 import { outcomeOf } from '../week/outcome';
 import { weekTime } from '../week/totals';
-import {
-  answerFor,
-  answersOf,
-  changeProgress,
-  changeReview,
-  losesPlanWork,
-  progressOf,
-  withOwnAnswer,
-} from './answers';
+import { withOwnAnswer } from './answering';
+import { answerFor, answersOf } from './answers';
+import { changeProgress, changeReview, losesPlanWork, progressOf } from './progress';
 
 export const DRAFT_UNAVAILABLE = 'Draft unavailable — continue with your own review';
 

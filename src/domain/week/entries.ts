@@ -1,6 +1,8 @@
 import type * as z from 'zod/mini';
 
 import { dayText, namedDayText } from '../format/days';
+import { exactChange } from '../model/arithmetic';
+import type { Day } from '../model/calendar';
 import {
   changeNoteSchema,
   outcomeEntrySchema,
@@ -12,12 +14,11 @@ import {
 import {
   allWeeks,
   createdMs,
-  ENTRY_LISTS,
   findArea,
-  oldestFirst,
-  withOpenWeek,
+  openWeeks,
   type Command,
   type Dated,
+  type Entry,
   type EntryList,
   type Now,
   type Records,
@@ -25,9 +26,8 @@ import {
 } from '../model/records';
 import { accept, refuse, type Result } from '../model/result';
 import { recordableDays } from './dates';
-
-/** A log, change note or outcome, with the name of the list that it is in. */
-export type Entry = { [List in EntryList]: { list: List; item: WeekRecord[List][number] } }[EntryList];
+import { currentWeek, firstOpenWeek, weekFor, withEntries, withWeeks } from './open-weeks';
+import { outcomeOf } from './outcome';
 
 /** With an `id` it edits that entry; without one it adds a new entry. */
 type Saving<Item> = Omit<Item, 'id' | 'weekId' | 'createdAt'> & { id?: string };
@@ -40,13 +40,22 @@ const SCHEMAS: Record<EntryList, z.ZodMiniType<Dated>> = {
 
 const CLOSED = refuse('That week is closed, so its records cannot be changed.');
 
-export const entriesOf = (week: WeekRecord): Entry[] =>
-  ENTRY_LISTS.flatMap((list) => week[list].map((item) => ({ list, item }) as Entry));
+const without = (week: WeekRecord, { list, item }: Entry): WeekRecord => ({
+  ...week,
+  [list]: week[list].filter(({ id }) => id !== item.id),
+});
 
-const without = (items: Dated[], id: string) => items.filter((item) => item.id !== id);
+/** An entry in any week that is not closed. */
+export const findEntry = <List extends EntryList>(records: Records, list: List, id: string | undefined) =>
+  openWeeks(records)
+    .flatMap((week): WeekRecord[List][number][] => week[list])
+    .find((item) => item.id === id);
 
-const withEntry = (records: Records, list: EntryList, item: Dated) =>
-  withOpenWeek(records, { [list]: [...without(records.open[list], item.id), item].sort(oldestFirst) });
+/** Whether a new entry of this kind would need a closed week. A weekly total cannot count toward a week not begun. */
+export function isLocked(records: Records, list: EntryList, date: Day, today: Day): boolean {
+  const isWeeklyTotal = list === 'outcomeEntries' && records.goal.resetsWeekly;
+  return date < (isWeeklyTotal ? firstOpenWeek(records).startDate : recordableDays(records, today).min);
+}
 
 // Always after the entries before it, so that "latest" holds for fast taps and a clock set back.
 const creationTime = (items: Dated[], now: Now) =>
@@ -60,56 +69,74 @@ function save<Input extends Saving<Dated> & { areaId?: string }>(
   input: Input,
   now: Now,
 ): Result<Records> {
-  const { open } = records;
-  if (open.state === 'planning') return refuse('Confirm your first week before you record anything.');
+  if (records.open.state === 'planning') return refuse('Confirm your first week before you record anything.');
   if (input.areaId !== undefined && !findArea(records, input.areaId)) return refuse('Choose a focus area.');
 
-  const items: Dated[] = open[list];
-  const existing = items.find((item) => item.id === input.id);
+  const existing = input.id === undefined ? undefined : findEntry(records, list, input.id);
   if (input.id !== undefined && !existing) return CLOSED;
 
-  const { min, max } = recordableDays(open, now.today);
-  if (input.date !== existing?.date && (input.date < min || input.date > max)) {
-    return refuse(`Choose a day from ${dayText(min)} to today.`);
+  if (input.date !== existing?.date) {
+    const { min, max } = recordableDays(records, now.today);
+    if (input.date < min || input.date > max) return refuse(`Choose a day from ${dayText(min)} to today.`);
+    if (isLocked(records, list, input.date, now.today)) {
+      return refuse(
+        `This total starts from zero on ${namedDayText(firstOpenWeek(records).startDate)}. Record it from then on.`,
+      );
+    }
   }
-  const { data } = SCHEMAS[list].safeParse({
-    ...(existing ?? { weekId: open.id, createdAt: creationTime(items, now) }),
+
+  const week = weekFor(records, input.date);
+  const { data: item } = SCHEMAS[list].safeParse({
+    ...(existing ?? { weekId: week.id, createdAt: creationTime(week[list], now) }),
     ...input,
     id: input.id ?? now.newId(),
   });
-  return data ? accept(withEntry(records, list, data)) : refuse('That is outside what can be recorded.');
+  if (!item) return refuse('That is outside what can be recorded.');
+  const entry = { list, item } as Entry;
+  const source = openWeeks(records).filter(({ id }) => id === existing?.weekId);
+  return accept(
+    withEntries(
+      withWeeks(
+        records,
+        source.map((from) => without(from, entry)),
+      ),
+      [entry],
+    ),
+  );
 }
 
 export const saveLog: Command<Saving<TimeLog>> = (records, log, now) =>
   save(records, 'timeLogs', { ...log, note: log.note || undefined }, now);
 
-/** Dated by the clock at the tap, not by the day that the screen was drawn. */
-export const logToday: Command<Pick<TimeLog, 'areaId' | 'minutes'>> = (records, log, now) =>
-  saveLog(records, { ...log, date: now.today }, now);
-
 export const saveChangeNote: Command<Saving<ChangeNote>> = (records, note, now) =>
   save(records, 'changeNotes', { ...note, areaId: note.areaId || undefined }, now);
 
 export const saveOutcome: Command<Saving<OutcomeEntry>> = (records, outcome, now) =>
-  records.goal.resetsWeekly && outcome.date < records.open.startDate
-    ? refuse(
-        `This total starts from zero on ${namedDayText(records.open.startDate)}. Record it from then on.`,
-      )
-    : save(records, 'outcomeEntries', outcome, now);
+  save(records, 'outcomeEntries', outcome, now);
+
+/** Raises a weekly count by one. A day keeps one entry, however often it is raised. */
+export const countOneMore: Command = (records, _, now) => {
+  const latest = outcomeOf(currentWeek(records, now.today), now.today);
+  const raised = latest && latest.date >= now.today ? latest : { date: now.today };
+  return saveOutcome(records, { ...raised, value: exactChange(-1, latest?.value ?? 0) }, now);
+};
 
 /** Of a closed week's records, only a log can be deleted. */
-export const deleteEntry: Command<Entry> = (records, { list, item }) => {
-  const week = allWeeks(records).find(({ id }) => id === item.weekId);
-  if (!week) return CLOSED;
-  const change = { [list]: without(week[list], item.id) };
-  if (week === records.open) return accept(withOpenWeek(records, change));
-  if (list !== 'timeLogs') return CLOSED;
+export const deleteEntry: Command<Entry> = (records, entry) => {
+  const week = allWeeks(records).findLast(({ id }) => id === entry.item.weekId);
+  if (week && week.state !== 'closed') return accept(withWeeks(records, [without(week, entry)]));
+  if (!week || entry.list !== 'timeLogs') return CLOSED;
   return accept({
     ...records,
-    closed: records.closed.map((past) => (past === week ? { ...week, ...change } : past)),
+    closed: records.closed.map((past) => (past === week ? without(week, entry) : past)),
   });
 };
 
-/** Undoes a deletion. */
-export const putEntryBack: Command<Entry> = (records, { list, item }) =>
-  item.weekId === records.open.id ? accept(withEntry(records, list, item)) : CLOSED;
+/** Undoes deletions. */
+export const restoreEntries: Command<Entry[]> = (records, entries) => {
+  const gone = entries.filter(({ list, item }) => !findEntry(records, list, item.id));
+  if (gone.some(({ item }) => !openWeeks(records).some(({ id }) => id === item.weekId))) return CLOSED;
+  if (gone.some(({ item }) => 'areaId' in item && item.areaId && !findArea(records, item.areaId)))
+    return refuse('Its focus area has been removed.');
+  return accept(withEntries(records, gone));
+};

@@ -1,58 +1,53 @@
 import { sum, sumOf } from '../model/arithmetic';
-import type { FocusArea } from '../model/entities';
+import type { Day } from '../model/calendar';
+import type { Allocation, FocusArea, TimeLog } from '../model/entities';
 import { memoize } from '../model/memoize';
-import { rowFor, type Dated, type Records, type WeekRecord } from '../model/records';
+import { rowFor, type Records, type WeekRecord } from '../model/records';
 
-/** Made after the open week ended. It stays out of that week's review, and moves on at confirm. */
-export const isLate = (week: WeekRecord, entry: Dated): boolean =>
-  week.state !== 'closed' && entry.date > week.endDate;
-
-export const notesIn = (week: WeekRecord) => week.changeNotes.filter((note) => !isLate(week, note));
-
-const minutesByArea = memoize((week: WeekRecord) => {
-  const [logged, late] = [new Map<string, number>(), new Map<string, number>()];
-  for (const log of week.timeLogs) {
-    const totals = isLate(week, log) ? late : logged;
-    totals.set(log.areaId, (totals.get(log.areaId) ?? 0) + log.minutes);
-  }
-  return { logged, late };
+const minutesByArea = memoize((logs: TimeLog[]) => {
+  const totals = new Map<string, number>();
+  for (const { areaId, minutes } of logs) totals.set(areaId, (totals.get(areaId) ?? 0) + minutes);
+  return totals;
 });
 
-export type AreaTime = { area: FocusArea; plannedMin: number; loggedMin: number; lateMin: number };
+export type AreaTime = { area: FocusArea; plannedMin: number; loggedMin: number };
 
-export function areaTime(week: WeekRecord, area: FocusArea): AreaTime {
-  const { logged, late } = minutesByArea(week);
-  return {
-    area,
-    plannedMin: rowFor(week.allocations, area.id)?.plannedMin ?? 0,
-    loggedMin: logged.get(area.id) ?? 0,
-    lateMin: late.get(area.id) ?? 0,
-  };
-}
+export const areaTime = (week: WeekRecord, area: FocusArea): AreaTime => ({
+  area,
+  plannedMin: rowFor(week.allocations, area.id)?.plannedMin ?? 0,
+  loggedMin: minutesByArea(week.timeLogs).get(area.id) ?? 0,
+});
+
+/** An allocation's minutes before any fit to a short week. */
+export const usualPlanned = (row: Allocation | undefined): number => row?.usualMin ?? row?.plannedMin ?? 0;
 
 /** Whether the area was planned, worked on or reviewed in that week. */
 export function tookPart(week: WeekRecord, area: FocusArea): boolean {
-  const { plannedMin, loggedMin, lateMin } = areaTime(week, area);
-  if (plannedMin + loggedMin + lateMin > 0) return true;
+  const { plannedMin, loggedMin } = areaTime(week, area);
+  if (plannedMin + loggedMin > 0) return true;
   return week.state === 'closed'
     ? rowFor(week.review?.perAreaJson, area.id) !== undefined
-    : area.status === 'active';
+    : area.status === 'active' && rowFor(week.allocations, area.id) !== undefined;
 }
 
 export const weekTime = ({ areas }: Pick<Records, 'areas'>, week: WeekRecord): AreaTime[] =>
   areas.filter((area) => tookPart(week, area)).map((area) => areaTime(week, area));
 
-export const totalLogged = (week: WeekRecord): number => sum([...minutesByArea(week).logged.values()]);
-export const totalLate = (week: WeekRecord): number => sum([...minutesByArea(week).late.values()]);
+export const totalLogged = (week: WeekRecord): number => sum([...minutesByArea(week.timeLogs).values()]);
 
 export const timeAcross = (weeks: WeekRecord[], area: FocusArea): number =>
-  sumOf(weeks, (week) => {
-    const { loggedMin, lateMin } = areaTime(week, area);
-    return loggedMin + lateMin;
-  });
+  sumOf(weeks, (week) => areaTime(week, area).loggedMin);
+
+/** One day's minutes in a week, on one area or on all. */
+export const loggedOn = (week: WeekRecord, day: Day, areaId?: string): number =>
+  sumOf(week.timeLogs, (log) =>
+    log.date === day && log.areaId === (areaId ?? log.areaId) ? log.minutes : 0,
+  );
 
 export const budgetOf = ({ goal }: Pick<Records, 'goal'>, week: WeekRecord): number =>
   week.budgetMin ?? goal.weeklyBudgetMin;
 
 export const totalPlanned = (rows: readonly { plannedMin: number }[]): number =>
   sumOf(rows, (row) => row.plannedMin);
+
+export const notesIn = (week: WeekRecord) => week.changeNotes;

@@ -1,11 +1,12 @@
-import { dayText, namedDayText } from '../format/days';
+import { namedDayText, spanText, WEEKDAY_NAMES } from '../format/days';
 import { timeText } from '../format/durations';
-import { countText } from '../format/numbers';
-import { daysBetween, isBridge, lengthInDays, type Day, type Span } from '../model/calendar';
-import type { Records } from '../model/records';
-import { hasBegun, nextWeekSpan, openedOn } from '../week/dates';
-import { entriesOf } from '../week/entries';
-import { isLate, type AreaTime } from '../week/totals';
+import { listText } from '../format/text';
+import { daysBetween, isBridge, lengthInDays, weekdayOf, type Day, type Span } from '../model/calendar';
+import { hasEntries, type Records, type WeekRecord } from '../model/records';
+import { hasAnswers } from '../review/start';
+import { hasBegun, lateStart } from '../week/dates';
+import { isDue, reviewDayOf, weekToPlan } from '../week/review-day';
+import type { AreaTime } from '../week/totals';
 
 /** "45m left" while the week runs, "45m under" when looking back. */
 export function againstPlanText({ plannedMin, loggedMin }: AreaTime, short: 'left' | 'under'): string {
@@ -20,45 +21,49 @@ export function timingText(week: Span, today: Day): string {
   const untilStart = daysBetween(today, week.startDate);
   if (untilStart > 0) return untilStart === 1 ? 'Starts tomorrow' : `Starts in ${untilStart} days`;
   const untilEnd = daysBetween(today, week.endDate);
-  if (untilEnd < 0) return untilEnd === -1 ? 'Ended yesterday' : `Ended ${countText(-untilEnd, 'day')} ago`;
   return untilEnd === 0 ? 'Last day' : `${untilEnd + 1} days left`;
 }
 
 export const bridgeNote = (week: Span): string | undefined =>
   isBridge(week) ? `A bridge week of ${lengthInDays(week)} days, leading to your new start day.` : undefined;
 
-/** Why the open week's plan may not suit the days it had: it is a bridge, or was started part-way. */
-export function shortWeekNote({ closed, open }: Records): string | undefined {
-  const opened = openedOn(open);
-  if (closed.length > 0 || opened <= open.startDate || opened > open.endDate) return bridgeNote(open);
-  const days = lengthInDays({ startDate: opened, endDate: open.endDate });
-  return `You started on ${namedDayText(opened)}: ${days} of ${lengthInDays(open)} days. You can fill in earlier days.`;
+/** Why a week's plan may not suit the days it had: it is a bridge, or was started part-way. */
+export function partWeekNote(records: Records, week: WeekRecord): string | undefined {
+  const startDate = lateStart(records, week);
+  if (!startDate) return bridgeNote(week);
+  return `You started on ${WEEKDAY_NAMES[weekdayOf(startDate)]}: ${lengthInDays({ ...week, startDate })} of ${lengthInDays(week)} days.`;
 }
 
-/** What is unusual about the open week today, if anything. */
-export function calendarNote(records: Records, today: Day): string | undefined {
-  const { startDate, endDate } = records.open;
-  if (today > endDate)
-    return `This week ended on ${namedDayText(endDate)}. What you record now moves on when you finish its review.`;
-  const early =
-    today < startDate &&
-    `This week starts on ${namedDayText(startDate)}. What you record before then counts toward it.`;
-  return [early, shortWeekNote(records)].filter(Boolean).join(' ') || undefined;
+/** The words beside Start review: the review that waits, or else what is unusual about this week. */
+export function reviewLineText(records: Records, week: WeekRecord, today: Day): string {
+  const { goal } = records;
+  if (hasAnswers(week))
+    return `${spanText(week, today)} is ${week.review?.reopenedAt ? 'reopened' : 'in review'}`;
+  if (isDue(goal, week, today)) return `${spanText(week, today)} is ready`;
+  if (!hasBegun(week, today)) return 'Time you log now counts toward this week.';
+  const reviewDay = reviewDayOf(goal, week);
+  if (reviewDay <= today) return 'Nothing to review yet';
+  return (
+    partWeekNote(records, week) ??
+    `Review on ${reviewDay > week.endDate ? namedDayText(reviewDay) : WEEKDAY_NAMES[weekdayOf(reviewDay)]}`
+  );
 }
 
 /** What the user should know of the calendar before confirming. */
 export function confirmNotes(records: Records, today: Day): string[] {
-  const { open } = records;
-  const next = nextWeekSpan(records, today);
-  const late = entriesOf(open).filter(({ item }) => isLate(open, item));
-  const destination = late.every(({ item }) => item.date >= next.startDate)
-    ? 'the new week'
-    : 'the weeks they are dated in';
+  const { open, otherOpen } = records;
+  const next = weekToPlan(records, today);
+  const skipped = otherOpen.filter(
+    (week) => week.startDate < open.startDate && (hasEntries(week) || hasAnswers(week)),
+  );
+  const names =
+    skipped.length > 2
+      ? `${skipped.length} earlier weeks`
+      : listText(skipped.map((week) => spanText(week, today)));
   return [
-    !hasBegun(next, today) &&
-      `The new week opens now and starts on ${namedDayText(next.startDate)}. What you record before then counts toward it.`,
-    late.length > 0 &&
-      `${countText(late.length, 'record')} dated after ${dayText(open.endDate)} will move to ${destination}.`,
-    bridgeNote(next),
+    daysBetween(today, next.startDate) > 1 &&
+      `The new week starts on ${namedDayText(next.startDate)}. Time you log before then counts toward it.`,
+    skipped.length > 0 &&
+      `${names} will close without a review. The records stay${skipped.some(hasAnswers) ? ', but your answers there do not' : ''}.`,
   ].filter((note) => typeof note === 'string');
 }

@@ -2,7 +2,7 @@ import { showMessage } from '@/components/overlays/messages';
 import { confirm } from '@/components/overlays/questions';
 import type { Command } from '@/domain/model/records';
 import type { Result } from '@/domain/model/result';
-import { losesPlanWork } from '@/domain/review/answers';
+import { losesPlanWork } from '@/domain/review/progress';
 import type { ActionType } from '@/state/analytics';
 import { dryRun, run } from '@/state/commands';
 import { useApp } from '@/state/store';

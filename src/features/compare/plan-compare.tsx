@@ -18,7 +18,8 @@ import {
   restartComparison,
 } from '@/domain/plan/comparison';
 import { continuing, previewRows } from '@/domain/plan/next-plan';
-import { answerFor, progressOf } from '@/domain/review/answers';
+import { answerFor } from '@/domain/review/answers';
+import { progressOf } from '@/domain/review/progress';
 import { notesIn } from '@/domain/week/totals';
 import { DISCLAIMER, evidenceSentence } from '@/domain/wording/evidence';
 import { useApp } from '@/state/store';

@@ -1,4 +1,5 @@
-import { useFieldArray, type Control } from 'react-hook-form';
+import { useState } from 'react';
+import { Controller, useFieldArray, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/button';
@@ -8,6 +9,9 @@ import { Card } from '@/components/layout/card';
 import { showMessage } from '@/components/overlays/messages';
 import { AREA_LIMIT_MESSAGE, type AreaInput, type AreaList } from '@/domain/input/forms';
 import { MAX_ACTIVE_AREAS } from '@/domain/model/limits';
+
+import { undoableDeletions } from '../common/undo-deletions';
+import { DelayField } from './delay-field';
 
 export const AREA_PLACEHOLDERS = {
   name: 'A kind of work you do',
@@ -19,6 +23,8 @@ type Props = { control: Control<AreaList>; typedAreas: () => AreaInput[] };
 export function AreaListFields({ control, typedAreas }: Props) {
   const { fields, insert, remove } = useFieldArray({ control, name: 'areas' });
 
+  const [offerUndo] = useState(undoableDeletions<{ index: number; area: AreaInput }>);
+
   function add(index: number, area: AreaInput) {
     if (typedAreas().length < MAX_ACTIVE_AREAS) insert(index, area);
     else showMessage(AREA_LIMIT_MESSAGE);
@@ -28,7 +34,11 @@ export function AreaListFields({ control, typedAreas }: Props) {
     const area = typedAreas()[index];
     remove(index);
     if (area?.name || area?.hypothesis)
-      showMessage('Focus area removed.', { label: 'Undo', onPress: () => add(index, area) });
+      offerUndo(
+        { index, area },
+        (count) => (count === 1 ? 'Focus area removed.' : `${count} focus areas removed.`),
+        (removed) => removed.forEach((each) => add(each.index, each.area)),
+      );
   }
 
   return (
@@ -59,6 +69,11 @@ export function AreaListFields({ control, typedAreas }: Props) {
             label="My guess"
             placeholder={AREA_PLACEHOLDERS.hypothesis}
             multiline
+          />
+          <Controller
+            control={control}
+            name={`areas.${index}.delayWeeks`}
+            render={({ field }) => <DelayField value={field.value} onChange={field.onChange} />}
           />
         </Card>
       ))}

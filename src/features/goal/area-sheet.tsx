@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
@@ -10,7 +10,7 @@ import { RowCard } from '@/components/layout/card';
 import { SectionTitle } from '@/components/layout/page-title';
 import { confirmDiscard, useSaveAndLeave } from '@/components/screens/leaving';
 import { Sheet } from '@/components/screens/sheet';
-import { addArea, editArea, reactivateArea, stoppedAreas } from '@/domain/goal/areas';
+import { addArea, editArea, reactivateArea, rewordGuess, stoppedAreas } from '@/domain/goal/areas';
 import { areaForm, isSameName } from '@/domain/input/forms';
 import type { FocusArea } from '@/domain/model/entities';
 import { findArea, type Command } from '@/domain/model/records';
@@ -18,18 +18,23 @@ import { run } from '@/state/commands';
 
 import { useRecords } from '../common/use-records';
 import { AREA_PLACEHOLDERS } from './area-list-fields';
+import { DelayField } from './delay-field';
 import { offerTime } from './offer-time';
 
 /** Adds or edits an area. From next week's plan it also lists the stopped ones to bring back. */
 export function AreaSheet() {
-  const params = useLocalSearchParams<{ id?: string; starting?: string }>();
+  const params = useLocalSearchParams<{ id?: string; starting?: string; within?: 'review' }>();
   const records = useRecords();
   const area = findArea(records, params.id);
   const starting = params.starting === 'nextWeek' && records.open.state === 'in_review' ? 'nextWeek' : 'now';
 
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(areaForm),
-    defaultValues: { name: area?.name ?? '', hypothesis: area?.hypothesis ?? '' },
+    defaultValues: {
+      name: area?.name ?? '',
+      hypothesis: area?.hypothesis ?? '',
+      delayWeeks: area?.delayWeeks,
+    },
   });
   const typedName = useWatch({ control, name: 'name' });
   const { isDirty } = useFormState({ control });
@@ -45,7 +50,7 @@ export function AreaSheet() {
   }
   const save = handleSubmit((input) =>
     area
-      ? finish(editArea, { ...input, areaId: area.id }, input.name)
+      ? finish(params.within === 'review' ? rewordGuess : editArea, { ...input, areaId: area.id }, input.name)
       : finish(addArea, { ...input, starting }, input.name),
   );
   const bringBack = ({ id, name }: FocusArea, newGuess?: string) =>
@@ -59,7 +64,11 @@ export function AreaSheet() {
   return (
     <Sheet
       title={area ? 'Edit focus area' : 'Add a focus area'}
-      lead={starting === 'nextWeek' ? 'It joins next week as a Test.' : undefined}
+      lead={
+        starting === 'nextWeek'
+          ? 'It joins next week as a Test.'
+          : params.within && 'A new guess applies from next week. This review checks the old one.'
+      }
       footer={<Button label={area ? 'Save' : 'Add area'} onPress={save} />}
     >
       <FormField control={control} name="name" label="Name" placeholder={AREA_PLACEHOLDERS.name} />
@@ -78,6 +87,11 @@ export function AreaSheet() {
         label="My guess"
         placeholder={AREA_PLACEHOLDERS.hypothesis}
         multiline
+      />
+      <Controller
+        control={control}
+        name="delayWeeks"
+        render={({ field }) => <DelayField value={field.value} onChange={field.onChange} />}
       />
       {starting === 'nextWeek' && stopped.length > 0 && (
         <>

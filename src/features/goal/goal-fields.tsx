@@ -16,6 +16,7 @@ import type { GoalInput, TypedGoal } from '@/domain/input/forms';
 import { clamp } from '@/domain/model/arithmetic';
 
 import { amountHint, durationHint } from '../common/input-hints';
+import { TargetDateField } from './target-date-field';
 
 type Props = { form: UseFormReturn<TypedGoal, unknown, GoalInput> };
 
@@ -65,6 +66,7 @@ function MeasureCard({ form: { control, setValue }, onFigureTyped }: MeasureProp
         <FormField {...figure('baseline')} label="Baseline" />
         <FormField {...figure('target')} label="Target" />
       </Grid>
+      <TargetDateField control={control} />
       <Controller
         control={control}
         name="lowerIsBetter"

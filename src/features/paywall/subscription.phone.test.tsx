@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { nativeBilling } from '@/billing/native-billing';
-import { goToStep } from '@/domain/review/answers';
+import { goToStep } from '@/domain/review/progress';
 import { checkEntitlement, isSubscribed, provideBilling } from '@/state/subscription';
 import { fakeBilling, useFakeStore } from '@dev/billing/fake-billing';
 import { aPurchase, mockNativeStore, MONTHLY, PRODUCT_ID } from '@dev/billing/mock-native-store';

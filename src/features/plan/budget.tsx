@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/display/badge';
@@ -8,24 +9,25 @@ import { budgetGapText } from '@/domain/wording/plan';
 
 type Total = { totalMin: number; budgetMin: number };
 
-export function BudgetLine({ totalMin, budgetMin }: Total) {
+/** The running total. On budget, `children` take the place of the badge. */
+export function BudgetLine({ totalMin, budgetMin, children }: Total & { children?: ReactNode }) {
   const gap = budgetGapText(totalMin, budgetMin);
   return (
-    <View
-      accessible
-      role="status"
-      aria-live="polite"
-      className="flex-row flex-wrap items-center justify-between gap-x-2 px-1"
-    >
-      <Text variant="detail">
-        <Text variant="heading">{timeText(totalMin)}</Text>
-        {` of ${timeText(budgetMin)} budget`}
-      </Text>
-      <Badge
-        label={gap ?? 'On budget'}
-        tone={gap ? 'warning' : 'success'}
-        icon={gap ? 'alert-triangle' : 'check'}
-      />
+    <View className="-my-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 px-1">
+      <View
+        accessible
+        role="status"
+        aria-live="polite"
+        className="shrink grow flex-row flex-wrap items-center justify-between gap-x-2"
+      >
+        <Text variant="detail">
+          <Text variant="heading">{timeText(totalMin)}</Text>
+          {` of ${timeText(budgetMin)}`}
+        </Text>
+        {!!gap && <Badge label={gap} tone="warning" icon="alert-triangle" />}
+        {!gap && !children && <Badge label="On budget" icon="check" />}
+      </View>
+      {!gap && children}
     </View>
   );
 }

@@ -3,17 +3,22 @@ import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
+import { Disclosure } from '@/components/controls/disclosure';
+import { Text } from '@/components/display/text';
+import { Prompt } from '@/components/feedback/prompt';
 import { Card, RowCard } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { showMessage } from '@/components/overlays/messages';
 import { MOTION_MS } from '@/components/theme/shape';
+import { timeText } from '@/domain/format/durations';
 import { hasRoom } from '@/domain/goal/areas';
 import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
 import type { Records } from '@/domain/model/records';
-import { remedyFor } from '@/domain/plan/explanation';
-import { fitNextPlan, nextPlan, resetNextPlan } from '@/domain/plan/next-plan';
-import { totalPlanned } from '@/domain/week/totals';
-import { explainRow } from '@/domain/wording/plan';
+import { fitNextPlan, resetNextPlan } from '@/domain/plan/edits';
+import { nextBudget, nextPlan, previewRows, usualBudget } from '@/domain/plan/next-plan';
+import { budgetOffer, offerFor, takeBudgetOffer } from '@/domain/plan/offers';
+import { areaTime, totalPlanned, weekTime } from '@/domain/week/totals';
+import { explainRow, offerText, sumText } from '@/domain/wording/plan';
 
 import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
@@ -32,11 +37,16 @@ function BeforeAndAfter({ records }: { records: Records }) {
   }, []);
 
   const rows = nextPlan(records);
-  const before = rows.map(({ area, preview }) => ({ area, plannedMin: preview.previousMin }));
-  const wholeMin = Math.max(records.goal.weeklyBudgetMin, totalPlanned(before), totalPlanned(rows));
+  const before = rows.map(({ area }) => areaTime(records.open, area));
+  const logged = weekTime(records, records.open).map(({ area, loggedMin }) => ({
+    area,
+    plannedMin: loggedMin,
+  }));
+  const wholeMin = Math.max(nextBudget(records), ...[before, logged, rows].map(totalPlanned));
   return (
-    <Card>
-      <PlanBar label="This week" rows={before} wholeMin={wholeMin} />
+    <Card isDense>
+      <PlanBar label="Planned" rows={before} wholeMin={wholeMin} />
+      <PlanBar label="Logged" rows={logged} wholeMin={wholeMin} />
       <PlanBar label="Next week" rows={hasMoved ? rows : before} wholeMin={wholeMin} />
     </Card>
   );
@@ -44,8 +54,9 @@ function BeforeAndAfter({ records }: { records: Records }) {
 
 function PlanActions({ records }: { records: Records }) {
   const rows = nextPlan(records);
-  const isOffBudget = totalPlanned(rows) !== records.goal.weeklyBudgetMin;
-  const isEdited = rows.some((row) => row.source !== 'review');
+  const isOffBudget = totalPlanned(rows) !== nextBudget(records);
+  const isEdited =
+    rows.some((row) => row.source !== 'review') || usualBudget(records) !== records.goal.weeklyBudgetMin;
   const canAdd = hasRoom(records, 'nextWeek');
   return (
     <>
@@ -84,6 +95,26 @@ function PlanActions({ records }: { records: Records }) {
   );
 }
 
+function BudgetOffer({ records }: { records: Records }) {
+  const offer = budgetOffer(records);
+  if (!offer) return null;
+  return (
+    <Prompt
+      message={`You usually log ${timeText(offer.usualMin)} of your ${timeText(usualBudget(records))}.`}
+      label={`Budget ${timeText(offer.budgetMin)}`}
+      onPress={() => dispatch(takeBudgetOffer, undefined)}
+    />
+  );
+}
+
+const Sums = ({ records }: { records: Records }) =>
+  previewRows(records).map(({ area, preview }) => (
+    <View key={area.id} accessible>
+      <Text variant="control">{area.name}</Text>
+      <Text variant="detail">{sumText(preview)}</Text>
+    </View>
+  ));
+
 export function NextPlanEditor() {
   const records = useRecords();
   // The row under the finger is painted first. The bars and buttons around it follow.
@@ -91,21 +122,32 @@ export function NextPlanEditor() {
   return (
     <>
       <BeforeAndAfter records={settled} />
+      <BudgetOffer records={settled} />
       <RowCard>
-        {nextPlan(records).map((row) => (
-          <NextPlanRow
-            key={row.areaId}
-            area={row.area}
-            decision={row.preview.decision}
-            plannedMin={row.plannedMin}
-            budgetMin={records.goal.weeklyBudgetMin}
-            explanation={explainRow(records, row)}
-            isJoining={row.isJoining}
-            remedy={remedyFor(records, row)}
-          />
-        ))}
+        {nextPlan(records).map((row) => {
+          const offer = offerFor(records, row);
+          const words = offer && offerText(offer);
+          return (
+            <NextPlanRow
+              key={row.areaId}
+              area={row.area}
+              role={row.role}
+              decision={row.preview.decision}
+              plannedMin={row.plannedMin}
+              budgetMin={nextBudget(records)}
+              explanation={explainRow(records, row)}
+              offerMessage={words?.message}
+              offerLabel={words?.label}
+            />
+          );
+        })}
       </RowCard>
       <PlanActions records={settled} />
+      <View className="-mt-3 px-1">
+        <Disclosure summary={<Text variant="detail">How the preview was worked out</Text>}>
+          <Sums records={settled} />
+        </Disclosure>
+      </View>
     </>
   );
 }

@@ -6,23 +6,18 @@ import { DecisionBadge, DecisionPicker } from '@/components/controls/decision';
 import { Pressable } from '@/components/controls/pressable';
 import { AreaName } from '@/components/display/area-name';
 import { Text } from '@/components/display/text';
+import { Prompt } from '@/components/feedback/prompt';
 import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS } from '@/domain/format/labels';
 import { withdrawArea } from '@/domain/goal/areas';
 import type { Decision, FocusArea } from '@/domain/model/entities';
-import type { Command } from '@/domain/model/records';
-import type { Remedy } from '@/domain/plan/explanation';
-import { editNextPlan, leaveRestUnplanned, spreadCut } from '@/domain/plan/next-plan';
-import { answerArea } from '@/domain/review/answers';
+import { editNextPlan } from '@/domain/plan/edits';
+import type { PlanRow } from '@/domain/plan/next-plan';
+import { takeOffer } from '@/domain/plan/offers';
+import { answerArea } from '@/domain/review/answering';
 
 import { dispatch, dispatchDecision } from '../common/dispatch';
 import { MinutesEditor } from './minutes-editor';
-
-const REMEDIES: Record<Remedy | 'withdraw', { label: string; command: Command<string> }> = {
-  leaveUnplanned: { label: 'Leave the rest unplanned', command: leaveRestUnplanned },
-  spreadCut: { label: 'Spread the cut', command: (records, _, now) => spreadCut(records, undefined, now) },
-  withdraw: { label: 'Take off the plan', command: withdrawArea },
-};
 
 type Props = {
   area: FocusArea;
@@ -30,8 +25,9 @@ type Props = {
   plannedMin: number;
   budgetMin: number;
   explanation: string;
-  isJoining: boolean;
-  remedy?: Remedy;
+  role: PlanRow['role'];
+  offerMessage?: string;
+  offerLabel?: string;
 };
 
 export function NextPlanRow({
@@ -40,8 +36,9 @@ export function NextPlanRow({
   plannedMin,
   budgetMin,
   explanation,
-  isJoining,
-  remedy,
+  role,
+  offerMessage,
+  offerLabel,
 }: Props) {
   const [isDeciding, setDeciding] = useState(false);
 
@@ -50,21 +47,19 @@ export function NextPlanRow({
     void dispatchDecision(answerArea, { areaId: area.id, decision: chosen });
   }
 
-  const badge = isJoining ? (
-    <DecisionBadge decision={decision} />
-  ) : (
-    <Pressable
-      aria-label={`${DECISION_WORDS[decision]}. Change the decision for ${area.name}`}
-      aria-expanded={isDeciding}
-      onPress={() => setDeciding(!isDeciding)}
-      className="justify-center"
-    >
+  const badge =
+    role !== 'reviewed' ? (
       <DecisionBadge decision={decision} />
-    </Pressable>
-  );
-  const offers = [remedy, isJoining ? ('withdraw' as const) : undefined].flatMap((offer) =>
-    offer ? REMEDIES[offer] : [],
-  );
+    ) : (
+      <Pressable
+        aria-label={`${DECISION_WORDS[decision]}. Change the decision for ${area.name}`}
+        aria-expanded={isDeciding}
+        onPress={() => setDeciding(!isDeciding)}
+        className="justify-center"
+      >
+        <DecisionBadge decision={decision} />
+      </Pressable>
+    );
   const below = (
     <>
       {isDeciding && (
@@ -72,11 +67,19 @@ export function NextPlanRow({
           <DecisionPicker label={`Decision for ${area.name}`} value={decision} onChange={decide} />
         </View>
       )}
-      {offers.map(({ label, command }) => (
-        <View key={label} className="items-start">
-          <Button variant="link" size="compact" label={label} onPress={() => dispatch(command, area.id)} />
+      {!!offerLabel && (
+        <Prompt message={offerMessage} label={offerLabel} onPress={() => dispatch(takeOffer, area.id)} />
+      )}
+      {role === 'joining' && (
+        <View className="items-start">
+          <Button
+            variant="link"
+            size="compact"
+            label="Take off the plan"
+            onPress={() => dispatch(withdrawArea, area.id)}
+          />
         </View>
-      ))}
+      )}
     </>
   );
 

@@ -1,18 +1,16 @@
 import { Button } from '@/components/controls/button';
 import { Card, RowCard } from '@/components/layout/card';
 import { timeText } from '@/domain/format/durations';
-import { activeAreas, type Records } from '@/domain/model/records';
-import { fitOpenPlan, planArea } from '@/domain/plan/open-plan';
-import { areaTime, budgetOf, totalPlanned } from '@/domain/week/totals';
+import type { Records } from '@/domain/model/records';
+import { fitOpenPlan, openPlan, planArea } from '@/domain/plan/open-plan';
+import { useToday } from '@/state/store';
 
 import { dispatch } from '../common/dispatch';
 import { MinutesEditor } from './minutes-editor';
 import { PlanBar } from './plan-bar';
 
 export function OpenPlanEditor({ records }: { records: Records }) {
-  const times = activeAreas(records).map((area) => areaTime(records.open, area));
-  const budgetMin = budgetOf(records, records.open);
-  const totalMin = totalPlanned(times);
+  const { times, totalMin, budgetMin } = openPlan(records, useToday());
   return (
     <>
       <Card>

@@ -6,7 +6,7 @@ import { useTextScale } from '@/components/theme/text-scale';
 import { spokenTime } from '@/domain/format/durations';
 import type { FocusArea } from '@/domain/model/entities';
 
-const LABEL_WIDTH = 74;
+const LABEL_WIDTH = 86;
 
 type Props = { label: string; rows: { area: FocusArea; plannedMin: number }[]; wholeMin: number };
 

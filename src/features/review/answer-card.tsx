@@ -5,16 +5,22 @@ import { Badge } from '@/components/display/badge';
 import { Notice } from '@/components/feedback/notice';
 import { Card } from '@/components/layout/card';
 import { CHECK_WORDS, DECISION_WORDS } from '@/domain/format/labels';
-import type { Verdict } from '@/domain/model/entities';
+import type { ReviewArea, Verdict } from '@/domain/model/entities';
 import type { Answer } from '@/domain/review/answers';
 import { takeSuggestion } from '@/domain/review/draft';
 
 import { dispatchDecision } from '../common/dispatch';
 
-const inWords = ({ impact, hypothesisCheck, decision, action }: Verdict): Record<keyof Verdict, string> => ({
+const inWords = ({
+  impact,
+  hypothesisCheck,
+  decision,
+  action,
+  reason,
+}: ReviewArea): Record<keyof Verdict, string> => ({
   impact: `impact ${impact}`,
   hypothesisCheck: CHECK_WORDS[hypothesisCheck],
-  decision: DECISION_WORDS[decision],
+  decision: [DECISION_WORDS[decision], reason].filter(Boolean).join('. '),
   action: `“${action}”`,
 });
 
@@ -22,7 +28,7 @@ type Props = { answer: Answer; fields: (keyof Verdict)[]; beside?: ReactNode; ch
 
 /** One area's question. It marks what the draft filled in, and offers what the draft would have said otherwise. */
 export function AnswerCard({
-  answer: { area, own, suggestion, aiSuggested },
+  answer: { area, own, suggestion, aiSuggested, decision },
   fields,
   beside,
   children,
@@ -41,6 +47,8 @@ export function AnswerCard({
           .filter(
             (field) => own[field] !== undefined && suggestion[field] && own[field] !== suggestion[field],
           )
+          // A drafted action is offered only under the decision that it was written for.
+          .filter((field) => field !== 'action' || decision === suggestion.decision)
           .map((field) => (
             <Notice
               key={field}

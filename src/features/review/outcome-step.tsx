@@ -2,62 +2,82 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
-import { Dot } from '@/components/display/area-name';
+import { Disclosure } from '@/components/controls/disclosure';
+import { IconText } from '@/components/display/icon-text';
 import { Text } from '@/components/display/text';
-import { Notice } from '@/components/feedback/notice';
+import { Prompt } from '@/components/feedback/prompt';
 import { Card, Divider } from '@/components/layout/card';
-import { dayText, weekdayText } from '@/domain/format/days';
+import { showMessage } from '@/components/overlays/messages';
+import { dayText, spanText, weekdayText } from '@/domain/format/days';
 import { amountText } from '@/domain/format/numbers';
-import { lastVerdict } from '@/domain/history/past-reviews';
+import { lastAction } from '@/domain/history/actions';
+import type { Day } from '@/domain/model/calendar';
 import { findArea, type Records } from '@/domain/model/records';
+import { otherWeeksToReview, startReview } from '@/domain/review/start';
 import { saveOutcome } from '@/domain/week/entries';
-import { isLate, notesIn } from '@/domain/week/totals';
+import { measureOf, outcomeJustAfter } from '@/domain/week/outcome';
+import { useToday } from '@/state/store';
 
+import { ActionCheckbox } from '../common/action-checkbox';
 import { dispatch } from '../common/dispatch';
 import { OutcomeCard } from './outcome-card';
 
 /** A value entered on Monday is often meant for the week just ended. */
-function LateOutcome({ records: { goal, open } }: { records: Records }) {
-  const late = open.outcomeEntries.find((entry) => !entry.formerMeasure && isLate(open, entry));
+function LateOutcome({ records }: { records: Records }) {
+  const { goal, open } = records;
+  const late = outcomeJustAfter(records);
   if (!late) return null;
   const { id, value, date } = late;
+  const dateIt = (day: Day) => dispatch(saveOutcome, { id, value, date: day });
+  const moveBack = () =>
+    dateIt(open.endDate) &&
+    showMessage(`Moved to ${dayText(open.endDate)}.`, { label: 'Undo', onPress: () => dateIt(date) });
   return (
-    <Notice
-      tone="warning"
-      icon="corner-down-right"
-      message={`${amountText(value, goal.measureUnit)} on ${dayText(date)} is after this week, so it is not part of this review.`}
-      actions={[
-        {
-          label: `Date it ${dayText(open.endDate)}`,
-          onPress: () => dispatch(saveOutcome, { id, value, date: open.endDate }),
-        },
-      ]}
+    <Prompt
+      message={`You recorded ${amountText(value, measureOf(goal, open).measureUnit)} on ${dayText(date)}. Was that for this week?`}
+      label={`Date it ${dayText(open.endDate)}`}
+      onPress={moveBack}
     />
+  );
+}
+
+function OtherWeeks({ records }: { records: Records }) {
+  const today = useToday();
+  const weeks = otherWeeksToReview(records, today);
+  if (weeks.length === 0) return null;
+  return (
+    <View className="-my-2 px-1">
+      <Disclosure summary={<IconText icon="calendar">Review another week instead</IconText>}>
+        <View className="flex-row flex-wrap gap-2 pb-2">
+          {weeks.map((week) => (
+            <Button
+              key={week.id}
+              variant="chip"
+              size="small"
+              label={spanText(week, today)}
+              onPress={() => dispatch(startReview, week.startDate)}
+            />
+          ))}
+        </View>
+      </Disclosure>
+    </View>
   );
 }
 
 function ContextCard({ records }: { records: Records }) {
   const actions = records.areas.flatMap((area) => {
-    const action = lastVerdict(records, area.id)?.action;
+    const action = lastAction(records, area);
     return action ? { area, action } : [];
   });
-  const notes = notesIn(records.open);
+  const notes = records.open.changeNotes;
 
   return (
     <Card>
       {actions.length > 0 && (
         <>
-          <Text variant="eyebrow">Last review, you planned to</Text>
+          <Text variant="eyebrow">Tick what you did</Text>
           {actions.map(({ area, action }) => (
-            <View key={area.id} className="flex-row gap-2">
-              <View className="pt-1.5">
-                <Dot colour={area.colour} />
-              </View>
-              <View className="flex-1">
-                <Text>{action}</Text>
-                <Text variant="detail">{area.name}</Text>
-              </View>
-            </View>
+            <ActionCheckbox key={area.id} verdict={action} detail={area.name} />
           ))}
           <Divider />
         </>
@@ -85,6 +105,7 @@ function ContextCard({ records }: { records: Records }) {
 
 export const OutcomeStep = ({ records }: { records: Records }) => (
   <>
+    <OtherWeeks key={records.open.id} records={records} />
     <OutcomeCard records={records} />
     <LateOutcome records={records} />
     <ContextCard records={records} />

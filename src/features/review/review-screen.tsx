@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import type { ComponentType } from 'react';
+import { Redirect } from 'expo-router';
+import { useState, type ComponentType } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/button';
@@ -9,21 +10,24 @@ import { clearMessage } from '@/components/overlays/messages';
 import { useHardwareBack } from '@/components/screens/hardware-back';
 import { goBack, StepButtons } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
+import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import { REVIEW_STEPS, type ReviewStep } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
-import { freedByDecisions } from '@/domain/plan/explanation';
-import { goToStep, progressOf } from '@/domain/review/answers';
+import { freedByDecisions } from '@/domain/plan/next-plan';
+import { goToStep, progressOf, unansweredBefore } from '@/domain/review/progress';
+import { useToday } from '@/state/store';
 
 import { DraftButton, DraftNotice } from '../ai/draft-controls';
 import { useDraft } from '../ai/use-draft';
 import { dispatch } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
+import { NextWeekStep } from '../next-week/next-week-step';
+import { RecapStep } from '../next-week/recap';
 import { CheckStep } from './check-step';
 import { DecideStep } from './decide-step';
 import { EvidenceStep } from './evidence-step';
 import { ImpactStep } from './impact-step';
-import { NextWeekStep } from './next-week-step';
 import { OutcomeStep } from './outcome-step';
 import { TimeStep } from './time-step';
 
@@ -40,7 +44,7 @@ const QUESTIONS: Record<
   evidence: { title: 'What your records show', Body: EvidenceStep },
   decide: {
     title: 'What will you stop?',
-    lead: 'Stop frees all its time. Test caps it at 2h. Grow takes what is freed.',
+
     Body: DecideStep,
   },
 };
@@ -66,7 +70,9 @@ const StepProgress = ({ filled }: { filled: number }) => (
 function QuestionStep({ step }: { step: Question }) {
   const records = useRecords();
   const { title, lead, Body } = QUESTIONS[step];
+  const today = useToday();
   const index = REVIEW_STEPS.indexOf(step);
+  const canSkip = step !== 'decide' && !unansweredBefore(records, 'plan');
   const previous = REVIEW_STEPS[index - 1];
   const back = previous && (() => goTo(previous));
   useHardwareBack(back);
@@ -92,17 +98,28 @@ function QuestionStep({ step }: { step: Question }) {
         </>
       }
       footer={
-        <StepButtons onBack={back}>
-          <Button
-            grow
-            label={step === 'decide' ? finish : 'Next'}
-            iconAfter={step === 'decide' ? 'arrow-right' : undefined}
-            onPress={() => goTo(REVIEW_STEPS[index + 1] ?? 'plan')}
-          />
-        </StepButtons>
+        <>
+          {canSkip && (
+            <View className="-my-1.5">
+              <Button variant="link" size="small" label="Skip to the plan" onPress={() => goTo('plan')} />
+            </View>
+          )}
+          <StepButtons onBack={back}>
+            <Button
+              grow
+              label={step === 'decide' ? finish : 'Next'}
+              iconAfter={step === 'decide' ? 'arrow-right' : undefined}
+              onPress={() => goTo(REVIEW_STEPS[index + 1] ?? 'plan')}
+            />
+          </StepButtons>
+        </>
       }
     >
-      <PageTitle eyebrow={`Review · Step ${index + 1} of ${QUESTION_COUNT}`} title={title} lead={lead} />
+      <PageTitle
+        eyebrow={`${spanText(records.open, today)} · Step ${index + 1} of ${QUESTION_COUNT}`}
+        title={title}
+        lead={lead}
+      />
       <DraftNotice {...draft} />
       <FadeIn style={{ gap: 12 }}>
         <Body records={records} />
@@ -114,7 +131,7 @@ function QuestionStep({ step }: { step: Question }) {
 
 export function ReviewScreen() {
   const step = useFromRecords((records) => records.open.state === 'in_review' && progressOf(records).step);
-  // Confirming has just opened the next week, and the router is taking this screen away.
-  if (!step) return null;
+  const [wasInReview] = useState(step !== false);
+  if (!step) return wasInReview ? <RecapStep /> : <Redirect href="/" />;
   return step === 'plan' ? <NextWeekStep onBack={() => goTo('decide')} /> : <QuestionStep step={step} />;
 }

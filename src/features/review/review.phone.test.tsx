@@ -3,7 +3,7 @@ import { notificationAsync } from 'expo-haptics';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
-import { goToStep } from '@/domain/review/answers';
+import { goToStep } from '@/domain/review/progress';
 import { DISCLAIMER } from '@/domain/wording/evidence';
 import { sampleHistory } from '@dev/sample-history';
 import { Story } from '@dev/story';

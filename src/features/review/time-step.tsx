@@ -8,18 +8,16 @@ import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { RowCard } from '@/components/layout/card';
-import { dayText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import type { Records } from '@/domain/model/records';
-import { totalLate, totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
-import { againstPlanText, shortWeekNote } from '@/domain/wording/week';
+import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';
+import { againstPlanText, partWeekNote } from '@/domain/wording/week';
 
 export function TimeStep({ records }: { records: Records }) {
   const { open } = records;
   const times = weekTime(records, open);
   const scaleMin = Math.max(1, ...times.flatMap(({ plannedMin, loggedMin }) => [plannedMin, loggedMin]));
-  const note = shortWeekNote(records);
-  const lateMin = totalLate(open);
+  const note = partWeekNote(records, open);
 
   return (
     <>
@@ -43,18 +41,12 @@ export function TimeStep({ records }: { records: Records }) {
           </View>
         ))}
       </RowCard>
-      {lateMin > 0 && (
-        <Notice
-          icon="corner-down-right"
-          message={`${timeText(lateMin)} logged after ${dayText(open.endDate)} is not part of this review.`}
-        />
-      )}
       <Button
         variant="outline"
         size="small"
-        icon="plus"
-        label="Add time you forgot to log"
-        onPress={() => router.navigate({ pathname: '/log', params: { within: 'review' } })}
+        icon="calendar"
+        label="Fill in the week"
+        onPress={() => router.navigate({ pathname: '/fill-in', params: { within: 'review' } })}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { Button } from '@/components/controls/button';
 import { successHaptic } from '@/components/controls/haptics';
 import { RowCard } from '@/components/layout/card';
 import { PageTitle } from '@/components/layout/page-title';
@@ -11,8 +12,8 @@ import { useToday } from '@/state/store';
 import { dispatch } from '../common/dispatch';
 import { useRecords } from '../common/use-records';
 import { BudgetLine, confirmTotal } from '../plan/budget';
-import { ConfirmButton } from '../plan/confirm-button';
 import { OpenPlanEditor } from '../plan/open-plan-editor';
+import { hasRefusedTyping } from '../plan/refused-typing';
 import { AnalyticsRow } from '../settings/analytics-row';
 
 export function FirstPlanStep({ onBack }: { onBack?: () => void }) {
@@ -24,6 +25,7 @@ export function FirstPlanStep({ onBack }: { onBack?: () => void }) {
   };
 
   async function confirmPlan() {
+    if (hasRefusedTyping()) return;
     if ((await confirmTotal(total)) && dispatch(confirmFirstWeek, undefined, 'finish_setup')) successHaptic();
   }
 
@@ -33,7 +35,7 @@ export function FirstPlanStep({ onBack }: { onBack?: () => void }) {
         <>
           <BudgetLine {...total} />
           <StepButtons onBack={onBack}>
-            <ConfirmButton label="Confirm first week" onPress={confirmPlan} />
+            <Button grow label="Confirm first week" onPress={confirmPlan} />
           </StepButtons>
         </>
       }

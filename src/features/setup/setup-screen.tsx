@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/controls/button';
 import { PageTitle } from '@/components/layout/page-title';
@@ -10,56 +10,67 @@ import { useHardwareBack } from '@/components/screens/hardware-back';
 import { confirmDiscard, StepButtons } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
 import { canRedoSetup } from '@/domain/goal/setup';
-import { findTemplate, startingSetup } from '@/domain/goal/templates';
-import { areaListForm, asTypedGoal, goalForm } from '@/domain/input/forms';
+import { asTypedAreas, setupStart, type SetupDraft } from '@/domain/goal/setup-draft';
+import { findTemplate } from '@/domain/goal/templates';
+import { areaListForm, goalForm } from '@/domain/input/forms';
+import { saveSetupDraft } from '@/state/saving';
 import { setSetup } from '@/state/setup';
 import { useApp } from '@/state/store';
 
 import { AreaListFields } from '../goal/area-list-fields';
 import { suggestDirection } from '../goal/direction';
 import { GoalFields } from '../goal/goal-fields';
+import { hasRefusedTyping } from '../plan/refused-typing';
 import { FirstPlanStep } from './first-plan-step';
 
-type Step = 'goal' | 'areas' | 'plan';
-
-/** A setup that was left at its first plan resumes there, with its answers. */
-function startingPoint(role: string | undefined) {
-  const { records } = useApp.getState();
-  const template = findTemplate(records ? records.goal.roleTemplateId : role);
-  if (!records) return { template, isResumed: false, ...startingSetup(template) };
-  const areas = records.areas.map(({ name, hypothesis }) => ({ name, hypothesis }));
-  return { template, isResumed: true, goal: asTypedGoal(records.goal), areas };
-}
+const storedSetup = () => useApp.getState();
+const hasTypedAnything = () => storedSetup().records !== null || storedSetup().setupDraft !== undefined;
 
 export function SetupScreen() {
   const { role } = useLocalSearchParams<{ role?: string }>();
-  const [{ template, isResumed, ...start }] = useState(() => startingPoint(role));
-  const [step, setStep] = useState<Step>(isResumed ? 'plan' : 'goal');
+  const [start] = useState(() => setupStart(storedSetup().setupDraft, storedSetup().records, role));
+  const [isResumed] = useState(hasTypedAnything);
+  const [step, setStep] = useState(start.step);
+  const { roleTemplateId } = start;
+  const template = findTemplate(roleTemplateId);
   const goal = useForm({ resolver: zodResolver(goalForm), defaultValues: start.goal });
-  const areas = useForm({
-    resolver: zodResolver(areaListForm),
-    defaultValues: { areas: start.areas },
-  });
-  const { isDirty: isGoalEdited } = useFormState({ control: goal.control });
-  const { isDirty: areAreasEdited } = useFormState({ control: areas.control });
+  const areas = useForm({ resolver: zodResolver(areaListForm), defaultValues: { areas: start.areas } });
   const canGoBack = useApp((state) => canRedoSetup(state.records));
 
-  function show(next: Step) {
+  const saveDraft = useEffectEvent(() => keepTyping(step));
+  useEffect(() => {
+    const whenTyped = { formState: { values: true }, callback: () => saveDraft() };
+    const stops = [goal.subscribe(whenTyped), areas.subscribe(whenTyped)];
+    return () => stops.forEach((stop) => stop());
+  }, [goal, areas]);
+
+  // At the last step the records hold everything.
+  function keepTyping(at: SetupDraft['step']) {
+    saveSetupDraft(
+      at === 'plan' ? undefined : { step: at, roleTemplateId, goal: goal.getValues(), ...areas.getValues() },
+    );
+  }
+
+  function show(next: SetupDraft['step']) {
     clearMessage();
     setStep(next);
+    keepTyping(next);
   }
 
   async function back() {
+    if (hasRefusedTyping()) return;
     if (step !== 'goal') return show(step === 'plan' ? 'areas' : 'goal');
-    if ((isResumed || isGoalEdited || areAreasEdited) && !(await confirmDiscard())) return;
+    if (hasTypedAnything() && !(await confirmDiscard())) return;
     setSetup(null);
+    saveSetupDraft(undefined);
     router.dismissTo('/welcome');
   }
   useHardwareBack(canGoBack ? back : undefined);
 
   const toAreas = goal.handleSubmit(() => show('areas'));
   const toPlan = areas.handleSubmit((list) => {
-    setSetup({ goal: goalForm.parse(goal.getValues()), ...list, roleTemplateId: template?.id });
+    setSetup({ goal: goalForm.parse(goal.getValues()), ...list, roleTemplateId });
+    areas.reset({ areas: asTypedAreas(storedSetup().records?.areas ?? []) });
     show('plan');
   });
 

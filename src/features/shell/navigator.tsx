@@ -17,6 +17,7 @@ const AS_SHEET = {
 export function Navigator() {
   useAppLifecycle();
   const weekState = useApp((state) => state.records?.open.state);
+  const hasSetupDraft = useApp((state) => state.setupDraft !== undefined);
   const isSetUp = weekState !== undefined && weekState !== 'planning';
   const { page, ink, clay, line } = usePalette();
   const colors = {
@@ -39,16 +40,16 @@ export function Navigator() {
           <Stack.Screen name="outcome" options={AS_SHEET} />
           <Stack.Screen name="area" options={AS_SHEET} />
           <Stack.Screen name="plan" options={{ fullScreenGestureEnabled: false }} />
+          <Stack.Screen name="fill-in" options={{ animation: 'slide_from_bottom' }} />
           <Stack.Screen name="trends" />
           <Stack.Screen name="goal" />
           <Stack.Screen name="privacy" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={weekState === 'in_review'}>
+
           {/* A swipe from the edge would fight the sliders. */}
           <Stack.Screen name="review" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
         </Stack.Protected>
-        <Stack.Protected guard={weekState === undefined}>
+        <Stack.Protected guard={weekState === undefined && !hasSetupDraft}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>

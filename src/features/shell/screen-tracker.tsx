@@ -13,6 +13,7 @@ const SCREENS: Record<string, ScreenName> = {
   welcome: 'welcome',
   setup: 'setup',
   log: 'log',
+  'fill-in': 'fill_in',
   note: 'note',
   outcome: 'outcome',
   area: 'area',

@@ -8,19 +8,19 @@ import { SwipeRow } from '@/components/controls/swipe-row';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { TimelineItem } from '@/components/layout/timeline-item';
-import { showMessage } from '@/components/overlays/messages';
 import { confirm } from '@/components/overlays/questions';
 import { usePalette } from '@/components/theme/use-palette';
 import { dayHeading } from '@/domain/format/days';
 import { spokenTime, timeText } from '@/domain/format/durations';
-import { amountText } from '@/domain/format/numbers';
+import { amountText, countText } from '@/domain/format/numbers';
 import type { Day } from '@/domain/model/calendar';
 import type { FocusArea } from '@/domain/model/entities';
-import { findArea } from '@/domain/model/records';
-import { deleteEntry, putEntryBack, type Entry } from '@/domain/week/entries';
+import { findArea, type Entry } from '@/domain/model/records';
+import { deleteEntry, restoreEntries } from '@/domain/week/entries';
 import type { EntryListDay, EntryListItem } from '@/domain/week/entry-list';
 
 import { dispatch } from '../common/dispatch';
+import { undoableDeletions } from '../common/undo-deletions';
 
 type Context = { areas: FocusArea[]; unit: string; isClosed?: boolean };
 type Shown = { area?: FocusArea; title: string; amount?: string; text?: string; spoken: string };
@@ -50,12 +50,15 @@ function shownAs({ list, item }: Entry, { areas, unit }: Context): Shown {
   return { area, title: area?.name ?? '', amount: timeText(item.minutes), text: item.note, spoken };
 }
 
+const offerUndo = undoableDeletions<Entry>();
+
 function deleteWithUndo(entry: Entry) {
   if (!dispatch(deleteEntry, entry, 'delete_entry')) return;
-  showMessage(`${KINDS[entry.list].name} deleted.`, {
-    label: 'Undo',
-    onPress: () => dispatch(putEntryBack, entry),
-  });
+  offerUndo(
+    entry,
+    (count) => `${count === 1 ? KINDS[entry.list].name : countText(count, 'record')} deleted.`,
+    (entries) => dispatch(restoreEntries, entries),
+  );
 }
 
 async function deleteAfterAsking(entry: Entry) {
@@ -124,10 +127,10 @@ const EntryRow = memo(function EntryRow({ areas, unit, isClosed, ...entry }: Ent
   );
 });
 
-const DayHeading = ({ date, loggedMin, isLate, today }: EntryListDay & { today: Day }) => (
+const DayHeading = ({ date, loggedMin, today }: EntryListDay & { today: Day }) => (
   <View className="flex-row items-end justify-between gap-2 px-1 pb-1 pt-3">
     <Text role="heading" aria-level={3} variant="caption" tone="quiet" className="shrink">
-      {`${dayHeading(date, today)}${isLate ? ' · after this week' : ''}`}
+      {dayHeading(date, today)}
     </Text>
     {loggedMin > 0 && (
       <Text variant="caption" tone="quiet">

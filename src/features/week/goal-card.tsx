@@ -4,64 +4,99 @@ import { View } from 'react-native';
 
 import { loggedShares } from '@/components/charts/bars';
 import { TimeRing } from '@/components/charts/time-ring';
-import { Pressable } from '@/components/controls/pressable';
-import { Badge } from '@/components/display/badge';
-import { IconText } from '@/components/display/icon-text';
+import { Button } from '@/components/controls/button';
+import { tapHaptic } from '@/components/controls/haptics';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
-import { useIsCompact } from '@/components/theme/widths';
-import { numberText } from '@/domain/format/numbers';
+import { Grid } from '@/components/layout/grid';
+import { useIsCompact, useTextWidth } from '@/components/theme/widths';
+import { isBehindPace, paceOf } from '@/domain/history/pace';
 import type { Day } from '@/domain/model/calendar';
-import type { Goal } from '@/domain/model/entities';
 import type { Records } from '@/domain/model/records';
-import { hasBegun, isReviewDue } from '@/domain/week/dates';
-import { latestOutcome, type LatestOutcome } from '@/domain/week/latest-outcome';
+import { countOneMore } from '@/domain/week/entries';
+import { latestOutcome } from '@/domain/week/latest-outcome';
+import { currentWeek } from '@/domain/week/open-weeks';
+import { isWeeklyCount } from '@/domain/week/outcome';
 import { totalPlanned, weekTime } from '@/domain/week/totals';
 import { latestOutcomeText } from '@/domain/wording/outcome';
-import { calendarNote } from '@/domain/wording/week';
+import { paceText } from '@/domain/wording/pace';
 
+import { dispatch } from '../common/dispatch';
 import { OutcomeBadge } from '../common/outcome-badge';
-import { ReviewButton } from './review-button';
+import { TargetNotice } from '../common/target-notice';
 
-const GoalAndOutcome = ({ goal, ...latest }: LatestOutcome & { goal: Goal }) => (
-  <Pressable
-    accessibilityHint="Records an outcome"
-    onPress={() => router.navigate('/outcome')}
-    className="gap-2"
-  >
-    <Text variant="heading">{goal.title}</Text>
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <OutcomeBadge goal={goal} change={latest.reading?.change} label={latestOutcomeText(goal, latest)} />
-      {latest.isTargetReached ? (
-        <Badge tone="success" icon="award" label="Target reached" />
-      ) : (
-        goal.target !== undefined && <Text variant="detail">{`target ${numberText(goal.target)}`}</Text>
-      )}
-    </View>
-  </Pressable>
-);
+const RECORD_BUTTONS = [
+  { icon: 'activity', label: 'Outcome', spoken: 'Record outcome', path: '/outcome' },
+  { icon: 'edit-3', label: 'Note', spoken: 'Add change note', path: '/note' },
+  { icon: 'calendar', label: 'Fill in', spoken: 'Fill in the week', path: '/fill-in' },
+] as const;
+
+function RecordButtons() {
+  const hasRoomForIcons = useTextWidth() >= 290;
+  return (
+    <Grid cellWidth={80}>
+      {RECORD_BUTTONS.map(({ icon, label, spoken, path }) => (
+        <Button
+          key={path}
+          grow
+          variant="chip"
+          size="compact"
+          icon={hasRoomForIcons ? icon : undefined}
+          label={label}
+          aria-label={spoken}
+          onPress={() => router.navigate(path)}
+        />
+      ))}
+    </Grid>
+  );
+}
+
+const addOne = () => dispatch(countOneMore, undefined, 'record_outcome') && tapHaptic();
 
 export function GoalCard({ records, today }: { records: Records; today: Day }) {
-  const { goal, open } = records;
+  const { goal } = records;
   const isCompact = useIsCompact();
-  const note = calendarNote(records, today);
+  const week = currentWeek(records, today);
+  const latest = latestOutcome(records, today);
+  const { reading } = latest;
+  const pace = paceOf(records, today);
+  const paceLine = pace && pace.kind !== 'reached' && paceText(goal, pace);
+  const line = goal.resetsWeekly && latest.isTargetReached ? 'Target reached this week.' : paceLine;
   return (
-    <Card>
-      <View className={clsx('items-center gap-4', !isCompact && 'flex-row')}>
-        <TimeRing
-          shares={loggedShares(weekTime(records, open))}
-          plannedMin={totalPlanned(open.allocations)}
-        />
-        <View className={isCompact ? 'w-full' : 'flex-1'}>
-          <GoalAndOutcome goal={goal} {...latestOutcome(records, today)} />
+    <>
+      <Card isDense>
+        <View className={clsx('items-center gap-3', !isCompact && 'flex-row')}>
+          <TimeRing
+            shares={loggedShares(weekTime(records, week))}
+            plannedMin={totalPlanned(week.allocations)}
+          />
+          <View className={clsx('gap-1', isCompact ? 'w-full' : 'flex-1')}>
+            <Text variant="heading">{goal.title}</Text>
+            <View className="flex-row items-center justify-between gap-2">
+              <View className="shrink" aria-live="polite">
+                <OutcomeBadge
+                  goal={goal}
+                  change={reading?.change}
+                  isNeutral={reading && isBehindPace(pace, reading)}
+                  label={latestOutcomeText(goal, latest)}
+                />
+              </View>
+              {isWeeklyCount(goal, latest.entry?.value) && (
+                <Button
+                  variant="tonal"
+                  size="small"
+                  label="+1"
+                  aria-label={`+1 to ${goal.measureName}`}
+                  onPress={addOne}
+                />
+              )}
+            </View>
+            {!!line && <Text variant="detail">{line}</Text>}
+          </View>
         </View>
-      </View>
-      {!!note && <IconText icon="calendar">{note}</IconText>}
-      <ReviewButton
-        isStarted={open.state === 'in_review'}
-        isDue={isReviewDue(open, today)}
-        hasWeekBegun={hasBegun(open, today)}
-      />
-    </Card>
+        <RecordButtons />
+      </Card>
+      <TargetNotice goal={goal} pace={pace} />
+    </>
   );
 }

@@ -1,23 +1,27 @@
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { Grid } from '@/components/layout/grid';
 import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { ListScreen } from '@/components/screens/screen';
 import { spanText } from '@/domain/format/days';
-import { lastVerdict } from '@/domain/history/past-reviews';
-import { entryListOf } from '@/domain/week/entry-list';
-import { weekTime } from '@/domain/week/totals';
+import type { Day } from '@/domain/model/calendar';
+import { hasEntries, openWeeks, type Records } from '@/domain/model/records';
+import { hasBegun, isFarAhead } from '@/domain/week/dates';
+import { entryListOf, type EntryListItem } from '@/domain/week/entry-list';
+import { currentWeek, weekFor } from '@/domain/week/open-weeks';
+import { measureOf } from '@/domain/week/outcome';
 import { timingText } from '@/domain/wording/week';
 import { useToday } from '@/state/store';
 
 import { BackupReminder } from '../backup/backup-reminder';
 import { useRecords } from '../common/use-records';
-import { AreaCard } from './area-card';
+import { AreaRows } from './area-rows';
 import { EntryListRow } from './entry-list-row';
 import { GoalCard } from './goal-card';
+import { ReviewLine } from './review-line';
 
 const Title = ({ eyebrow }: { eyebrow: string }) => (
   <PageTitle eyebrow={eyebrow} title="This Week" takesFocus={false}>
@@ -25,45 +29,48 @@ const Title = ({ eyebrow }: { eyebrow: string }) => (
   </PageTitle>
 );
 
-const RecordButtons = () => (
-  <Grid cellWidth={155}>
-    <Button
-      grow
-      variant="outline"
-      size="small"
-      icon="activity"
-      label="Record outcome"
-      onPress={() => router.navigate('/outcome')}
-    />
-    <Button
-      grow
-      variant="outline"
-      size="small"
-      icon="edit-3"
-      label="Add change note"
-      onPress={() => router.navigate('/note')}
-    />
-  </Grid>
-);
-
 function Overview() {
   const records = useRecords();
   const today = useToday();
-  const { open } = records;
-  // The card under the finger is painted first. The ring follows.
+  const week = currentWeek(records, today);
+  // The row under the finger is painted first. The ring follows.
   const settled = useDeferredValue(records);
   return (
     <>
-      <Title eyebrow={`${spanText(open)} · ${timingText(open, today)}`} />
-      <GoalCard records={settled} today={today} />
-      {weekTime(records, open).map((time) => (
-        <AreaCard key={time.area.id} {...time} verdict={lastVerdict(records, time.area.id)} />
-      ))}
-      <RecordButtons />
+      <View className="gap-2">
+        <Title
+          eyebrow={`${spanText(week, isFarAhead(week, today) ? today : undefined)} · ${timingText(week, today)}`}
+        />
+        <GoalCard records={settled} today={today} />
+        <ReviewLine records={settled} today={today} />
+        <AreaRows records={records} week={week} />
+      </View>
       <BackupReminder closed={records.closed} />
       <SectionTitle>This week’s log</SectionTitle>
     </>
   );
+}
+
+type Row = EntryListItem | { key: string; title: string } | typeof EMPTY_ROW;
+
+const EMPTY_ROW = { key: 'empty', isEmpty: true };
+
+/** This week's entries, and then those of any other open week, which can still be edited. */
+function rowsOf(records: Records, today: Day): Row[] {
+  const current = currentWeek(records, today);
+  const others = openWeeks(records)
+    .filter((week) => week !== current && hasEntries(week))
+    .reverse();
+  return [
+    ...(hasEntries(current) ? entryListOf(current) : [EMPTY_ROW]),
+    ...others.flatMap((week) => [
+      {
+        key: week.id,
+        title: `${spanText(week, today)} · ${hasBegun(week, today) ? 'Still open' : 'Dated ahead'}`,
+      },
+      ...entryListOf(week),
+    ]),
+  ];
 }
 
 const NOTHING_RECORDED = (
@@ -77,20 +84,26 @@ const NOTHING_RECORDED = (
 
 export function ThisWeekScreen() {
   // The list is below the fold, so at launch and after a tap it waits until the cards have been painted.
-  const { goal, areas, open } = useDeferredValue(useRecords());
+  const records = useDeferredValue(useRecords());
   const isPainted = useDeferredValue(true, false);
   const today = useToday();
+
+  function renderRow({ item }: { item: Row }) {
+    if ('isEmpty' in item) return NOTHING_RECORDED;
+    if ('title' in item) return <SectionTitle>{item.title}</SectionTitle>;
+    const date = 'entry' in item ? item.entry.item.date : item.day.date;
+    const { measureUnit } = measureOf(records.goal, weekFor(records, date));
+    return <EntryListRow line={item} areas={records.areas} unit={measureUnit} today={today} />;
+  }
+
   return (
     <ListScreen
       isUnderTabBar
-      data={isPainted ? entryListOf(open) : []}
-      keyExtractor={(line) => line.key}
-      renderItem={({ item }) => (
-        <EntryListRow line={item} areas={areas} unit={goal.measureUnit} today={today} />
-      )}
+      data={isPainted ? rowsOf(records, today) : []}
+      keyExtractor={(row) => row.key}
+      renderItem={renderRow}
       // Rows further down would still be drawing when the first tap lands.
       windowSize={2}
-      whenEmpty={isPainted ? NOTHING_RECORDED : undefined}
     >
       <Overview />
     </ListScreen>

@@ -1,23 +1,24 @@
 import { useState } from 'react';
 
-import { successHaptic } from '@/components/controls/haptics';
+import { Button, IconButton } from '@/components/controls/button';
 import { SegmentedControl } from '@/components/controls/segmented-control';
 import { Notice } from '@/components/feedback/notice';
+import { Prompt } from '@/components/feedback/prompt';
 import { PageTitle } from '@/components/layout/page-title';
-import { showMessage } from '@/components/overlays/messages';
 import { confirm } from '@/components/overlays/questions';
 import { useHardwareBack } from '@/components/screens/hardware-back';
-import { StepButtons } from '@/components/screens/leaving';
+import { goBack, StepButtons } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
 import { confirmNextWeek } from '@/domain/confirm/close-week';
 import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
-import { movedMinutes } from '@/domain/plan/explanation';
-import { continuing, nextPlan, previewRows } from '@/domain/plan/next-plan';
-import { progressOf } from '@/domain/review/answers';
-import { nextWeekSpan } from '@/domain/week/dates';
+import { continuing, nextBudget, nextPlan, usualBudget } from '@/domain/plan/next-plan';
+import { bridgeBudget, setNextBudget } from '@/domain/plan/short-week';
+import { progressOf } from '@/domain/review/progress';
+import { hasBegun } from '@/domain/week/dates';
+import { weekToPlan } from '@/domain/week/review-day';
 import { totalPlanned } from '@/domain/week/totals';
-import { confirmNotes } from '@/domain/wording/week';
+import { bridgeNote, confirmNotes } from '@/domain/wording/week';
 import { useApp, useToday } from '@/state/store';
 import { useAccess } from '@/state/subscription';
 
@@ -26,8 +27,9 @@ import { useRecords } from '../common/use-records';
 import { ChoosePlanButtons, PlanCompare } from '../compare/plan-compare';
 import { withPlus } from '../paywall/gate';
 import { BudgetLine, confirmTotal } from '../plan/budget';
-import { ConfirmButton } from '../plan/confirm-button';
 import { addForNextWeek, NextPlanEditor } from '../plan/next-plan-editor';
+import { hasRefusedTyping } from '../plan/refused-typing';
+import { ShortWeekButton } from './short-week';
 
 async function askForAnArea() {
   const question = {
@@ -40,15 +42,16 @@ async function askForAnArea() {
 
 async function confirmPlan() {
   const { records } = useApp.getState();
-  if (records?.open.state !== 'in_review') return;
+  if (records?.open.state !== 'in_review' || hasRefusedTyping()) return;
   const plan = continuing(nextPlan(records));
   if (plan.length === 0) return askForAnArea();
-  if (!(await confirmTotal({ totalMin: totalPlanned(plan), budgetMin: records.goal.weeklyBudgetMin })))
-    return;
-  if (!dispatch(confirmNextWeek, undefined, 'confirm_week')) return;
-  successHaptic();
-  showMessage('Review saved. Your new week is ready.');
+  if (await confirmTotal({ totalMin: totalPlanned(plan), budgetMin: nextBudget(records) }))
+    dispatch(confirmNextWeek, undefined, 'confirm_week');
 }
+
+const unlessTypingRefused = (leave: () => void) => () => {
+  if (!hasRefusedTyping()) leave();
+};
 
 function ViewTabs({
   isComparing,
@@ -79,22 +82,31 @@ function ViewTabs({
 }
 
 function Title({ isComparing }: { isComparing: boolean }) {
-  const records = useRecords();
-  const span = nextWeekSpan(records, useToday());
-  // From the decisions alone: a title that rewrapped with each edit would move the slider under the finger.
-  const movedMin = movedMinutes(previewRows(records));
-  const planTitle = movedMin > 0 ? `${timeText(movedMin)} freed for what works` : 'Next week’s plan';
+  const today = useToday();
+  const week = weekToPlan(useRecords(), today);
+  const name = hasBegun(week, today) ? 'This week' : 'Next week';
   return (
     <PageTitle
-      eyebrow={`Next week · ${spanText(span)}`}
-      title={isComparing ? 'Same hours, two ways' : planTitle}
-    />
+      eyebrow={`${name} · ${spanText(week, today)}`}
+      title={isComparing ? 'Same hours, two ways' : `${name}’s plan`}
+    >
+      <IconButton
+        icon="x"
+        label="Close the review"
+        accessibilityHint="Your answers are kept"
+        onPress={unlessTypingRefused(goBack)}
+      />
+    </PageTitle>
   );
 }
 
 function Notices({ onSeeDraft }: { onSeeDraft: () => void }) {
   const records = useRecords();
-  const notes = confirmNotes(records, useToday());
+  const today = useToday();
+  const notes = confirmNotes(records, today);
+  const week = weekToPlan(records, today);
+  const bridge = bridgeNote(week);
+  const bridgeMin = bridgeBudget(records, week);
   return (
     <>
       {progressOf(records).draft?.applied === false && (
@@ -105,6 +117,13 @@ function Notices({ onSeeDraft }: { onSeeDraft: () => void }) {
           actions={[{ label: 'See it', onPress: onSeeDraft }]}
         />
       )}
+      {!!bridge && bridgeMin !== nextBudget(records) && !progressOf(records).shortWeek && (
+        <Prompt
+          message={bridge}
+          label={`Plan ${timeText(bridgeMin)}`}
+          onPress={() => dispatch(setNextBudget, bridgeMin)}
+        />
+      )}
       {notes.length > 0 && <Notice icon="calendar" message={notes.join(' ')} />}
     </>
   );
@@ -112,7 +131,11 @@ function Notices({ onSeeDraft }: { onSeeDraft: () => void }) {
 
 function RunningTotal() {
   const records = useRecords();
-  return <BudgetLine totalMin={totalPlanned(nextPlan(records))} budgetMin={records.goal.weeklyBudgetMin} />;
+  return (
+    <BudgetLine totalMin={totalPlanned(nextPlan(records))} budgetMin={nextBudget(records)}>
+      <ShortWeekButton budgetMin={nextBudget(records)} usualMin={usualBudget(records)} />
+    </BudgetLine>
+  );
 }
 
 /** Each part reads the records itself, so that an edit does not redraw the frame around it. */
@@ -120,15 +143,18 @@ export function NextWeekStep({ onBack }: { onBack: () => void }) {
   const isLocked = useAccess() !== 'subscribed';
   const [wantsToCompare, setComparing] = useState(false);
   const isComparing = wantsToCompare && !isLocked;
-  useHardwareBack(isComparing ? () => setComparing(false) : onBack);
+  const showView = (wanted: boolean) => hasRefusedTyping() || setComparing(wanted);
+  const back = unlessTypingRefused(onBack);
+  useHardwareBack(isComparing ? () => showView(false) : back);
 
   const footer = isComparing ? (
     <ChoosePlanButtons onDone={() => setComparing(false)} />
   ) : (
     <>
       <RunningTotal />
-      <StepButtons onBack={onBack}>
-        <ConfirmButton label="Confirm next week" onPress={confirmPlan} />
+      <StepButtons onBack={back}>
+        {' '}
+        <Button grow label="Confirm next week" onPress={confirmPlan} />
       </StepButtons>
     </>
   );
@@ -136,8 +162,8 @@ export function NextWeekStep({ onBack }: { onBack: () => void }) {
   return (
     <Screen page={isComparing ? 'compare' : 'plan'} footer={footer}>
       <Title isComparing={isComparing} />
-      <ViewTabs isComparing={isComparing} isLocked={isLocked} onChange={setComparing} />
-      {!isComparing && <Notices onSeeDraft={onBack} />}
+      <ViewTabs isComparing={isComparing} isLocked={isLocked} onChange={showView} />
+      {!isComparing && <Notices onSeeDraft={back} />}
       {isComparing ? <PlanCompare /> : <NextPlanEditor />}
     </Screen>
   );

@@ -5,39 +5,49 @@ import { FormField } from '@/components/fields/form-field';
 import { KEYPADS } from '@/components/fields/text-field';
 import { dayText, spanText } from '@/domain/format/days';
 import { amountText, editableNumber } from '@/domain/format/numbers';
-import { outcomeForm } from '@/domain/input/forms';
-import { earlierDay } from '@/domain/model/calendar';
-import { nextWeekSpan } from '@/domain/week/dates';
+import { isDay, outcomeForm } from '@/domain/input/forms';
+import type { Day } from '@/domain/model/calendar';
 import { saveOutcome } from '@/domain/week/entries';
-import { newestOutcome } from '@/domain/week/outcome';
+import { weekFor } from '@/domain/week/open-weeks';
+import { measureOf, newestOutcome } from '@/domain/week/outcome';
 
 import { amountHint } from '../common/input-hints';
 import { EntrySheet, useEntryParams } from './entry-sheet';
+import { queryOutcome } from './queries';
 
 export function OutcomeSheet() {
   const { records, entry, date, params } = useEntryParams('outcomeEntries');
-  const { measureName, measureUnit } = entry?.formerMeasure ?? records.goal;
-  const last = entry ? undefined : newestOutcome(records);
+  const { goal } = records;
+  const measureOn = (day: Day) => entry?.formerMeasure ?? measureOf(goal, weekFor(records, day));
   const form = useForm({
-    resolver: zodResolver(outcomeForm(measureUnit)),
+    resolver: zodResolver(outcomeForm(measureOn(date).measureUnit)),
     defaultValues: { value: editableNumber(entry?.value), date },
   });
+  const picked = useWatch({ control: form.control, name: 'date' });
+  const day = isDay(picked) ? picked : date;
+  const week = params.closedWeekFor(day) ?? weekFor(records, day);
+  const { measureName, measureUnit } = measureOn(day);
+  const last = entry || measureName !== goal.measureName ? undefined : newestOutcome(records, params.today);
 
-  const day = earlierDay(useWatch({ control: form.control, name: 'date' }), params.today);
-  const week = day > records.open.endDate ? nextWeekSpan(records, day) : records.open;
+  async function query(outcome: { date: Day; value: number }) {
+    if (entry?.formerMeasure || outcome.value === entry?.value) return outcome;
+    const value = await queryOutcome(records, { ...outcome, id: entry?.id }, form.getValues('value'));
+    return value === undefined ? undefined : { ...outcome, value };
+  }
 
   return (
     <EntrySheet
       title={entry ? 'Edit outcome' : 'Record outcome'}
       lead={
-        records.goal.resetsWeekly
-          ? `Enter the total so far this week, ${spanText(week)}.`
+        goal.resetsWeekly
+          ? `Enter the total so far for ${spanText(week)}.`
           : 'Enter where the number stands, not how much it changed.'
       }
       params={params}
       form={form}
       command={saveOutcome}
       action="record_outcome"
+      query={query}
     >
       {(save) => (
         <FormField

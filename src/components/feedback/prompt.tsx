@@ -1,0 +1,36 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { Button } from '../controls/button';
+import type { IconName } from '../display/icon';
+import { Text } from '../display/text';
+
+type Props = {
+  message?: string;
+  label: string;
+  iconAfter?: IconName;
+  isQuiet?: boolean;
+  onPress: () => void;
+};
+
+/** One line that offers one thing to do. */
+export const Prompt = ({ message, isQuiet, ...action }: Props) => (
+  <View
+    className={clsx(
+      'flex-row flex-wrap items-center rounded-button px-1',
+      message ? 'justify-end' : 'justify-center',
+      isQuiet ? 'bg-card' : 'bg-clay-wash',
+    )}
+  >
+    {!!message && (
+      <Text
+        variant="detail"
+        tone={isQuiet ? 'quiet' : 'ink'}
+        className="shrink grow basis-[130px] py-0.5 pl-3"
+      >
+        {message}
+      </Text>
+    )}
+    <Button variant="link" size="small" {...action} />
+  </View>
+);

@@ -1,0 +1,53 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { dayHeading, weekdayText } from '@/domain/format/days';
+import { DAYS_IN_WEEK, type Day } from '@/domain/model/calendar';
+
+import { Pressable } from '../controls/pressable';
+import { Text } from '../display/text';
+import { useTextScale } from '../theme/text-scale';
+import { useTextWidth } from '../theme/widths';
+
+const LEAST_CELL_WIDTH = 48;
+// A card's padding, which the strip has no need of.
+const EXTRA_WIDTH = 36;
+
+export type StripDay = { day: Day; detail: string; spokenDetail?: string; isDisabled?: boolean };
+
+type Props = { days: StripDay[]; today: Day; value: Day; onChange: (day: Day) => void };
+
+/** A row of days to pick from. It wraps into even rows where they would be too narrow to tap. */
+export function DayStrip({ days, today, value, onChange }: Props) {
+  const fitting = Math.floor((useTextWidth() + EXTRA_WIDTH / useTextScale()) / LEAST_CELL_WIDTH);
+  const count = Math.max(days.length, Math.min(fitting, DAYS_IN_WEEK));
+  const width = `${99.99 / Math.ceil(count / Math.ceil(count / fitting))}%` as const;
+  return (
+    <View role="radiogroup" aria-label="Day" className="-m-0.5 flex-row flex-wrap">
+      {days.map(({ day, detail, spokenDetail, isDisabled }) => (
+        <View key={day} className="flex-row p-0.5" style={{ width }}>
+          <Pressable
+            grow
+            role="radio"
+            aria-checked={day === value}
+            aria-label={[dayHeading(day, today), spokenDetail].filter(Boolean).join(', ')}
+            disabled={isDisabled}
+            onPress={() => onChange(day)}
+            className={clsx(
+              'items-center justify-center rounded-control py-2',
+              day === value ? 'bg-ink' : 'bg-sunken',
+              isDisabled && 'opacity-40',
+            )}
+          >
+            <Text variant="caption" tone={day === value ? 'page' : 'ink'}>
+              {day === today ? 'Today' : weekdayText(day)}
+            </Text>
+            <Text variant="small" tone={day === value ? 'page' : 'quiet'} className="text-center">
+              {detail}
+            </Text>
+          </Pressable>
+        </View>
+      ))}
+    </View>
+  );
+}

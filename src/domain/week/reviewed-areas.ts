@@ -1,0 +1,18 @@
+import type { FocusArea } from '../model/entities';
+import { activeAreas, rowFor, type Records } from '../model/records';
+import { tookPart } from './totals';
+
+/** Active areas that were added or brought back only after the week reviewed, and so are not rated in it. */
+export function satOutAreas(records: Records): FocusArea[] {
+  const { open, otherOpen } = records;
+  const isInReview = (area: FocusArea) =>
+    tookPart(open, area) || rowFor(open.review?.progress?.answers, area.id);
+  return activeAreas(records).filter(
+    (area) => !isInReview(area) && otherOpen.some((week) => tookPart(week, area)),
+  );
+}
+
+export function reviewedAreas(records: Records): FocusArea[] {
+  const satOut = satOutAreas(records);
+  return activeAreas(records).filter((area) => !satOut.includes(area));
+}

@@ -1,0 +1,32 @@
+import { amountText, figureText } from '../format/numbers';
+import type { Pace } from '../history/pace';
+import type { Goal } from '../model/entities';
+
+/** A rate is not exact, so it gets two digits, or whole units from ten on. */
+const rateText = (rate: number, unit: string) =>
+  figureText(rate >= 10 ? Math.round(rate) : Number(rate.toPrecision(2)), unit);
+
+function latelyText(goal: Goal, perWeek: number, isAfterNeed: boolean): string {
+  if (perWeek === 0) return 'No change lately.';
+  const rate = `${rateText(Math.abs(perWeek), goal.measureUnit)}${isAfterNeed ? '' : ' a week'}`;
+  return perWeek > 0 ? `Lately ${rate}.` : `Lately ${goal.lowerIsBetter ? 'up' : 'down'} ${rate}.`;
+}
+
+/** "19 to go. Needs 4 a week. Lately 3." */
+export function paceText(goal: Goal, pace: Pace): string {
+  const unit = goal.measureUnit;
+  if (pace.kind === 'reached') return `You reached your target of ${amountText(pace.target, unit)}.`;
+  if (pace.kind === 'weekly') {
+    const { metCount, weekCount } = pace;
+    if (weekCount === 1) return `Target ${metCount ? 'met' : 'not met'} in your latest week.`;
+    return `Target met in ${metCount} of your last ${weekCount} weeks.`;
+  }
+  const { left, neededPerWeek, latelyPerWeek } = pace;
+  return [
+    `${figureText(left, unit)} to go.`,
+    neededPerWeek !== undefined && `Needs ${rateText(neededPerWeek, unit)} a week.`,
+    latelyPerWeek !== undefined && latelyText(goal, latelyPerWeek, neededPerWeek !== undefined),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

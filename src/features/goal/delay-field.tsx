@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/button';
+import { RadioGroup } from '@/components/controls/radio-group';
+import { FieldLabel } from '@/components/fields/text-field';
+import { DELAYS, type FocusArea } from '@/domain/model/entities';
+import { delayText } from '@/domain/wording/evidence';
+
+const OPTIONS = DELAYS.map((value) => ({
+  value,
+  label: value === 0 ? 'None' : String(value),
+  spoken: value === 0 ? 'The same week' : delayText(value),
+}));
+
+type Props = { value: FocusArea['delayWeeks']; onChange: (weeks: FocusArea['delayWeeks']) => void };
+
+/** When a guess should show results. It is one link until it is wanted. */
+export function DelayField({ value = 0, onChange }: Props) {
+  const [isOpen, setOpen] = useState(value > 0);
+  if (!isOpen) {
+    return (
+      <View className="-my-2 items-start">
+        <Button
+          variant="link"
+          size="compact"
+          icon="clock"
+          label="Results take a while?"
+          onPress={() => setOpen(true)}
+        />
+      </View>
+    );
+  }
+  return (
+    <FieldLabel label="Weeks before results should show">
+      <RadioGroup
+        label="Weeks before results should show"
+        options={OPTIONS}
+        cellWidth={50}
+        value={value}
+        onChange={onChange}
+      />
+    </FieldLabel>
+  );
+}
