@@ -10,6 +10,7 @@ import { TODAY } from './support/app';
 import { watchTraffic } from './support/backend';
 import { asFile } from './support/files';
 import { atStep, crowdedWeeks, firstWeek, salesWeeks } from './support/samples';
+import { countInput } from './support/taps';
 import { expect, test } from './support/test';
 
 const PATTERN_LABEL = /Moved together|Moved opposite|No clear pattern/;
@@ -46,14 +47,14 @@ test('acceptance 3: two quick logs make an hour and two entries', async ({ relea
 
 test('acceptance 4: a first review with no outcome closes the week, in 17 taps', async ({ release: app }) => {
   await app.launch(firstWeek());
-  await app.page.evaluate(() =>
-    addEventListener('pointerup', () => (window.taps = (window.taps ?? 0) + 1), true),
-  );
+  const counts = await countInput(app);
   await app.reviewToPlan('Keep', 'Keep', 'Keep');
   await app.tap('Confirm next week');
 
+  await expect(app.heading('Your plan carries on')).toBeVisible();
+  expect(await counts()).toEqual({ taps: 17, typed: 0 });
+  await app.tap('Done');
   await expect(app.text('11–17 Jan · Starts in 4 days')).toBeVisible();
-  expect(await app.page.evaluate(() => window.taps)).toBe(17);
   expect((await app.saved()).records).toMatchObject({
     closed: [{ state: 'closed', review: { evidenceText: expect.stringContaining('No previous week yet') } }],
     open: { state: 'active' },
@@ -80,9 +81,10 @@ test('acceptance 6: offline, the draft fails, the review finishes and the draft 
   await app.reply('Send and draft');
   await expect(app.alert(DRAFT_UNAVAILABLE)).toBeVisible();
 
-  await app.tap('Next', 'Take all hints', 'Plan next week', 'Confirm next week', 'Start review');
+  await app.tap('Next', 'Take all hints', 'Plan next week', 'Confirm next week', 'Done', 'Start review');
   await app.reply('Review it anyway');
   await app.tap('AI draft');
+  await app.reply('Send and draft');
   await expect(app.alert(DRAFT_UNAVAILABLE)).toBeVisible();
   expect(await app.saved()).toMatchObject({
     records: { closed: [{ review: { aiDraftStatus: 'failed' } }] },
@@ -109,7 +111,7 @@ test('acceptance 8: a subscriber makes plans A and B and chooses B', async ({ ap
     ...Array(4).fill('More time for Social posts in plan B'),
   );
   await expect(app.card('Referral asks')).toContainText('1h 15m less in B');
-  await app.tap('Use plan B', 'Confirm next week');
+  await app.tap('Use plan B', 'Confirm next week', 'Done');
   await expect(app.heading('This Week')).toBeVisible();
 
   const { allocations, comparison } = (await app.saved()).records.open;
@@ -172,7 +174,7 @@ test('acceptance 11: with analytics off, no request leaves the app', async ({ ap
   await app.visit('/');
   await app.tap('+15 minutes on Social posts');
   await app.reviewToPlan('Stop', 'Grow', 'Keep');
-  await app.tap('Confirm next week');
+  await app.tap('Confirm next week', 'Done');
   await app.tab('Playbook').click();
   await app.settle();
   expect(traffic).toEqual([]);

@@ -11,7 +11,7 @@ function layoutFaults() {
   const name = (element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
   const controls = [
     ...document.querySelectorAll(
-      'button, a, input, textarea, [role=radio], [role=tab], [role=switch], [role=slider], [role=link]',
+      'button, a, input, textarea, [role=radio], [role=checkbox], [role=tab], [role=switch], [role=slider], [role=link]',
     ),
   ];
   const texts = [...document.body.querySelectorAll('*')].filter((element) =>
@@ -76,7 +76,7 @@ test.describe('on a small phone', () => {
     await app.launch(crowdedWeeks());
     await app.tap(/^\+15 minutes on Kunden/, /^\+30 minutes on Kunden/, /^\+60 minutes on Kunden/);
     await app.reviewToPlan('Stop', 'Keep', 'Test', 'Grow', 'Keep');
-    await app.tap('Confirm next week');
+    await app.tap('Confirm next week', 'Done');
     await expect(app.heading('This Week')).toBeVisible();
     const { timeLogs, review } = (await app.saved()).records.closed.at(-1);
     expect([timeLogs.length, ...review.perAreaJson.map((area) => area.decision)]).toEqual([
@@ -133,6 +133,7 @@ test('a whole review can be done by keyboard alone', async ({ release: app, page
     /^Grow/,
     'Plan next week',
     'Confirm next week',
+    'Done',
   ]) {
     if (typeof step === 'string') await press(app.button(step));
     else for (const place of [0, 1, 2]) await press(app.radio(step).nth(place), 'Space');

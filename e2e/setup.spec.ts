@@ -54,3 +54,45 @@ test('a setup killed at its first plan resumes there, and can still go back', as
   await expect(app.card('Customer calls')).toBeVisible();
   await expect(app.text('2 of 7 days')).toBeVisible();
 });
+
+test('what is typed in the first two steps survives a restart', async ({ release: app }) => {
+  await app.launch();
+  await app.tap(/^Sales/);
+  await app.field('Target').fill('40');
+  await app.tap('Add a target date');
+  await app.visit('/');
+  await expect(app.field('Target')).toHaveValue('40');
+
+  await app.tap('Choose focus areas');
+  await app.field('Name').first().fill('Trade shows');
+  await app.button('Results take a while?').first().click();
+  await app.radio('2 weeks later').click();
+  await app.visit('/');
+  await app.tap('Plan the week', 'Confirm first week');
+  await expect(app.card('Trade shows')).toBeVisible();
+  const { goal, areas } = (await app.saved()).records;
+  expect([goal.target, goal.targetDate, areas[0].delayWeeks]).toEqual([40, '2027-04-08', 2]);
+});
+
+test('hours stay with their areas when one is replaced', async ({ release: app }) => {
+  await app.launch();
+  await app.tap(/^Sales/, 'Choose focus areas', 'Plan the week');
+  await app.field('Time for Cold outreach').fill('3h');
+  await app.field('Time for Referral asks').fill('5h');
+  await app.tap(
+    'Back',
+    'Remove focus area 1',
+    'Remove focus area 1',
+    'Undo',
+    'Remove focus area 1',
+    'Add a focus area',
+  );
+  await app.field('Name').last().fill('Events');
+  await app.tap('Plan the week');
+  for (const [name, time] of [
+    ['Referral asks', '5h'],
+    ['Social posts', '2h'],
+    ['Events', '3h'],
+  ])
+    await expect(app.field(`Time for ${name}`)).toHaveValue(time);
+});

@@ -10,14 +10,16 @@ const STEPS = 150;
 const TYPED = ['45', '1:30', '4,5', '', 'New idea', '<i>"x"</i> 🙂', '9'.repeat(30), 'long '.repeat(120)];
 // What moves the story on is tapped more often than the rest.
 const ONWARD =
-  /^(Next|Save|Start review|Continue review|Take all hints|Move .* freed|Plan next week|Confirm|Review it anyway|Discard|Subscribe)/;
+  /^(Next|Save|Done|Start review|Continue review|Take all hints|Move .* freed|Plan next week|Confirm|Review it anyway|Discard|Subscribe)/;
 const DESTRUCTIVE = /^(Delete|Undo \d|Restore a backup|Developer tools)/;
 
 /** Runs in the page: the controls of whatever is in front. */
 function controlsInFront() {
   const front = [...document.querySelectorAll('[aria-modal=true]:not([inert])')].at(-1) ?? document;
   window.controls = [
-    ...front.querySelectorAll('button, input:not([type]), textarea, [role=radio], [role=tab], [role=switch]'),
+    ...front.querySelectorAll(
+      'button, input:not([type]), textarea, [role=radio], [role=checkbox], [role=tab], [role=switch]',
+    ),
   ].filter(
     (control) =>
       control.checkVisibility() && !control.disabled && !control.closest('[inert], [aria-hidden=true]'),
@@ -93,6 +95,8 @@ const ROUTES = [
     '/plan',
     '/log?id=gone',
     '/note',
+    '/fill-in?within=review',
+    '/log?day=soon',
     '/outcome?within=review',
     '/area?starting=nextWeek',
   ],

@@ -1,5 +1,5 @@
 import { App } from '../support/app';
-import { atStep, subscribed } from '../support/samples';
+import { asOf, atStep, subscribed } from '../support/samples';
 
 export const on =
   (story, path, then?: (app: App) => unknown, options = {}) =>
@@ -12,3 +12,9 @@ export const PLUS = { settings: subscribed() };
 
 export const review = (step, story?, then?, options?) =>
   on(() => atStep(step, story?.()), '/review', then, options);
+
+/** A story on its own day, rather than on `TODAY`. */
+export const onItsDay =
+  (story, path = '/', then?: (app: App) => unknown) =>
+  (app: App) =>
+    on(null, path, then, asOf(story(), path))(app);

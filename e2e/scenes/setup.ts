@@ -1,4 +1,4 @@
-import { afterReview, salesWeeks } from '../support/samples';
+import { afterReview, salesWeeks, twelfthWeek } from '../support/samples';
 import { on } from './launch';
 
 export const SETUP_SCENES = {
@@ -13,4 +13,6 @@ export const SETUP_SCENES = {
   'setup-plan': on(null, '/', (app) => app.tap(/^Sales/, 'Choose focus areas', 'Plan the week')),
   'area-sheet': on(afterReview, '/area', (app) => app.field('Name').fill('cold outreach')),
   goal: on(salesWeeks, '/goal'),
+  'goal-dated': on(twelfthWeek, '/goal'),
+  'area-sheet-delay': on(salesWeeks, '/area', (app) => app.tap('Results take a while?')),
 };

@@ -1,3 +1,5 @@
+import { tickAction } from '@/domain/history/actions';
+import { lastVerdict } from '@/domain/history/past-reviews';
 import { shiftDay } from '@/domain/model/calendar';
 import { activeAreas } from '@/domain/model/records';
 import { receiveDraft } from '@/domain/review/draft';
@@ -127,3 +129,67 @@ export const oneArea = () => Story.setUp('2027-01-04', { areas: [{ name: 'Writin
 export const afterReview = () => answered().confirm();
 
 export const crowdedReview = () => answered(crowdedWeeks());
+
+/** Week 12, with a dated target, Social posts at the end of a two-week test and little of its time used. */
+export function twelfthWeek(areas?) {
+  const story = Story.setUp('2026-10-19', { baseline: 2, target: 50, targetDate: '2027-02-14', areas });
+  const places = story.records.areas.map((_, place) => place);
+  let meetings = 2;
+  for (let week = 1; ; week += 1) {
+    const referralMin = [60, 180, 90, 240, 120, 210, 75, 150][week % 8];
+    meetings += Math.round(referralMin / 60);
+    story.on(week < 12 ? story.records.open.endDate : TODAY).outcome(meetings);
+    for (const place of places)
+      story.log(place, [200 + 15 * (week % 3), referralMin, 150 - 10 * week][place] ?? 30);
+    if (week === 12) break;
+
+    story.decide().answer(0, { action: 'Try a shorter first email' });
+    if (places.length > 2) {
+      story.answer(1, {
+        impact: week < 10 ? 4 : 5,
+        hypothesisCheck: 'held',
+        decision: week < 10 ? 'keep' : 'grow',
+        action: 'Ask three customers for an intro',
+      });
+      story.answer(
+        2,
+        week < 10
+          ? { impact: week < 8 ? 3 : 2 }
+          : { impact: 1, decision: 'test', testWeeks: 2, action: 'Keep if a post brings one meeting' },
+      );
+    }
+    story.confirm();
+  }
+  return story
+    .do(tickAction, { areaId: story.areaId(0), isDone: true })
+    .do(saveChangeNote, {
+      areaId: story.areaId(places.at(-2) ?? 0),
+      date: TODAY,
+      text: 'Three intros after one onboarding call',
+    });
+}
+
+/** Steps 3 and 4 answered as in the review before, and nothing decided. */
+export function rated(story = twelfthWeek()) {
+  story.records.areas.forEach(({ id }, place) => {
+    const { impact = 3, hypothesisCheck = 'partly' } = lastVerdict(story.records, id) ?? {};
+    story.answer(place, { impact, hypothesisCheck });
+  });
+  return story;
+}
+
+export const FIVE_AREAS = [
+  'Cold outreach',
+  'Referral asks',
+  'Social posts',
+  'Event follow-ups',
+  'Case studies',
+].map((name) => ({ name, hypothesis: '' }));
+
+export const WORLD_AREAS = ['新規顧客への訪問', 'مكالمات العملاء', '🎙️ Podcast 🚀'].map((name) => ({
+  name,
+  hypothesis: name,
+}));
+
+/** What `App.launch` needs to open a story on its own day. */
+export const asOf = ({ records, today }, path = '/') => ({ records, path, now: `${today}T15:00Z` });

@@ -2,6 +2,7 @@ import { AI_SCENES } from '../scenes/ai';
 import { COMPARE_SCENES } from '../scenes/compare';
 import { DATA_SCENES } from '../scenes/data';
 import { EVIDENCE_SCENES } from '../scenes/evidence';
+import { HISTORY_SCENES } from '../scenes/history';
 import { PLAN_SCENES } from '../scenes/plan';
 import { PLAYBOOK_SCENES } from '../scenes/playbook';
 import { REVIEW_SCENES } from '../scenes/review';
@@ -14,6 +15,7 @@ export const SCENES = {
   ...SETUP_SCENES,
   ...EVIDENCE_SCENES,
   ...REVIEW_SCENES,
+  ...HISTORY_SCENES,
   ...WEEK_SCENES,
   ...AI_SCENES,
   ...PLAN_SCENES,

@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { Text } from '../display/text';
 import { usePalette } from '../theme/use-palette';
+import { useGuardedTouch } from './double-tap';
 import { Pressable } from './pressable';
 import type { RadioGroupProps } from './radio-group';
 
@@ -18,6 +19,7 @@ export function StepSlider<Value>({
   onChange,
 }: RadioGroupProps<Value> & { colour: string }) {
   const { line, quiet, card } = usePalette();
+  const { key, wrapperProps } = useGuardedTouch();
   const place = options.findIndex((option) => option.value === value);
   function slideTo(position: number) {
     const option = options[Math.round(position)];
@@ -27,8 +29,9 @@ export function StepSlider<Value>({
   return (
     <View className="-my-2">
       {/* Keyboards and screen readers use the stops, which say the same. */}
-      <View aria-hidden style={{ paddingHorizontal: `${50 / options.length}%` }}>
+      <View aria-hidden {...wrapperProps} style={{ paddingHorizontal: `${50 / options.length}%` }}>
         <Slider
+          key={key}
           style={{ height: 44, marginHorizontal: -THUMB_INSET }}
           minimumValue={0}
           maximumValue={options.length - 1}
