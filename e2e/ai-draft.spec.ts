@@ -4,19 +4,23 @@ import { DISCLAIMER } from '@/domain/wording/evidence';
 import { sharedBackend } from '@dev/backend/local-backend';
 import { standInControl } from '@dev/backend/stand-in-model';
 
+import { AI_FUNCTION, CONSENTED, OVER_LIMIT } from './support/ai';
 import { TODAY } from './support/app';
 import { needsBackend, watchTraffic } from './support/backend';
-import { atStep, firstWeek, salesWeeks } from './support/samples';
+import { atStep, drafted, firstWeek, salesWeeks } from './support/samples';
 import { expect, test } from './support/test';
 
 // The stand-in model has one behaviour at a time.
 test.describe.configure({ mode: 'default' });
 
-const FUNCTION = '**/functions/v1/ai-draft';
-const CONSENTED = { aiConsentAt: `${TODAY}T09:00:00Z` };
+const SUBSCRIBER = { settings: CONSENTED, store: { subscribed: true } };
+const DRAFTED = 'Steps 3 to 6 are drafted';
+const STALE = 'figures have changed since this draft';
+const CONFIRM = /^Confirm/;
+
 const model = () => standInControl(sharedBackend());
 
-const story = firstWeek().changeGoal({ title: 'MARKER title' });
+const story = firstWeek().changeGoal({ title: 'MARKER title' }).outcome(3);
 story.do(saveLog, { areaId: story.areaId(0), minutes: 90, date: TODAY, note: 'MARKER note' });
 const { records } = atStep(
   'impact',
@@ -24,6 +28,17 @@ const { records } = atStep(
 );
 
 const openReview = (app, settings = CONSENTED) => app.launch({ records, settings, path: '/review' });
+
+async function saveOutcomeSheet(app, value) {
+  const field = app.page.getByRole('dialog').getByRole('textbox').first();
+  await field.fill(value);
+  await app.reply(/^Save/);
+}
+
+async function confirmedReview(app) {
+  await expect(app.button(CONFIRM)).toBeHidden();
+  return (await app.saved()).records.closed.at(-1).review;
+}
 
 async function expectNothingLost(app, aiDraftStatus = 'failed') {
   await expect(app.alert(DRAFT_UNAVAILABLE)).toBeVisible({ visible: aiDraftStatus === 'failed' });
@@ -68,7 +83,7 @@ test.describe('with the local backend', () => {
     await expect(app.card('AI summary')).toBeVisible();
     await expect(app.text(DISCLAIMER)).toBeVisible();
     await app.tap('Next');
-    await app.button('Use').last().click();
+    await app.button(/^Use/).last().click();
     await expect(app.field('Action for Cold outreach')).not.toHaveValue('My own words');
     await app.field('Action for Referral asks').fill('Ask on Friday');
     await app.toPlan();
@@ -86,6 +101,130 @@ test.describe('with the local backend', () => {
       ],
     });
   });
+
+  test('a suggestion gives its reason, and its action is not saved under another decision', async ({
+    app,
+  }) => {
+    await app.launch({ records: atStep('impact', salesWeeks()).records, ...SUBSCRIBER, path: '/review' });
+    await app.tap('AI draft');
+    await expect(app.text(DRAFTED)).toBeVisible();
+    await app.tap('Next', 'Next', 'Next');
+    await expect(app.text('rated it 2 or less in 5 reviews running')).toBeVisible();
+    const action = app.card('Social posts').getByRole('textbox');
+    await expect(action).toHaveValue(/^Hold Social posts/);
+
+    await app.radio(/^Stop/, app.card('Social posts')).click();
+    await expect(action).toHaveValue('');
+    await app.toPlan();
+    await app.tap(CONFIRM);
+
+    const [stopped, , overruled] = (await confirmedReview(app)).perAreaJson;
+    expect(stopped).toMatchObject({ decision: 'stop', reason: expect.stringContaining('5 reviews running') });
+    expect([overruled.decision, overruled.action, overruled.reason]).toEqual(['stop', '', undefined]);
+  });
+
+  test('the outcome is asked for before the free draft is spent', async ({ app }) => {
+    await app.launch({
+      records: atStep('impact', firstWeek()).records,
+      settings: CONSENTED,
+      path: '/review',
+    });
+    await app.tap('AI draft');
+    await app.reply('Record it first');
+    expect(await model().requests()).toEqual([]);
+    await saveOutcomeSheet(app, '3');
+
+    await app.tap('AI draft');
+    await expect(app.text(DRAFTED)).toBeVisible();
+    await app.tap('Next', 'Next');
+    await expect(app.card('AI summary')).toContainText('stands at 3');
+  });
+
+  test('a draft made before the outcome says so, and its summary is not kept', async ({ app }) => {
+    await app.launch({ records: atStep('outcome', firstWeek()).records, path: '/review' });
+    await app.tap('AI draft');
+    await app.reply('Send and draft');
+    await expect(app.text(DRAFTED)).toBeVisible();
+    await app.tap(/^Record/);
+    await saveOutcomeSheet(app, '3');
+
+    await expect(app.text(STALE)).toBeVisible();
+    await expect(app.button('Draft again')).toBeHidden();
+    await app.tap('Next', 'Next', 'Next', 'Next');
+    await expect(app.text(DISCLAIMER)).toBeVisible();
+    await expect(app.card('AI summary')).toBeHidden();
+    await app.tap('Next');
+    await app.toPlan();
+    await app.tap(CONFIRM);
+    const { aiDraftUsed, aiSummary } = await confirmedReview(app);
+    expect([aiDraftUsed, aiSummary]).toEqual([true, undefined]);
+  });
+
+  test('a subscriber drafts again from the new figures', async ({ app }) => {
+    await app.launch({
+      records: atStep('evidence', drafted().outcome(14)).records,
+      ...SUBSCRIBER,
+      path: '/review',
+    });
+    await app.tap('Draft again');
+    await expect(app.card('AI summary')).toContainText('from 9 to 14');
+    await expect(app.text(STALE)).toBeHidden();
+  });
+
+  test('a failure is in view at the foot of a long step, and is the only line about the draft', async ({
+    app,
+  }) => {
+    await model().behave('http_500');
+    await app.launch({ records: atStep('decide', drafted()).records, ...SUBSCRIBER, path: '/review' });
+    await app.page.getByRole('textbox').last().scrollIntoViewIfNeeded();
+    await expect(app.text(DRAFTED)).not.toBeInViewport();
+
+    await app.tap('AI draft');
+    await expect(app.alert(DRAFT_UNAVAILABLE)).toBeInViewport({ ratio: 1 });
+    await expect(app.text(DRAFTED)).toBeHidden();
+
+    await app.tap('OK');
+    await expect(app.alert(DRAFT_UNAVAILABLE)).toBeHidden();
+    await expect(app.button('Undo draft')).toBeVisible();
+  });
+
+  test('the daily limit is named with its end, and Retry comes only after it', async ({ app }) => {
+    await app.page.route(AI_FUNCTION, (route) => route.fulfill(OVER_LIMIT), { times: 1 });
+    await openReview(app);
+    await app.tap('AI draft');
+    await expectNothingLost(app);
+    await expect(app.alert(/10 drafts and summaries.* 12:00\sAM tomorrow/)).toBeVisible();
+    await expect(app.button('Retry')).toBeHidden();
+
+    await app.setClock('2027-01-08T00:05Z');
+    await app.resume();
+    await app.tap('Retry');
+    await expect(app.text(DRAFTED)).toBeVisible();
+  });
+
+  test('a consent given to 1.0’s list is asked for again, with actions named and the policy linked', async ({
+    app,
+  }) => {
+    await openReview(app, { aiConsentAt: CONSENTED.aiConsentAt });
+    await app.tap('AI draft');
+    await expect(app.text('This list has grown')).toBeVisible();
+    await expect(app.text('your actions’ text')).toBeVisible();
+
+    await app.reply('Privacy policy');
+    await expect(app.heading('What leaves this phone')).toBeVisible();
+    await expect(app.text('your actions’ text')).toBeVisible();
+    expect(await model().requests()).toEqual([]);
+  });
+
+  for (const behaviour of ['code_fence', 'long_lines']) {
+    test(`a draft survives the model’s ${behaviour}`, async ({ app }) => {
+      await model().behave(behaviour);
+      await openReview(app);
+      await app.tap('AI draft');
+      await expect(app.text(DRAFTED)).toBeVisible();
+      expect((await app.saved()).records.open.review.progress.draft.areas).toHaveLength(3);
+    });
+  }
 
   for (const behaviour of [
     'http_429',
@@ -130,7 +269,7 @@ test.describe('with the local backend', () => {
     'an unknown area': { json: draftOf(['a1', 'a2', 'a9']) },
   })) {
     test(`the app itself refuses ${name}`, async ({ app }) => {
-      await app.page.route(FUNCTION, (route) => route.fulfill(response));
+      await app.page.route(AI_FUNCTION, (route) => route.fulfill(response));
       await openReview(app);
       await app.tap('AI draft');
       await expectNothingLost(app);
@@ -153,9 +292,9 @@ test.describe('with the local backend', () => {
     'the app is killed': (app) => app.visit('/review'),
   })) {
     test(`while waiting, ${name}`, async ({ app }) => {
-      await app.page.route(FUNCTION, () => undefined);
+      await app.page.route(AI_FUNCTION, () => undefined);
       await openReview(app);
-      await Promise.all([app.page.waitForRequest(FUNCTION), app.tap('AI draft')]);
+      await Promise.all([app.page.waitForRequest(AI_FUNCTION), app.tap('AI draft')]);
       await interrupt(app);
       await expectNothingLost(app);
     });
@@ -163,7 +302,7 @@ test.describe('with the local backend', () => {
 
   test('a reply after cancel is dropped, and an answer given while waiting is kept', async ({ app }) => {
     const held = [];
-    await app.page.route(FUNCTION, (route) => held.push(route));
+    await app.page.route(AI_FUNCTION, (route) => held.push(route));
     await openReview(app);
     await app.tap('AI draft');
     await expect.poll(() => held.length).toBe(1);
@@ -180,7 +319,7 @@ test.describe('with the local backend', () => {
     await expect(app.radio(/^5/, app.card('Referral asks'))).toBeChecked();
   });
 
-  test('the multi-week summary asks the same consent, fails the same way, and belongs to its range', async ({
+  test('the multi-week summary asks the same consent, fails as a summary, and is kept for its range', async ({
     app,
   }) => {
     await model().behave('refusal');
@@ -194,12 +333,15 @@ test.describe('with the local backend', () => {
     await app.visit('/trends');
     await app.tap('Get an AI summary');
     await app.reply('Send and summarise');
-    await expect(app.alert(DRAFT_UNAVAILABLE)).toBeVisible();
+    await expect(app.alert('Summary unavailable')).toBeVisible();
 
     await model().behave('answer');
     await app.tap('Retry');
     await expect(app.card('AI summary')).toBeVisible();
     await app.tap('Earlier weeks');
     await expect(app.card('AI summary')).toBeHidden();
+    await app.tap('Later weeks');
+    await expect(app.card('AI summary')).toBeVisible();
+    expect(await model().requests()).toHaveLength(2);
   });
 });

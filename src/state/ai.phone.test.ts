@@ -1,5 +1,7 @@
 import { confirmNextWeek } from '@/domain/confirm/close-week';
+import { reopenReview } from '@/domain/confirm/reopen';
 import { freshSettings } from '@/domain/model/records';
+import { startReview } from '@/domain/review/start';
 import { callFunction } from '@/supabase/backend';
 import { Story } from '@dev/story';
 
@@ -11,7 +13,7 @@ import { useApp } from './store';
 
 jest.mock('@/supabase/backend');
 
-const { records } = Story.setUp('2027-01-07').decide();
+const { records } = Story.setUp('2020-01-07').log(0, 60).on('2020-01-14').log(0, 60).decide();
 const REPLY = {
   summary: 'A steady week.',
   areas: ['a3', 'a1', 'a2'].map((areaId) => ({
@@ -29,7 +31,7 @@ const document = () => ({ records: useApp.getState().records, settings: useApp.g
 beforeEach(async () => {
   await swapDocument({ records, settings: freshSettings('install') }, 'replace');
   setAiConsent(true);
-  callFunction.mockReset().mockResolvedValue(REPLY);
+  callFunction.mockReset().mockResolvedValue({ data: REPLY });
 });
 
 test('a reply is matched to its areas by id, and a double tap asks once', async () => {
@@ -47,8 +49,33 @@ test('nothing is sent once consent is withdrawn', async () => {
   expect(callFunction).not.toHaveBeenCalled();
 });
 
+test('nothing is sent once the free draft is spent', async () => {
+  await requestDraft();
+  await requestDraft();
+  expect(callFunction).toHaveBeenCalledTimes(1);
+});
+
+test('cancelling a retry ends the request, and leaves the failure that keeps the free draft', async () => {
+  callFunction.mockResolvedValue({ data: null });
+  await requestDraft();
+  const retry = requestDraft();
+  cancelDraft();
+  await retry;
+  expect(callFunction.mock.lastCall[2].aborted).toBe(true);
+  expect(document().records.open.review.aiDraftStatus).toBe('failed');
+});
+
+test('the end of a cancelled request does not fail the next one', async () => {
+  const cancelled = requestDraft();
+  cancelDraft();
+  await Promise.all([requestDraft(), cancelled]);
+  expect(document().records.open.review.aiDraftStatus).toBe('done');
+});
+
 test.each([
   ['cancel', cancelDraft],
+  ['a move to another week', () => run(startReview, '2020-01-14')],
+  ['confirm and Reopen', () => run(confirmNextWeek).ok && run(reopenReview)],
   ['confirm', () => run(confirmNextWeek)],
   [
     'a restore of the same review',
@@ -61,9 +88,8 @@ test.each([
   const waiting = requestDraft();
   await interrupt();
   const before = document();
-  expect(callFunction.mock.lastCall[2].aborted).toBe(true);
 
-  deliver(REPLY);
+  deliver({ data: REPLY });
   await waiting;
   expect([document(), before.settings.freeAiDraftUsed]).toEqual([before, false]);
 });

@@ -1,67 +1,59 @@
-import { allWeeks, type Records, type WeekRecord } from '@/domain/model/records';
-import { receiveDraft, setDraftStatus } from '@/domain/review/draft';
+import { draftBasis, draftStatusOf, receiveDraft, setDraftStatus } from '@/domain/review/draft';
+import { AI_CONSENT_VERSION, draftGate } from '@/domain/review/draft-gate';
 import { fetchDraft } from '@/supabase/ai-draft';
+import { weeksToDraft } from '@/supabase/draft-records';
 
-import { track } from './analytics';
+import { useAiRequests } from './ai-requests';
 import { dryRun, run } from './commands';
 import { changeSettings, commit } from './saving';
 import { refreshClock, useApp } from './store';
-import { isSubscribed } from './subscription';
 
 export { DAILY_AI_LIMIT } from '@/supabase/ai-draft';
 export { AI_PROVIDER } from '@/supabase/backend';
-export { recordsToSend, type DraftRecords } from '@/supabase/draft-records';
-
-export const hasAiConsent = (): boolean => useApp.getState().settings.aiConsentAt !== undefined;
+export { recordsToSend, weeksToDraft, type DraftRecords } from '@/supabase/draft-records';
 
 export const setAiConsent = (given: boolean): void =>
-  changeSettings({ aiConsentAt: given ? refreshClock().instant : undefined });
+  changeSettings({
+    aiConsentAt: given ? refreshClock().instant : undefined,
+    aiConsentVersion: given ? AI_CONSENT_VERSION : undefined,
+  });
 
-const draftStatus = () => useApp.getState().records?.open.review?.aiDraftStatus ?? 'none';
-
-let statusBeforeRequest = draftStatus();
+// Confirm, restore, delete and a move to another week all end the pending status.
+const isDraftAwaited = () => useApp.getState().records?.open.review?.aiDraftStatus === 'pending';
 
 export async function requestDraft(): Promise<void> {
-  if (!hasAiConsent() || draftStatus() === 'pending') return;
-  statusBeforeRequest = draftStatus();
-  const isFreeDraft = !isSubscribed();
-  const started = run(setDraftStatus, 'pending', 'request_draft');
-  if (!started.ok) return;
+  const { today, instant } = refreshClock();
+  const { records, settings } = useApp.getState();
+  if (!records || isDraftAwaited()) return;
+  const { access, needsConsent } = draftGate(records, settings, instant);
+  if (access === 'locked' || needsConsent || !run(setDraftStatus, 'pending', 'request_draft').ok) return;
 
-  // Cancel, confirm, restore and delete all end the pending status, and with it any interest in the reply.
   const request = new AbortController();
-  let isAwaited = true;
-  const stopWatching = useApp.subscribe(() => {
-    isAwaited &&= draftStatus() === 'pending';
-    if (!isAwaited) request.abort();
-  });
-  const { installId } = useApp.getState().settings;
-  const records = started.value;
-  const draft = await fetchDraft({ installId, kind: 'review', records, weeks: allWeeks(records) }, request);
-  stopWatching();
-  if (!isAwaited) return;
+  useAiRequests.setState({ draft: { request, statusBefore: draftStatusOf(records) } });
+  const weeks = weeksToDraft(records);
+  const { draft, limit } = await fetchDraft(
+    { installId: settings.installId, kind: 'review', records, weeks, today },
+    request,
+  );
+  if (useAiRequests.getState().draft?.request !== request) return;
+  useAiRequests.setState({ draft: undefined, isFailureDismissed: false, limit });
+  if (!isDraftAwaited()) return;
 
-  const drafted = draft && dryRun(receiveDraft, draft);
+  const drafted = draft && dryRun(receiveDraft, { ...draft, basis: draftBasis(records) });
   if (!drafted?.ok) return void run(setDraftStatus, 'failed');
   // One save, so the free draft is never spent without the draft being kept.
-  const { settings } = useApp.getState();
+  const latest = useApp.getState().settings;
   commit({
     records: drafted.value,
-    settings: isFreeDraft ? { ...settings, freeAiDraftUsed: true } : settings,
+    settings: access === 'free' ? { ...latest, freeAiDraftUsed: true } : latest,
   });
 }
 
 export function cancelDraft(): void {
-  if (draftStatus() === 'pending') run(setDraftStatus, statusBeforeRequest);
+  const { draft } = useAiRequests.getState();
+  useAiRequests.setState({ draft: undefined });
+  draft?.request.abort();
+  if (isDraftAwaited()) run(setDraftStatus, draft?.statusBefore ?? 'none');
 }
 
-export async function requestSummary(
-  records: Records,
-  weeks: WeekRecord[],
-  request: AbortController,
-): Promise<string | undefined> {
-  if (!hasAiConsent()) return undefined;
-  track('request_summary');
-  const { installId } = useApp.getState().settings;
-  return (await fetchDraft({ installId, kind: 'summary', records, weeks }, request))?.summary;
-}
+export const dismissDraftFailure = (): void => useAiRequests.setState({ isFailureDismissed: true });

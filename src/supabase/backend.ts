@@ -17,14 +17,12 @@ async function connect(): Promise<SupabaseClient | undefined> {
   return client;
 }
 
-/** What the function answered, unchecked. Every kind of failure is null. */
+/** `data` is what the function answered, unchecked, and null after any failure. */
 export async function callFunction(
   name: 'ai-draft' | 'event',
   body: object,
   signal?: AbortSignal,
-): Promise<unknown> {
+): Promise<{ data: unknown; response?: Response }> {
   const backend = await connect().catch(() => undefined);
-  if (!backend || signal?.aborted) return null;
-  const { data } = await backend.functions.invoke<unknown>(name, { body, signal });
-  return data;
+  return backend && !signal?.aborted ? backend.functions.invoke<unknown>(name, { body, signal }) : { data: null };
 }

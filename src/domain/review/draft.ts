@@ -1,22 +1,18 @@
-import { pastReviews } from '../history/past-reviews';
-import type { Draft, Review, Settings, Verdict } from '../model/entities';
+import type { Draft, Progress, Review, Verdict } from '../model/entities';
 import { withOpenWeek, type Command, type Records } from '../model/records';
 import { refuse } from '../model/result';
 import { outcomeOf } from '../week/outcome';
 import { weekTime } from '../week/totals';
-import { withOwnAnswer } from './answering';
-import { answerFor, answersOf } from './answers';
+import { answerArea, withOwnAnswer } from './answering';
+import { answerFor, answersOf, type Answer } from './answers';
 import { changeProgress, changeReview, losesPlanWork, progressOf } from './progress';
 
 export const DRAFT_UNAVAILABLE = 'Draft unavailable — continue with your own review';
 
 const NO_DRAFT = refuse('There is no draft for this review.');
 
-/** The free draft belongs to the first review, and outlives it only if it failed there. */
-export function hasFreeDraft({ closed }: Pick<Records, 'closed'>, { freeAiDraftUsed }: Settings): boolean {
-  const firstReview = pastReviews(closed).at(-1);
-  return !freeAiDraftUsed && (!firstReview || firstReview.aiDraftStatus === 'failed');
-}
+export const draftStatusOf = ({ open }: Records): Review['aiDraftStatus'] =>
+  open.review?.aiDraftStatus ?? 'none';
 
 export const setDraftStatus: Command<Review['aiDraftStatus']> = (records, aiDraftStatus, now) =>
   changeReview(records, { aiDraftStatus }, now);
@@ -48,12 +44,34 @@ export function currentDraftSummary(records: Records): string | undefined {
   return draft?.applied && !isDraftStale(records) ? draft.summary : undefined;
 }
 
+/** An answer with all that a draft has filled in, so that it stands without that draft. */
+function withDraftedParts({ area, own, suggestion, ...shown }: Answer): Progress['answers'][number] {
+  if (!suggestion) return { ...own, areaId: area.id };
+  const { impact, hypothesisCheck, decision, action, reason } = shown;
+  const testWeeks = decision === 'test' ? shown.testWeeks : undefined;
+  // The mark makes a drafted action go if the decision changes.
+  const aiSuggested = own.action === undefined || own.aiSuggested;
+  return {
+    ...own,
+    areaId: area.id,
+    impact,
+    hypothesisCheck,
+    decision,
+    action,
+    reason,
+    testWeeks,
+    aiSuggested,
+  };
+}
+
 export const receiveDraft: Command<Draft & { basis?: string }> = (
   records,
   { areas, summary, basis = draftBasis(records) },
   now,
 ) => {
-  const draft = { areas: areas.map((area) => ({ ...area, aiSuggested: true })), summary, basis };
+  // An area can have been removed while the request was out.
+  const inReview = areas.filter(({ areaId }) => answerFor(records, areaId));
+  const draft = { areas: inReview.map((area) => ({ ...area, aiSuggested: true })), summary, basis };
   // An action typed and then erased is unanswered again.
   const own = progressOf(records).answers.map((given) =>
     given.action?.trim() ? given : { ...given, action: undefined },
@@ -63,15 +81,12 @@ export const receiveDraft: Command<Draft & { basis?: string }> = (
   // A draft that would go unseen, or would undo work on the plan, waits until the user brings it in.
   // What an earlier draft had filled in then stays, since the plan rests on it.
   const mustWait = progressOf(records).step === 'plan' || losesPlanWork(records, applied);
-  const shown = answersOf(records).map(({ area, impact, hypothesisCheck, decision, action }) => ({
-    areaId: area.id,
-    impact,
-    hypothesisCheck,
-    decision,
-    action,
-  }));
   const drafted = mustWait
-    ? changeProgress(records, { draft: { ...draft, applied: false }, answers: shown }, now)
+    ? changeProgress(
+        records,
+        { draft: { ...draft, applied: false }, answers: answersOf(records).map(withDraftedParts) },
+        now,
+      )
     : applied;
   return drafted.ok ? setDraftStatus(drafted.value, 'done', now) : drafted;
 };
@@ -88,12 +103,15 @@ export const takeSuggestion: Command<{ areaId: string; field: keyof Verdict }> =
   { areaId, field },
   now,
 ) => {
-  const answer = answerFor(records, areaId);
-  return answer?.suggestion
-    ? withOwnAnswer(
-        records,
-        { ...answer, own: { ...answer.own, [field]: undefined }, aiSuggested: true },
-        now,
-      )
-    : NO_DRAFT;
+  const suggestion = answerFor(records, areaId)?.suggestion;
+  if (!suggestion) return NO_DRAFT;
+  // Answering first clears what belonged to the answer that is given up.
+  const answered = answerArea(records, { areaId, [field]: suggestion[field] }, now);
+  const answer = answered.ok && answerFor(answered.value, areaId);
+  if (!answer) return answered;
+  return withOwnAnswer(
+    records,
+    { ...answer, own: { ...answer.own, [field]: undefined }, aiSuggested: true },
+    now,
+  );
 };

@@ -1,30 +1,40 @@
-import { allWeeks, type Records } from '@/domain/model/records';
-import { hasFreeDraft } from '@/domain/review/draft';
-import { requestDraft } from '@/state/ai';
-import { useApp } from '@/state/store';
-import { useAccess } from '@/state/subscription';
+import { router } from 'expo-router';
 
-import { withPlus } from '../paywall/gate';
+import { draftGate } from '@/domain/review/draft-gate';
+import { requestDraft, weeksToDraft } from '@/state/ai';
+import { refreshClock, useApp } from '@/state/store';
+
+import { openPaywall } from '../paywall/gate';
 import { useAiConsent } from './consent';
 
-export type DraftAccess = 'subscribed' | 'free' | 'locked';
+const RECORD_OUTCOME_FIRST = {
+  message: 'This week has no outcome yet. Your one free draft can tell you more with it.',
+  label: 'Record it first',
+  onPress: () => router.navigate({ pathname: '/outcome', params: { within: 'review' } }),
+};
 
-/** The way from a tap to a request: the gate, then consent. */
-export function useDraft(closed: Records['closed']) {
-  const isSubscribed = useAccess() === 'subscribed';
-  const withoutPlus = useApp((state) => hasFreeDraft({ closed }, state.settings)) ? 'free' : 'locked';
-  const access: DraftAccess = isSubscribed ? 'subscribed' : withoutPlus;
+/** The way from a tap to a request: the Paywall, the outcome and consent, as far as the gate asks for them. */
+export function useDraft() {
+  const access = useApp(({ records, settings, instant }) => records ? draftGate(records, settings, instant).access : 'locked');
   const { withConsent, sheet } = useAiConsent({
     eyebrow: access === 'free' ? 'AI draft · Your first is free' : 'AI draft',
     title: 'Draft this review?',
     agree: 'Send and draft',
   });
 
-  function consentThenRequest() {
+  function consentThenRequest(asksForOutcome = false) {
     const { records } = useApp.getState();
-    if (records) withConsent(records, allWeeks(records), () => void requestDraft());
+    const advice = asksForOutcome ? RECORD_OUTCOME_FIRST : undefined;
+    if (records) withConsent(records, weeksToDraft(records), () => void requestDraft(), advice);
   }
 
-  const start = () => (access === 'free' ? consentThenRequest() : withPlus('draft', consentThenRequest));
+  function start() {
+    const { records, settings } = useApp.getState();
+    if (!records) return;
+    const gate = draftGate(records, settings, refreshClock().instant);
+    if (gate.access === 'locked') openPaywall('draft', () => consentThenRequest());
+    else consentThenRequest(gate.asksForOutcome);
+  }
+
   return { access, start, consentSheet: sheet };
 }

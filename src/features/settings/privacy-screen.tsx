@@ -2,22 +2,30 @@ import { View } from 'react-native';
 
 import { IconTile, type IconName } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
 import { Card } from '@/components/layout/card';
 import { PageTitle } from '@/components/layout/page-title';
 import { BackButton } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
+import { NEVER_SENT, SENT_RECORDS } from '@/domain/wording/draft';
 import { AI_PROVIDER } from '@/state/ai';
 
-const DATA_FLOWS: { icon: IconName; title: string; text: string }[] = [
+const DATA_FLOWS: {
+  icon: IconName;
+  title: string;
+  text: string;
+  list?: { title: string; detail: string }[];
+}[] = [
   {
     icon: 'share',
     title: 'A backup, when you export one',
-    text: 'The file holds all your records, unencrypted, and goes only where you send it. Your phone’s own backup does not hold them.',
+    text: 'The file holds all your records, unencrypted, and goes only where you send it. Your records are left out when the phone backs itself up.',
   },
   {
     icon: 'zap',
-    title: 'An AI draft, when you ask for one',
-    text: `Up to 12 weeks of outcomes, time per area, focus areas and guesses, change notes, impact ratings and past decisions go through our server to ${AI_PROVIDER}. Your goal’s title and the notes on your logs do not. Our server keeps only a count of requests; the provider may keep them for a time under its own terms.`,
+    title: 'An AI draft or summary, when you ask',
+    text: `Up to 12 weeks of the records below go through our server to ${AI_PROVIDER}. Our server keeps none of them. The provider may keep them for a time to check for abuse. ${NEVER_SENT}`,
+    list: Object.values(SENT_RECORDS),
   },
   {
     icon: 'bar-chart',
@@ -38,7 +46,7 @@ export const PrivacyScreen = () => (
       title="What leaves this phone"
       lead="There is no account, no cloud sync, no ads and no ad tracking. This is the whole list."
     />
-    {DATA_FLOWS.map(({ icon, title, text }) => (
+    {DATA_FLOWS.map(({ icon, title, text, list }) => (
       <Card key={title}>
         <View className="flex-row items-center gap-3">
           <IconTile name={icon} />
@@ -47,7 +55,17 @@ export const PrivacyScreen = () => (
           </Text>
         </View>
         <Text tone="quiet">{text}</Text>
+        {list?.map((item) => (
+          <View key={item.title} accessible>
+            <Text variant="control">{item.title}</Text>
+            <Text variant="detail">{item.detail}</Text>
+          </View>
+        ))}
       </Card>
     ))}
+    <Notice
+      icon="bell"
+      message="The review reminder stays on this phone. It holds none of your records and uses no push service."
+    />
   </Screen>
 );

@@ -1,38 +1,21 @@
-import { useEffect, useState } from 'react';
-
 import { Button } from '@/components/controls/button';
 import type { Records, WeekRecord } from '@/domain/model/records';
-import { requestSummary } from '@/state/ai';
+import { useSummary } from '@/state/ai-summary';
 
 import { AiSummary } from '../ai/ai-summary';
 import { useAiConsent } from '../ai/consent';
 import { FailureNotice, WaitingNotice } from '../ai/request-notices';
 
-type State = { request?: AbortController; hasFailed?: boolean; text?: string };
-
-/** Give it a new key for each range, so that a summary is never shown beside other weeks than its own. */
 export function RangeSummary({ records, weeks }: { records: Records; weeks: WeekRecord[] }) {
-  const [{ request, hasFailed, text }, setState] = useState<State>({});
-  const { withConsent, sheet } = useAiConsent({
-    eyebrow: 'AI summary',
-    title: 'Summarise these weeks?',
-    agree: 'Send and summarise',
-  });
-  useEffect(() => () => request?.abort(), [request]);
-
-  async function send() {
-    const sent = new AbortController();
-    setState({ request: sent });
-    const summary = await requestSummary(records, weeks, sent);
-    setState((state) => (state.request === sent ? { text: summary, hasFailed: !summary } : state));
-  }
-  const start = () => withConsent(records, weeks, () => void send());
+  const { request, hasFailed, text, send, cancel } = useSummary(records, weeks);
+  const { withConsent, sheet } = useAiConsent({ eyebrow: 'AI summary', title: 'Summarise these weeks?', agree: 'Send and summarise' });
+  const start = () => withConsent(records, weeks, send);
 
   return (
     <>
       {!!text && <AiSummary text={text} />}
-      {request && <WaitingNotice message="Summarising these weeks." onCancel={() => setState({})} />}
-      {hasFailed && <FailureNotice onRetry={start} />}
+      {request && <WaitingNotice message="Summarising these weeks." onCancel={cancel} />}
+      {hasFailed && <FailureNotice message="Summary unavailable for now" onRetry={start} />}
       {!text && !request && !hasFailed && (
         <Button variant="tonal" size="small" icon="zap" label="Get an AI summary" onPress={start} />
       )}
