@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnounced } from '../accessibility/use-announced';
+import { useGuardedTouch } from '../controls/double-tap';
 import { Text } from '../display/text';
 import { useReportFocus } from '../layout/keyboard-scroll-view';
 import { usePalette } from '../theme/use-palette';
@@ -58,9 +59,10 @@ export function Input({ label, isInvalid, isNumeric, onFocus, onBlur, ...input }
   const [isFocused, setFocused] = useState(false);
   const reportFocus = useReportFocus();
   const { quiet, clay } = usePalette();
+  const { key, wrapperProps } = useGuardedTouch();
   const restingBorder = isFocused ? 'border-clay' : 'border-line';
   return (
-    <View ref={box} collapsable={false}>
+    <View ref={box} collapsable={false} {...(!isFocused && wrapperProps)}>
       {input.multiline && (
         // Unseen text of the same shape gives the box its height on every platform.
         <Text aria-hidden className="min-h-11 border px-3 py-2.5 opacity-0 web:invisible">
@@ -68,6 +70,7 @@ export function Input({ label, isInvalid, isNumeric, onFocus, onBlur, ...input }
         </Text>
       )}
       <TextInput
+        key={key}
         aria-label={label}
         aria-invalid={isInvalid}
         placeholderTextColor={quiet}
