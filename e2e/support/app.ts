@@ -117,7 +117,8 @@ export class App {
   async saved() {
     const disk = new MemoryDisk(new Map(Object.entries(await this.rawStorage())));
     const loaded = await new DocumentStore(disk, randomUUID).load();
-    expect(loaded).toMatchObject({ ok: true, value: { fellBack: false } });
+    expect(loaded.ok).toBe(true);
+    expect(loaded.value.damage).toBeUndefined();
     return loaded.value.document;
   }
 
