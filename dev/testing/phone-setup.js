@@ -12,10 +12,13 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 jest.mock('expo-haptics');
+jest.mock('expo-notifications', () => require('./notification-centre').library);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => require('./memory-files'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+beforeEach(() => void require('./notification-centre').centre.reset());
 
 // supabase-js wants one to exist, although the app opens no socket.
 globalThis.WebSocket ??= class {};

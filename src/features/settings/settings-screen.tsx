@@ -16,6 +16,7 @@ import { useApp } from '@/state/store';
 import { deleteEverything, exportRecords, restoreFromFile } from '../backup/flows';
 import { useRecords } from '../common/use-records';
 import { LegalButtons } from '../paywall/legal-buttons';
+import { ReviewSettings } from '../reminder/review-settings';
 import { AnalyticsRow } from './analytics-row';
 import { SubscriptionRows } from './subscription-rows';
 
@@ -42,6 +43,9 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/goal')}
         />
       </RowCard>
+
+      <SectionTitle>Weekly review</SectionTitle>
+      <ReviewSettings />
 
       <SectionTitle>Subscription</SectionTitle>
       <SubscriptionRows />
