@@ -44,7 +44,7 @@ test('a test gets its length and words, which outlast a restart and Reopen, and 
     'Confirm next week',
     'Done',
   );
-  await expect(app.card('Cold outreach')).toContainText(`Test 1 of 20m of 2h“${CRITERION}”`);
+  await expect(app.card('Cold outreach')).toContainText(`0m of 2hTest 1 of 2 · ${CRITERION}`);
   await app.setClock('2027-02-09T09:00Z');
   await app.resume();
   await expect(app.card('Cold outreach')).toContainText('Test 2 of 2');
@@ -103,7 +103,7 @@ test('Grow can take unused time, and the budget can follow what is usually logge
   await expect(app.card('Referral asks')).toContainText('Nothing was freed. You usually log 2h 30m.');
   await app.tap('Take 1h');
   await expectPlan(app, ['4h', '5h', '1h']);
-  await app.tap('Budget 6h 45m', 'Confirm next week', 'Done');
+  await app.tap('Make it the budget', 'Confirm next week', 'Done');
   expect((await app.saved()).records.goal.weeklyBudgetMin).toBe(405);
 });
 
@@ -128,7 +128,8 @@ test('a first review shows no history, and one from format 1 shows its own', asy
 
 test('This Week gives the pace, and a target reached offers to set the next', async ({ release: app }) => {
   await app.launch(twelfthWeek());
-  await expect(app.text('17 to go. Needs 3.1 a week. Lately 3.')).toBeVisible();
+  await expect(app.text('33 of 50 meetings · +2')).toBeVisible();
+  await expect(app.text('Needs 3.1 a week. Lately 2.5.')).toBeVisible();
   await app.tap('Record outcome');
   await app.field('Meetings booked so far').fill('50');
   await app.tap('Save');

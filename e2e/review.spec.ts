@@ -20,9 +20,7 @@ test('a killed review resumes on its step, with its answers and plan edits', asy
   await app.tap('Next');
   await app.choose('Not held', 'Held', 'Too early');
   await app.tap('Next', 'Next');
-  await expect(app.card('Social posts')).toContainText(
-    'Hint: Keep. You rated it 3, and it is too early to tell.',
-  );
+  await expect(app.card('Social posts')).toContainText('Hint: Keep. Rated 3, and it is too early to tell.');
   await app.tap('Take all hints', 'Move 4h freed', 'Less time for Referral asks');
 
   await app.visit('/review');
@@ -163,5 +161,5 @@ test('with every area stopped, confirm asks for one, and a stopped one can come 
   await app.tap('Leave the rest unplanned', 'Confirm next week');
   await app.reply('Confirm anyway');
   await app.tap('Done');
-  await expect(app.page.getByRole('group')).toHaveText([/Cold outreachTest 1 of 10m of 1h/]);
+  await expect(app.page.getByRole('group')).toHaveText([/Cold outreach0m of 1hTest 1 of 1/]);
 });

@@ -23,11 +23,7 @@ export const Prompt = ({ message, isQuiet, ...action }: Props) => (
     )}
   >
     {!!message && (
-      <Text
-        variant="detail"
-        tone={isQuiet ? 'quiet' : 'ink'}
-        className="shrink grow basis-[130px] py-0.5 pl-3"
-      >
+      <Text variant="detail" tone={isQuiet ? 'quiet' : 'ink'} className="shrink grow basis-[130px] py-2 pl-3">
         {message}
       </Text>
     )}

@@ -26,7 +26,8 @@ const weekValues = (records: Records, today: Day) =>
     .slice(-2 * RECENT_WEEKS)
     .flatMap((week) => {
       const entry = outcomeOf(week, today);
-      return entry && (week.state === 'closed' || isDue(records.goal, week, today))
+      return entry &&
+        (week.state === 'closed' || week.state === 'in_review' || isDue(records.goal, week, today))
         ? { endDate: week.endDate, value: entry.value }
         : [];
     });

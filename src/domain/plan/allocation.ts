@@ -30,7 +30,7 @@ function startingMinutes({ previousMin, decision }: DecidedArea): number {
   return previousMin === 0 ? FIRST_TEST_MINUTES : Math.min(previousMin, TEST_CAP_MINUTES);
 }
 
-export const freedMinutes = (areas: DecidedArea[]): number =>
+const freedMinutes = (areas: DecidedArea[]): number =>
   Math.max(
     0,
     sumOf(areas, (area) => area.previousMin - startingMinutes(area)),

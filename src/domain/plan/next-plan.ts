@@ -1,4 +1,5 @@
 import { spokenTime } from '../format/durations';
+import { sumOf } from '../model/arithmetic';
 import {
   allocationSchema,
   type Decision,
@@ -15,7 +16,7 @@ import { progressOf } from '../review/progress';
 import type { SourcedLine } from '../week/new-week';
 import { satOutAreas } from '../week/reviewed-areas';
 import { usualPlanned } from '../week/totals';
-import { fitToBudget, freedMinutes, previewAllocation, type PreviewRow } from './allocation';
+import { fitToBudget, previewAllocation, type PreviewRow } from './allocation';
 
 export type PlanRow = SourcedLine & {
   area: FocusArea;
@@ -116,5 +117,8 @@ export const nextPlan = memoize((records: Records): PlanRow[] => {
   });
 });
 
+/** The time that Stop and Test give up. A test that the budget lifts back over its cap gives up less. */
 export const freedByDecisions = (records: Records): number =>
-  freedMinutes(previewRows(records).map((row) => row.preview));
+  sumOf(previewRows(records), ({ preview }) =>
+    Math.max(0, preview.previousMin - Math.max(preview.startMin, preview.plannedMin)),
+  );

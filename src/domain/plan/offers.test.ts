@@ -59,7 +59,7 @@ test.each([
   [780, undefined],
   [781, 780],
 ])('a usual total of %i of 600 offers a budget of %p', (minutes, budgetMin) => {
-  expect(budgetOffer(secondWeek([minutes]).decide().records)?.budgetMin).toBe(budgetMin);
+  expect(budgetOffer(secondWeek([minutes]).decide().records)).toBe(budgetMin);
 });
 
 test('the offered budget is a hand edit until confirm, and Reopen takes it back', () => {

@@ -127,20 +127,18 @@ export const takeOffer: Command<string> = (records, areaId, now) => {
 };
 
 /** A budget that fits what is usually logged, when the present one is far from it. */
-export function budgetOffer(records: Records): { usualMin: number; budgetMin: number } | undefined {
+export function budgetOffer(records: Records): number | undefined {
   const usualMin = usualTotal(records);
   const presentMin = usualBudget(records);
   if (usualMin === undefined || savedProgress(records).shortWeek || asBudget(usualMin) === presentMin)
     return undefined;
   const share = usualMin / presentMin;
-  return share === clamp(share, USUAL_SHARE_OF_BUDGET)
-    ? undefined
-    : { usualMin, budgetMin: asBudget(usualMin) };
+  return share === clamp(share, USUAL_SHARE_OF_BUDGET) ? undefined : asBudget(usualMin);
 }
 
 export const takeBudgetOffer: Command = (records, _, now) => {
-  const offer = budgetOffer(records);
-  if (!offer) return accept(records);
-  const changed = changeProgress(records, { newBudgetMin: offer.budgetMin }, now);
+  const newBudgetMin = budgetOffer(records);
+  if (!newBudgetMin) return accept(records);
+  const changed = changeProgress(records, { newBudgetMin }, now);
   return changed.ok ? fitNextPlan(changed.value, undefined, now) : changed;
 };

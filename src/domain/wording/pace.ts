@@ -12,8 +12,10 @@ function latelyText(goal: Goal, perWeek: number, isAfterNeed: boolean): string {
   return perWeek > 0 ? `Lately ${rate}.` : `Lately ${goal.lowerIsBetter ? 'up' : 'down'} ${rate}.`;
 }
 
-/** "19 to go. Needs 4 a week. Lately 3." */
-export function paceText(goal: Goal, pace: Pace): string {
+export const leftText = (goal: Goal, left: number): string => `${figureText(left, goal.measureUnit)} to go.`;
+
+/** "19 to go. Needs 4 a week. Lately 3." Beside a chip that says "31 of 50", the rates can stand alone. */
+export function paceText(goal: Goal, pace: Pace, isTargetShown = false): string {
   const unit = goal.measureUnit;
   if (pace.kind === 'reached') return `You reached your target of ${amountText(pace.target, unit)}.`;
   if (pace.kind === 'weekly') {
@@ -23,7 +25,7 @@ export function paceText(goal: Goal, pace: Pace): string {
   }
   const { left, neededPerWeek, latelyPerWeek } = pace;
   return [
-    `${figureText(left, unit)} to go.`,
+    !(isTargetShown && neededPerWeek) && leftText(goal, left),
     neededPerWeek !== undefined && `Needs ${rateText(neededPerWeek, unit)} a week.`,
     latelyPerWeek !== undefined && latelyText(goal, latelyPerWeek, neededPerWeek !== undefined),
   ]

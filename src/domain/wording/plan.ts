@@ -16,6 +16,10 @@ import { totalPlanned } from '../week/totals';
 
 const namesOf = (areas: FocusArea[]) => listText(areas.map(({ name }) => isolateRtl(name)));
 
+/** A median to the minute would sound more exact than it is. */
+const usualText = (minutes: number) =>
+  minutes > 0 ? timeText(Math.max(5, Math.round(minutes / 5) * 5)) : 'none';
+
 function testReason(records: Records, { areaId, preview }: PlanRow): string {
   if (isOverTestCap(preview)) return `Over a test’s ${timeText(TEST_CAP_MINUTES)} cap, to fill the budget.`;
   if (preview.previousMin === 0) return 'Starts as a test.';
@@ -57,8 +61,7 @@ export function explainRow(records: Records, row: PlanRow): string {
   if (row.preview.decision === 'stop')
     return `Was ${timeText(row.preview.previousMin)}. Stays in your Playbook.`;
   const usualMin = usualTime(records, row.area);
-  const usual =
-    usualMin === undefined ? '' : ` You usually log ${usualMin > 0 ? timeText(usualMin) : 'none'}.`;
+  const usual = usualMin === undefined ? '' : ` You usually log ${usualText(usualMin)}.`;
   return reasonFor(records, row) + usual;
 }
 
@@ -96,7 +99,7 @@ export function offerText(offer: RowOffer): { message?: string; label: string } 
       };
     case 'takeUnused':
       return {
-        message: `${namesOf([offer.from.area])} uses ${offer.usualMin > 0 ? timeText(offer.usualMin) : 'none'} of its ${timeText(offer.from.plannedMin)}.`,
+        message: `${namesOf([offer.from.area])} uses ${usualText(offer.usualMin)} of its ${timeText(offer.from.plannedMin)}.`,
         label: `Take ${timeText(offer.minutes)}`,
       };
     case 'takeLowestRated':

@@ -25,7 +25,7 @@ const spelled = (count: number) =>
 
 export function hintReason({ basis, count, impact, hypothesisCheck }: Hint): string {
   const reasons: Record<Hint['basis'], string> = {
-    answers: `You rated it ${impact}, and ${CHECK_CLAUSES[hypothesisCheck]}.`,
+    answers: `Rated ${impact}, and ${CHECK_CLAUSES[hypothesisCheck]}.`,
     testRunning: `It has ${spelled(count)} more ${count === 1 ? 'week' : 'weeks'} to run.`,
     notHeldRun: `Your guess has not held ${spelled(count)} reviews running.`,
     lowRun: `Rated 2 or less ${spelled(count)} reviews running.`,

@@ -23,7 +23,7 @@ import type { Records } from '@/domain/model/records';
 import { hasCurrentMeasure, measureOf, readOutcome } from '@/domain/week/outcome';
 import { totalPlanned, weekTime } from '@/domain/week/totals';
 import { movementText } from '@/domain/wording/outcome';
-import { paceText } from '@/domain/wording/pace';
+import { leftText } from '@/domain/wording/pace';
 import { recapTitle } from '@/domain/wording/plan';
 import { useApp, useToday } from '@/state/store';
 
@@ -57,7 +57,7 @@ function Summary({ records, recap }: { records: Records; recap: Recap }) {
   const isAtTarget = pace?.kind === 'reached';
   const lead = [
     movementText(readOutcome(records, reviewed), measureOf(goal, reviewed).measureUnit),
-    pace && !isAtTarget && paceText(goal, pace),
+    pace?.kind === 'running' && leftText(goal, pace.left),
   ];
   const wholeMin = Math.max(...[reviewed, planned].map((week) => totalPlanned(week.allocations)));
   useEffect(successHaptic, []);

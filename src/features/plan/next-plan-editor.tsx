@@ -96,12 +96,12 @@ function PlanActions({ records }: { records: Records }) {
 }
 
 function BudgetOffer({ records }: { records: Records }) {
-  const offer = budgetOffer(records);
-  if (!offer) return null;
+  const budgetMin = budgetOffer(records);
+  if (!budgetMin) return null;
   return (
     <Prompt
-      message={`You usually log ${timeText(offer.usualMin)} of your ${timeText(usualBudget(records))}.`}
-      label={`Budget ${timeText(offer.budgetMin)}`}
+      message={`You usually log about ${timeText(budgetMin)} of your ${timeText(usualBudget(records))}.`}
+      label="Make it the budget"
       onPress={() => dispatch(takeBudgetOffer, undefined)}
     />
   );

@@ -26,18 +26,23 @@ const AreaRow = memo(function AreaRow({ action, testCount, criterion, ...time }:
   );
   const hasTime = plannedMin + loggedMin > 0 || !isStopped;
   return (
-    <QuickLogRow {...time} badge={testCount ? <Badge tone="test" label={testCount} /> : status}>
+    <QuickLogRow {...time} badge={status}>
       {hasTime && (
         <PlanProgress label={area.name} loggedMin={loggedMin} plannedMin={plannedMin} colour={area.colour} />
       )}
       {action && (
         // Its target reaches over the bar, which takes no taps, so that the row stays short.
-        <View className="-mb-1.5 -mt-2">
+        <View className="-mb-1.5 -mt-2.5">
           <ActionCheckbox verdict={action} numberOfLines={2} />
         </View>
       )}
-      {!action && !!criterion && (
-        <Text variant="detail" numberOfLines={2}>{`“${collapseSpaces(criterion)}”`}</Text>
+      {!!testCount && (
+        <Text variant="detail" numberOfLines={2}>
+          <Text variant="caption" tone="test">
+            {testCount}
+          </Text>
+          {!action && !!criterion && ` · ${collapseSpaces(criterion)}`}
+        </Text>
       )}
     </QuickLogRow>
   );

@@ -60,7 +60,8 @@ export function GoalCard({ records, today }: { records: Records; today: Day }) {
   const latest = latestOutcome(records, today);
   const { reading } = latest;
   const pace = paceOf(records, today);
-  const paceLine = pace && pace.kind !== 'reached' && paceText(goal, pace);
+  const paceLine =
+    pace && pace.kind !== 'reached' && paceText(goal, pace, !goal.lowerIsBetter && !!latest.entry);
   const line = goal.resetsWeekly && latest.isTargetReached ? 'Target reached this week.' : paceLine;
   return (
     <>

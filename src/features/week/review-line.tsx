@@ -34,7 +34,7 @@ export function ReviewLine({ records, today }: { records: Records; today: Day })
       )}
       <Prompt
         isQuiet={!isStarted && !isDue(records.goal, week, today)}
-        message={reviewLineText(records, week, today)}
+        message={isFarAhead(week, today) ? undefined : reviewLineText(records, week, today)}
         label={isStarted ? 'Continue review' : 'Start review'}
         iconAfter="arrow-right"
         onPress={openReview}
