@@ -31,6 +31,7 @@ import { reopen } from '../common/reopen';
 import { TargetNotice } from '../common/target-notice';
 import { useRecords } from '../common/use-records';
 import { PlanBar } from '../plan/plan-bar';
+import { NextReviewCard } from '../reminder/next-review-card';
 
 const AreaChange = ({ area, verdict, beforeMin, afterMin }: RecapRow) => (
   <View role="group" aria-label={area.name} className="gap-0.5">
@@ -86,6 +87,7 @@ function Summary({ records, recap }: { records: Records; recap: Recap }) {
           <AreaChange key={row.area.id} {...row} />
         ))}
       </Card>
+      <NextReviewCard />
     </FadeIn>
   );
 }

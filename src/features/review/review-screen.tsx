@@ -18,7 +18,7 @@ import { freedByDecisions } from '@/domain/plan/next-plan';
 import { goToStep, progressOf, unansweredBefore } from '@/domain/review/progress';
 import { useToday } from '@/state/store';
 
-import { DraftButton, DraftNotice } from '../ai/draft-controls';
+import { DraftButton, DraftNotice, DraftStatus } from '../ai/draft-controls';
 import { useDraft } from '../ai/use-draft';
 import { dispatch } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
@@ -76,7 +76,7 @@ function QuestionStep({ step }: { step: Question }) {
   const previous = REVIEW_STEPS[index - 1];
   const back = previous && (() => goTo(previous));
   useHardwareBack(back);
-  const { access, start, consentSheet } = useDraft(records.closed);
+  const { access, start, consentSheet } = useDraft();
   const draft = { review: records.open.review, access, onStart: start };
 
   const freedMin = step === 'decide' ? freedByDecisions(records) : 0;
@@ -85,6 +85,7 @@ function QuestionStep({ step }: { step: Question }) {
   return (
     <Screen
       page={step}
+      notice={<DraftStatus {...draft} />}
       header={
         <>
           <IconButton
