@@ -18,6 +18,7 @@ for (const platform of ['ios', 'android', 'web']) {
   test(`the ${platform} release holds nothing from dev/`, () => {
     const sources = filesOf(BUILDS.release, platform, /\.map$/).flatMap((map) => JSON.parse(map).sources);
     expect(sources).toContain('/src/billing/store-billing.ts');
+    expect(sources.some((source) => source.includes('/expo-notifications/'))).toBe(platform !== 'web');
     expect(sources.filter((source) => source.startsWith('/dev/'))).toEqual([]);
     expect(filesOf(BUILDS.release, platform, /\.(js|hbc)$/).some((code) => DEV_WORDS.test(code))).toBe(false);
   });

@@ -10,19 +10,22 @@ import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { useIsCompact, useTextWidth } from '@/components/theme/widths';
+import { reopenableWeek } from '@/domain/confirm/reopen';
 import { isBehindPace, paceOf } from '@/domain/history/pace';
 import type { Day } from '@/domain/model/calendar';
 import type { Records } from '@/domain/model/records';
-import { countOneMore } from '@/domain/week/entries';
+import { countOneMore, isLocked } from '@/domain/week/entries';
 import { latestOutcome } from '@/domain/week/latest-outcome';
 import { currentWeek } from '@/domain/week/open-weeks';
 import { isWeeklyCount } from '@/domain/week/outcome';
 import { totalPlanned, weekTime } from '@/domain/week/totals';
 import { latestOutcomeText } from '@/domain/wording/outcome';
 import { paceText } from '@/domain/wording/pace';
+import { readClock } from '@/state/store';
 
 import { dispatch } from '../common/dispatch';
 import { OutcomeBadge } from '../common/outcome-badge';
+import { confirmReopen } from '../common/reopen';
 import { TargetNotice } from '../common/target-notice';
 
 const RECORD_BUTTONS = [
@@ -51,7 +54,16 @@ function RecordButtons() {
   );
 }
 
-const addOne = () => dispatch(countOneMore, undefined, 'record_outcome') && tapHaptic();
+async function addOne(records: Records) {
+  const { today } = readClock();
+  if (
+    isLocked(records, 'outcomeEntries', today, today) &&
+    reopenableWeek(records, today) &&
+    !(await confirmReopen())
+  )
+    return;
+  if (dispatch(countOneMore, undefined, 'record_outcome')) tapHaptic();
+}
 
 export function GoalCard({ records, today }: { records: Records; today: Day }) {
   const { goal } = records;
@@ -88,7 +100,7 @@ export function GoalCard({ records, today }: { records: Records; today: Day }) {
                   size="small"
                   label="+1"
                   aria-label={`+1 to ${goal.measureName}`}
-                  onPress={addOne}
+                  onPress={() => addOne(records)}
                 />
               )}
             </View>
