@@ -1,14 +1,16 @@
+import { tickAction } from '@/domain/history/actions';
 import { shiftDay } from '@/domain/model/calendar';
+import type { Decision, FocusArea } from '@/domain/model/entities';
 
 import { Story } from './story';
 
 type Week = { minutes: number[]; outcome?: number };
 
 /** Closes one week for each given, with minutes by area, and stops on Thursday 7 January 2027 in the week after. */
-export function closedWeeks(weeks: Week[], goal: Parameters<typeof Story.setUp>[1] = {}): Story {
+function closedWeeks(weeks: Week[], goal: Parameters<typeof Story.setUp>[1] = {}): Story {
   const story = Story.setUp(shiftDay('2027-01-04', -7 * weeks.length), goal);
   for (const { minutes, outcome } of weeks) {
-    story.on(story.records.open.endDate);
+    story.atWeekEnd();
     minutes.forEach((spent, place) => spent > 0 && story.log(place, spent));
     if (outcome !== undefined) story.outcome(outcome);
     story.review();
@@ -43,21 +45,23 @@ export const patternWeeks = (): Story =>
     .log(2, 30)
     .outcome(28);
 
-/** Each hour of Content brings one meeting exactly two weeks later, and its guess says so. */
-export function slowWeeks(): Story {
-  const story = meetingWeeks(
+/** Each hour of Content brings one meeting exactly two weeks later. `delayWeeks` is what its guess says. */
+export const slowWeeks = (delayWeeks: FocusArea['delayWeeks'] = 2): Story =>
+  meetingWeeks(
     [10, 14, 15, 17, 22, 26, 27, 28, 32, 37, 39, 40],
     [[60, 120, 300, 240, 60, 60, 240, 300, 120, 60, 300, 180]],
     {
-      areas: [{ name: 'Content', hypothesis: 'An article brings meetings once it has been passed around.' }],
+      areas: [
+        {
+          name: 'Content',
+          hypothesis: 'An article brings meetings once it has been passed around.',
+          delayWeeks,
+        },
+      ],
     },
-  );
-  story.records = {
-    ...story.records,
-    areas: story.records.areas.map((area) => ({ ...area, delayWeeks: 2 })),
-  };
-  return story.log(0, 120).outcome(45);
-}
+  )
+    .log(0, 120)
+    .outcome(45);
 
 /** Revenue in dollars, with the last value in the open week. */
 export const revenueWeeks = (values: number[], target: number): Story =>
@@ -65,3 +69,28 @@ export const revenueWeeks = (values: number[], target: number): Story =>
     values.slice(0, -1).map((outcome, week) => ({ outcome, minutes: [[25, 90, 150, 205][week % 4] ?? 0] })),
     { measureName: 'Revenue', measureUnit: '$', baseline: undefined, target },
   ).outcome(values.at(-1) ?? 0);
+
+/** Four reviews: Cold outreach is stopped, Referral asks has its actions ticked, and Social posts is on a second test. */
+export function lessonWeeks(): Story {
+  const story = Story.setUp('2026-12-07');
+  const review = (...decisions: Decision[]) =>
+    story
+      .atWeekEnd()
+      .log(0, 240)
+      .log(1, 120)
+      .log(2, 60)
+      .decide(...decisions)
+      .answer(0, { impact: 2, hypothesisCheck: 'not_held' })
+      .answer(1, { impact: 5, hypothesisCheck: 'held' });
+  const done = { areaId: story.areaId(1), isDone: true };
+
+  review('keep', 'keep', 'test').answer(1, { action: 'Ask three customers' });
+  story.answer(2, { testWeeks: 2, action: 'A post brings one meeting' }).confirm().do(tickAction, done);
+  review('keep', 'keep', 'test').answer(1, { action: 'Write an intro to forward' }).confirm();
+  review().answer(1, { action: 'Write an intro to forward' }).confirm().do(tickAction, done);
+  review('stop', 'grow', 'test')
+    .answer(1, { action: 'Ask after every call' })
+    .answer(2, { testWeeks: 3 })
+    .confirm();
+  return story.on('2027-01-07');
+}

@@ -13,7 +13,7 @@ import { Victory } from './victory';
 
 export type OutcomeChartProps = OutcomeSeries & { measureName: string; marksNotes?: boolean };
 
-function describe({ measureName, unit = '', points, target, marksNotes }: OutcomeChartProps): string {
+function describe({ measureName, unit, points, target, marksNotes }: OutcomeChartProps): string {
   const weeks = points.map((point) => {
     const notes = marksNotes && point.noteCount > 0 ? `, ${countText(point.noteCount, 'change note')}` : '';
     return `${spanText(point)}: ${point.value === undefined ? 'not recorded' : figureText(point.value, unit)}${notes}`;
@@ -29,7 +29,7 @@ function describe({ measureName, unit = '', points, target, marksNotes }: Outcom
 const IN_PLACE = { x: (x: number) => x, y: (y: number) => y };
 
 export function OutcomeChart(props: OutcomeChartProps) {
-  const { points, unit = '', target, marksNotes } = props;
+  const { points, unit, target, marksNotes } = props;
   const { ember, card, quiet } = usePalette();
   const width = useCardWidth();
   const { scale, dots, targetLevel, namesTarget, labels } = outcomeLayout(props, width);

@@ -201,15 +201,11 @@ test('each area has its time against plan and its share of all time', () => {
 });
 
 describe('slow work', () => {
-  const delayed = ({ records }, delayWeeks) => ({
-    records: { ...records, areas: records.areas.map((area) => ({ ...area, delayWeeks })) },
-  });
-
   test('leads with its own delay, and keeps the same-week label', () => {
     const story = slowWeeks();
     const [content] = evidenceFor(story.records);
-    expect(pattern(delayed(story, 0)).label).toBe('opposite');
-    expect(content.sameWeek).toEqual(pattern(delayed(story, 0)));
+    expect(pattern(slowWeeks(0)).label).toBe('opposite');
+    expect(content.sameWeek).toMatchObject({ label: 'opposite', r: pattern(slowWeeks(0)).r });
     expect(steadyPatternFor(story.records, content.area)).toMatchObject({
       label: 'together',
       r: expect.closeTo(1),
@@ -220,18 +216,21 @@ describe('slow work', () => {
   });
 
   test('is not searched for a better delay', () => {
-    expect(pattern(delayed(slowWeeks(), 4))).toMatchObject({ delayWeeks: 4, label: 'opposite' });
+    expect(pattern(slowWeeks(4))).toMatchObject({ delayWeeks: 4, label: 'opposite' });
   });
 
   test('counts its delay in calendar weeks, and a missed or empty week is not one of no work', () => {
-    const story = lived([[10, 1], [], [30, 3]], { resetsWeekly: true });
+    const story = lived([[10, 1], [], [30, 3]], {
+      resetsWeekly: true,
+      areas: [{ name: 'Content', hypothesis: '', delayWeeks: 2 }],
+    });
     story.on(story.records.open.endDate).log(0, 40).outcome(4).on(shiftDay(story.today, 8)).review();
     live(story, [
       [60, 6],
       [70, 7],
       [80, 8],
     ]);
-    expect(pairs(delayed(story, 2))).toEqual([
+    expect(pairs(story)).toEqual([
       [10, 3],
       [40, 6],
       [60, 8],

@@ -2,8 +2,9 @@ import { exactChange } from '../model/arithmetic';
 import { dayOfInstant, daysBetween, isBridge, weeksApart } from '../model/calendar';
 import type { FocusArea, Goal } from '../model/entities';
 import { memoize } from '../model/memoize';
-import { activeAreas, type Records, type WeekRecord } from '../model/records';
+import type { Records, WeekRecord } from '../model/records';
 import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
+import { reviewedAreas } from '../week/reviewed-areas';
 import { areaTime, tookPart, totalLogged, type AreaTime } from '../week/totals';
 import { doubtAbout, isClear, pearson, type Doubt } from './correlation';
 
@@ -106,7 +107,7 @@ export function steadyPatternFor({ closed, goal }: Records, area: FocusArea): Pa
 export function evidenceFor(records: Records): AreaEvidence[] {
   const patternsFor = patternsIn(records.closed)(records.goal);
   const weekMin = totalLogged(records.open);
-  return activeAreas(records).map((area) => {
+  return reviewedAreas(records).map((area) => {
     const time = areaTime(records.open, area);
     return {
       ...time,

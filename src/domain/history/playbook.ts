@@ -1,9 +1,12 @@
 import { sumOf } from '../model/arithmetic';
 import type { Day } from '../model/calendar';
-import type { ChangeNote, Check, FocusArea, ReviewArea } from '../model/entities';
+import type { ChangeNote, Check, FocusArea, Goal, ReviewArea } from '../model/entities';
 import { allWeeks, rowFor, type Records, type WeekRecord } from '../model/records';
 import { hasBegun } from '../week/dates';
-import { areaTime, timeAcross, tookPart, type AreaTime } from '../week/totals';
+import { isDue } from '../week/review-day';
+import { areaTime, timeAcross, tookPart, usualPlanned, type AreaTime } from '../week/totals';
+import { hasAction } from './actions';
+import { testsOf } from './tests';
 
 export type AreaWeek = AreaTime & { week: WeekRecord; verdict?: ReviewArea; notes: ChangeNote[] };
 
@@ -23,6 +26,16 @@ export const weeksOfArea = (records: Records, area: FocusArea): WeekRecord[] =>
     .filter((week) => tookPart(week, area) || week.changeNotes.some((note) => note.areaId === area.id))
     .reverse();
 
+export type WeekStanding = 'coming' | 'current' | 'waiting' | 'unreviewed';
+
+/** Why a week has no decision. One that ended with nothing logged waits for none. */
+export function standingOf(goal: Goal, week: WeekRecord, today: Day): WeekStanding {
+  if (week.state === 'closed') return 'unreviewed';
+  if (!hasBegun(week, today)) return 'coming';
+  if (today <= week.endDate) return 'current';
+  return week.review || isDue(goal, week, today) ? 'waiting' : 'unreviewed';
+}
+
 export type VerdictTally = ReturnType<typeof tallyVerdicts>;
 
 /** What the reviews of these weeks said of an area. Mean impact is to one decimal. */
@@ -32,7 +45,7 @@ export function tallyVerdicts(weeks: WeekRecord[], area: FocusArea) {
   // An action that was carried over to the next review is still one action.
   const actions = verdicts.filter(
     (verdict, index) =>
-      verdict.action !== '' && (verdict.actionDone || verdict.action !== verdicts[index + 1]?.action),
+      hasAction(verdict) && (verdict.actionDone || verdict.action !== verdicts[index + 1]?.action),
   );
   return {
     /** Oldest first. */
@@ -53,7 +66,7 @@ export type StopEffect = { freedMin: number; gains: { area: FocusArea; minutes: 
 
 /** The time that a stopped area had, and the areas that got more in the first plan without it. */
 function stopEffect(records: Records, stopped: FocusArea): StopEffect | undefined {
-  const planned = (week: WeekRecord, { id }: FocusArea) => rowFor(week.allocations, id)?.plannedMin ?? 0;
+  const planned = (week: WeekRecord, { id }: FocusArea) => usualPlanned(rowFor(week.allocations, id));
   const before = records.closed.findLast((week) => verdictIn(week, stopped)?.decision === 'stop');
   const after =
     before &&
@@ -69,12 +82,13 @@ function stopEffect(records: Records, stopped: FocusArea): StopEffect | undefine
 export type AreaSummary = ReturnType<typeof areaSummary>;
 
 export function areaSummary(records: Records, area: FocusArea, today: Day) {
-  const weeks = allWeeks(records).filter((week) => tookPart(week, area));
+  const weeks = weeksOfArea(records, area).reverse();
   return {
     ...tallyVerdicts(weeks, area),
     totalMin: timeAcross(weeks, area),
     // Time logged after an early review counts toward the coming week, which is then under way.
     weekCount: weeks.filter((week) => hasBegun(week, today) || areaTime(week, area).loggedMin > 0).length,
+    tests: testsOf(records, area.id),
     stop: area.status === 'stopped' ? stopEffect(records, area) : undefined,
   };
 }

@@ -33,6 +33,10 @@ export const patternText = ({ label, delayWeeks }: Pattern): string =>
 
 export const delayText = (delayWeeks: number): string => `${countText(delayWeeks, 'week')} later`;
 
+/** What an area's time is set against: "change that week", "total 2 weeks later". */
+export const changeName = ({ resetsWeekly }: Goal, { delayWeeks }: Pattern): string =>
+  `${resetsWeekly ? 'total' : 'change'} ${delayWeeks > 0 ? delayText(delayWeeks) : 'that week'}`;
+
 /** How much weight the label can bear. "No clear pattern" claims nothing, so it has no such word. */
 export function steadinessText({ label, doubt }: Pattern): string | undefined {
   if (label === 'unclear') return undefined;

@@ -1,7 +1,16 @@
 import { timeText } from '../format/durations';
+import { DECISION_WORDS } from '../format/labels';
 import { countText } from '../format/numbers';
 import { isolateRtl, listText } from '../format/text';
-import type { AreaSummary, StopEffect, VerdictTally } from '../history/playbook';
+import type { AreaSummary, StopEffect, VerdictTally, WeekStanding } from '../history/playbook';
+import { DECISIONS, type Decision, type TestLength } from '../model/entities';
+
+export const STANDING_WORDS: Record<WeekStanding, string> = {
+  coming: 'Not begun',
+  current: 'This week',
+  waiting: 'Waiting for review',
+  unreviewed: 'Not reviewed',
+};
 
 export type Lesson = { topic: 'stop' | 'guess' | 'tests' | 'actions'; text: string };
 
@@ -36,12 +45,38 @@ export function guessText({ judgedCount, heldCount, partlyCount }: VerdictTally)
 export const actionsText = ({ doneCount, actionCount }: VerdictTally): string =>
   `${doneCount} of ${countText(actionCount, 'action')} done.`;
 
+export const testLengthText = (weeks: TestLength): string => `A ${weeks}-week test`;
+
+/** "Of 3 tests, 2 ended in Keep and 1 in Grow." */
+function endedTestsText(endings: Decision[]): string {
+  const tally = DECISIONS.flatMap((decision) => {
+    const count = endings.filter((ending) => ending === decision).length;
+    return count > 0 ? { count, word: decision === 'test' ? 'another test' : DECISION_WORDS[decision] } : [];
+  });
+  if (tally.length === 1)
+    return `${endings.length === 1 ? 'One test' : countText(endings.length, 'test')} ended in ${tally[0]?.word}.`;
+  const parts = tally.map(({ count, word }, place) => `${count} ${place === 0 ? 'ended in' : 'in'} ${word}`);
+  return `Of ${countText(endings.length, 'test')}, ${listText(parts)}.`;
+}
+
+function testsText({ tests }: AreaSummary): string {
+  const endings = tests.flatMap(({ endedIn }) => endedIn ?? []);
+  const latest = tests.at(-1);
+  return [
+    endings.length > 0 && endedTestsText(endings),
+    latest && !latest.endedIn && `${testLengthText(latest.weeks)} is under way.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** What an area's own records have to say, weightiest first. */
 export function lessonsOf(summary: AreaSummary): Lesson[] {
-  const { stop, judgedCount, doneCount } = summary;
+  const { stop, judgedCount, tests, doneCount } = summary;
   const lessons: (Lesson | false)[] = [
     stop !== undefined && { topic: 'stop', text: stopText(stop) },
     judgedCount > 0 && { topic: 'guess', text: guessText(summary) },
+    tests.length > 0 && { topic: 'tests', text: testsText(summary) },
     // Without a single tick, nothing says that the actions were left undone.
     doneCount > 0 && {
       topic: 'actions',

@@ -17,6 +17,8 @@ import type { Records } from '@/domain/model/records';
 import { lessonsOf } from '@/domain/wording/playbook';
 import { useToday } from '@/state/store';
 
+import { LessonLines } from './lesson-lines';
+
 const DECISIONS_SHOWN = 8;
 const LESSONS_SHOWN = 2;
 
@@ -33,11 +35,7 @@ export function AreaSummaryCard({ records, area }: { records: Records; area: Foc
   const summary = areaSummary(records, area, useToday());
   const { totalMin, weekCount, decisions } = summary;
   const recent = decisions.slice(-DECISIONS_SHOWN);
-  const lesson = lessonsOf(summary)
-    .slice(0, LESSONS_SHOWN)
-    .map(({ text }) => text)
-    .join(' ');
-  const line = lesson || (area.hypothesis && `My guess: ${area.hypothesis}`);
+  const lessons = lessonsOf(summary).slice(0, LESSONS_SHOWN);
   return (
     <Pressable onPress={() => router.navigate({ pathname: '/playbook/area/[id]', params: { id: area.id } })}>
       <Card>
@@ -50,7 +48,11 @@ export function AreaSummaryCard({ records, area }: { records: Records; area: Foc
             {totalMin > 0 ? `${timeText(totalMin)} in ${countText(weekCount, 'week')}` : 'No time logged'}
           </Text>
         </View>
-        {!!line && <Text>{line}</Text>}
+        {lessons.length > 0 ? (
+          <LessonLines lessons={lessons} />
+        ) : (
+          !!area.hypothesis && <Text>{area.hypothesis}</Text>
+        )}
         {recent.length > 0 && (
           <DecisionStrip
             decisions={Array.from({ length: DECISIONS_SHOWN }, (_, place) => recent[place])}

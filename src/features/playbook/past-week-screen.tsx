@@ -1,6 +1,8 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/controls/button';
 import { DecisionBadge } from '@/components/controls/decision';
 import { AreaName } from '@/components/display/area-name';
 import { IconText } from '@/components/display/icon-text';
@@ -10,6 +12,7 @@ import { Card, RowCard } from '@/components/layout/card';
 import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { BackButton } from '@/components/screens/leaving';
 import { ListScreen } from '@/components/screens/screen';
+import { reopenableWeeks } from '@/domain/confirm/reopen';
 import { dayText, spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import { amountText, changeText } from '@/domain/format/numbers';
@@ -24,6 +27,7 @@ import { bridgeNote } from '@/domain/wording/week';
 import { useToday } from '@/state/store';
 
 import { AiSummary } from '../ai/ai-summary';
+import { offerReopen } from '../common/reopen';
 import { useRecords } from '../common/use-records';
 import { PlanBar } from '../plan/plan-bar';
 import { EntryListRow } from '../week/entry-list-row';
@@ -109,7 +113,14 @@ export function PastWeekScreen() {
   const records = useRecords();
   const today = useToday();
   const week = records.closed.find((closed) => closed.id === id);
-  if (!week) return <Redirect href="/playbook" />;
+  const navigation = useNavigation();
+  const [wasShown] = useState(week !== undefined);
+  const isReopened = wasShown && !week;
+  // A reopened week leaves the Playbook. A redirect would close the review that has just opened over it.
+  useEffect(() => {
+    if (isReopened) navigation.goBack();
+  }, [isReopened, navigation]);
+  if (!week) return isReopened ? null : <Redirect href="/playbook" />;
 
   const { review, comparison } = week;
   const entryList = entryListOf(week);
@@ -131,6 +142,15 @@ export function PastWeekScreen() {
         lead={bridgeNote(week)}
       />
       <Totals records={records} week={week} />
+      {reopenableWeeks(records, today).includes(week) && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="rotate-ccw"
+          label="Reopen"
+          onPress={() => void offerReopen()}
+        />
+      )}
       <RowCard>
         {weekTime(records, week).map(({ area }) => {
           const lived = areaWeek(week, area);

@@ -14,7 +14,7 @@ import type { Records } from '@/domain/model/records';
 import { currentDraftSummary } from '@/domain/review/draft';
 import { hasCurrentMeasure } from '@/domain/week/outcome';
 import {
-  delayText,
+  changeName,
   DISCLAIMER,
   outcomeSentence,
   PATTERN_WORDS,
@@ -54,7 +54,7 @@ function EvidenceCard({ goal, evidence }: { goal: Goal; evidence: AreaEvidence }
         <ScatterChart
           pairs={pattern.pairs}
           unit={goal.measureUnit}
-          changeName={`change ${pattern.delayWeeks > 0 ? delayText(pattern.delayWeeks) : 'that week'}`}
+          changeName={changeName(goal, pattern)}
           colour={area.colour}
           showsTrend={!pattern.doubt}
         />

@@ -44,7 +44,7 @@ function Trends({ records }: { records: Records }) {
       <OutcomeCard records={records} slots={slots} />
       <TimeCard records={records} slots={slots} />
       <RangeAreas records={records} slots={slots} />
-      <RangeSummary key={`${span.startDate} ${span.endDate}`} records={records} weeks={weeksIn(slots)} />
+      <RangeSummary records={records} weeks={weeksIn(slots)} />
       <View className="px-1">
         <IconText icon="info">{DISCLAIMER}</IconText>
       </View>

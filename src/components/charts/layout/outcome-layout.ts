@@ -51,9 +51,9 @@ function dotsToLabel(dots: Dot[], room: number): Dot[] {
   return chosen;
 }
 
-export type OutcomeSeries = { points: OutcomePoint[]; unit?: string; target?: number };
+export type OutcomeSeries = { points: OutcomePoint[]; unit: string; target?: number };
 
-export function outcomeLayout({ points, unit = '', target }: OutcomeSeries, width: number) {
+export function outcomeLayout({ points, unit, target }: OutcomeSeries, width: number) {
   const values = points.flatMap(({ value }) => value ?? []);
   const drawsTarget = target !== undefined && isNear(target, values);
   const scaled = drawsTarget ? [...values, target] : values;
