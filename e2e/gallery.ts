@@ -5,7 +5,8 @@ const SIZES = {
   320: { width: 320, height: 640, textScale: 1 },
   390: { width: 390, height: 844, textScale: 1 },
   768: { width: 768, height: 1024, textScale: 1 },
-  '320-large-text': { width: 320, height: 640, textScale: 2 },
+  // Twice as high, so that it shows as much of each scene.
+  '320-large-text': { width: 320, height: 1280, textScale: 2 },
 };
 
 for (const [size, { textScale, ...viewport }] of Object.entries(SIZES)) {

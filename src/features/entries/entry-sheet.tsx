@@ -99,19 +99,7 @@ export function EntrySheet<Typed extends { date: Day }, Read>(props: Props<Typed
     });
   });
 
-  const footer = (
-    <>
-      {closedWeek && (
-        <Notice
-          isAlert
-          icon="lock"
-          message={`${spanText(closedWeek, params.today)} is closed. Reopening it keeps your answers and plan, for you to confirm again.`}
-        />
-      )}
-      <Button label={closedWeek ? 'Reopen and save' : 'Save'} onPress={save} />
-    </>
-  );
-
+  const footer = <Button label={closedWeek ? 'Reopen and save' : 'Save'} onPress={save} />;
   return (
     <Sheet title={title} lead={lead} takesFocus={false} footer={footer}>
       {children(() => void save())}
@@ -122,6 +110,13 @@ export function EntrySheet<Typed extends { date: Day }, Read>(props: Props<Typed
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
+      {closedWeek && (
+        <Notice
+          isAlert
+          icon="lock"
+          message={`${spanText(closedWeek, params.today)} is closed. Reopening it keeps your answers and plan.`}
+        />
+      )}
       {afterDate}
     </Sheet>
   );

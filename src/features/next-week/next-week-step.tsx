@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/controls/button';
 import { SegmentedControl } from '@/components/controls/segmented-control';
@@ -86,17 +87,20 @@ function Title({ isComparing }: { isComparing: boolean }) {
   const week = weekToPlan(useRecords(), today);
   const name = hasBegun(week, today) ? 'This week' : 'Next week';
   return (
-    <PageTitle
-      eyebrow={`${name} · ${spanText(week, today)}`}
-      title={isComparing ? 'Same hours, two ways' : `${name}’s plan`}
-    >
+    <View className="flex-row items-end gap-2">
+      <View className="flex-1">
+        <PageTitle
+          eyebrow={`${name} · ${spanText(week, today)}`}
+          title={isComparing ? 'Same hours, two ways' : `${name}’s plan`}
+        />
+      </View>
       <IconButton
         icon="x"
         label="Close the review"
         accessibilityHint="Your answers are kept"
         onPress={unlessTypingRefused(goBack)}
       />
-    </PageTitle>
+    </View>
   );
 }
 

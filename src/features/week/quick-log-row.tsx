@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -42,18 +43,22 @@ const QuickChips = ({ area, day }: { area: FocusArea; day?: Day }) => (
   </Grid>
 );
 
-/** It floats beside the total, so that no chip moves when it comes and goes. */
+/** It floats beside the total, so that no chip moves when it comes and goes. In large text it covers the name whole. */
 function Undo({ areaId, day, right }: { areaId: string; day?: Day; right: number }) {
   const log = useUndoableLog(areaId);
+  const isCompact = useIsCompact();
   if (!log || (day && log.date !== day)) return null;
   return (
-    <View className="absolute top-0" style={{ right }}>
+    <View
+      className={clsx('absolute', isCompact ? 'left-0 top-2.5 bg-card' : '-top-0.5')}
+      style={{ right: isCompact ? 0 : right }}
+    >
       <Pressable
         aria-label={`Undo ${spokenTime(log.minutes)}`}
         onPress={() => undoQuickLog(log)}
-        className="-mt-0.5 justify-center"
+        className="items-end justify-center"
       >
-        <View className="rounded-control bg-card pl-5">
+        <View className="bg-card pl-2">
           <Badge tone="clay" label={`Undo +${log.minutes}`} />
         </View>
       </Pressable>
