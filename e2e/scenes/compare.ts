@@ -1,4 +1,4 @@
-import { answered, crowdedWeeks, oneArea } from '../support/samples';
+import { answered, crowdedWeeks, firstWeek, oneArea } from '../support/samples';
 import { PLUS, review } from './launch';
 
 const compare = (app) => app.tab(/^Compare plans/).click();
@@ -8,13 +8,18 @@ const choosePlanB = async (app) => {
   await app.tap('More time for Social posts in plan B', 'Use plan B');
 };
 
+const typeAndLeave = (field, text) => field.fill(text).then(() => field.blur());
+
 export const COMPARE_SCENES = {
-  compare: review(
+  compare: review('plan', answered, compare, PLUS),
+  'compare-fitted': review(
     'plan',
-    answered,
+    () => firstWeek().decide(),
     async (app) => {
+      await app.field('Time for Cold outreach').fill('1');
       await compare(app);
-      await app.tap(...Array(4).fill('More time for Social posts in plan B'));
+      await app.tap('More time for Cold outreach in plan B');
+      await typeAndLeave(app.field('Time for Cold outreach in plan A'), '12');
     },
     PLUS,
   ),
@@ -33,4 +38,9 @@ export const COMPARE_SCENES = {
   ),
   'compare-crowded': review('plan', () => crowdedWeeks().decide(), compare, PLUS),
   'compare-empty': review('plan', () => oneArea().decide(), compare, PLUS),
+  'plan-hours-or-minutes': review(
+    'plan',
+    () => firstWeek().changeGoal({ weeklyBudgetMin: 2400 }).decide(),
+    (app) => typeAndLeave(app.field('Time for Cold outreach'), '20'),
+  ),
 };

@@ -2,25 +2,28 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
 import { IconText } from '@/components/display/icon-text';
+import { Text } from '@/components/display/text';
 import { EmptyState } from '@/components/feedback/empty-state';
+import { Notice } from '@/components/feedback/notice';
 import { Card } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { confirm } from '@/components/overlays/questions';
+import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import { evidenceFor } from '@/domain/history/evidence';
-import type { PlanName } from '@/domain/model/entities';
-import { rowFor } from '@/domain/model/records';
+import type { FocusArea, PlanName } from '@/domain/model/entities';
+import { rowFor, type Records } from '@/domain/model/records';
 import {
   canCompare,
   choosePlan,
   comparedPlans,
-  hasUncomparedEdits,
+  ownEditsStatus,
   restartComparison,
 } from '@/domain/plan/comparison';
-import { continuing, previewRows } from '@/domain/plan/next-plan';
+import { continuing, nextBudget, nextPlan, previewRows } from '@/domain/plan/next-plan';
 import { answerFor } from '@/domain/review/answers';
 import { progressOf } from '@/domain/review/progress';
-import { notesIn } from '@/domain/week/totals';
+import { totalPlanned } from '@/domain/week/totals';
 import { DISCLAIMER, evidenceSentence } from '@/domain/wording/evidence';
 import { useApp } from '@/state/store';
 
@@ -28,9 +31,33 @@ import { dispatch } from '../common/dispatch';
 import { useFromRecords, useRecords } from '../common/use-records';
 import { addForNextWeek } from '../plan/next-plan-editor';
 import { PlanBar } from '../plan/plan-bar';
+import { hasRefusedTyping } from '../plan/refused-typing';
 import { ComparedArea } from './compared-area';
+import { StartOfB } from './start-of-b';
 
 const PLAN_NAMES = ['A', 'B'] as const;
+
+const restart = () => dispatch(restartComparison, undefined);
+
+/** Says so when the user's own plan is not one of the two. */
+function OwnPlanNotice({ records }: { records: Records }) {
+  const status = ownEditsStatus(records);
+  const [ownMin, budgetMin] = [totalPlanned(nextPlan(records)), nextBudget(records)];
+  if (status === 'held') return null;
+  return status === 'fitted' ? (
+    <Notice
+      icon="info"
+      message={`Your plan comes to ${timeText(ownMin)}. Here it is fitted to the ${timeText(budgetMin)} budget.`}
+    />
+  ) : (
+    <Notice
+      tone="clay"
+      icon="info"
+      message="Your plan has changed since these two were made."
+      actions={[{ label: 'Start again', onPress: restart }]}
+    />
+  );
+}
 
 export function PlanCompare() {
   const records = useRecords();
@@ -46,49 +73,64 @@ export function PlanCompare() {
   }
 
   const { goal, open } = records;
+  const budgetMin = nextBudget(records);
   const plans = comparedPlans(records);
   const evidence = evidenceFor(records);
+  const isHeld = (name: PlanName, { id }: FocusArea) => !!rowFor(plans.byHand?.[name]?.lines ?? [], id);
+  const notesOn = (areaId?: string) =>
+    open.changeNotes.flatMap((note) => (note.areaId === areaId ? note.text : [])).join('\n');
   const rows = continuing(previewRows(records)).map(({ area, preview }) => ({
     area,
     decision: preview.decision,
     A: rowFor(plans.A, area.id)?.plannedMin ?? 0,
     B: rowFor(plans.B, area.id)?.plannedMin ?? 0,
+    isHeldInA: isHeld('A', area),
+    isHeldInB: isHeld('B', area),
   }));
   const canRestart = plans.chosen ? rows.some(({ A, B }) => A !== B) : !!progressOf(records).comparison;
 
   return (
     <>
+      <OwnPlanNotice records={records} />
       <Card>
         {PLAN_NAMES.map((name) => (
           <PlanBar
             key={name}
             label={`Plan ${name}`}
             rows={rows.map((row) => ({ area: row.area, plannedMin: row[name] }))}
-            wholeMin={goal.weeklyBudgetMin}
+            wholeMin={budgetMin}
           />
         ))}
-        <IconText icon="lock">{`Both stay at ${timeText(goal.weeklyBudgetMin)}. More for one area comes from the others.`}</IconText>
+        <IconText icon="lock">{`Both stay at ${timeText(budgetMin)}. More for one area comes from those you have not set.`}</IconText>
         {plans.chosen && (
           <IconText
             icon="check-circle"
             tone="clay"
           >{`Plan ${plans.chosen} is in use, so changing it changes your plan.`}</IconText>
         )}
+        <StartOfB records={records} />
       </Card>
       {rows.map((row) => {
         const found = evidence.find(({ area }) => area.id === row.area.id);
-        const notes = notesIn(open).filter((note) => note.areaId === row.area.id);
         return (
           <ComparedArea
             key={row.area.id}
             {...row}
-            budgetMin={goal.weeklyBudgetMin}
+            budgetMin={budgetMin}
             action={answerFor(records, row.area.id)?.action}
-            evidence={found ? `This week: ${evidenceSentence(goal, found)}` : 'No records this week.'}
-            notes={notes.map((note) => note.text).join('\n')}
+            evidence={
+              found ? `${spanText(open)}: ${evidenceSentence(goal, found)}` : 'Not part of the week reviewed.'
+            }
+            notes={notesOn(row.area.id)}
           />
         );
       })}
+      {!!notesOn() && (
+        <Card role="group" aria-label="Notes on the whole week">
+          <Text variant="heading">Notes on the whole week</Text>
+          <IconText icon="edit-3">{notesOn()}</IconText>
+        </Card>
+      )}
       <View className="items-start gap-1 px-1">
         <IconText icon="info">{`Neither plan predicts a result. ${DISCLAIMER}`}</IconText>
         {canRestart && (
@@ -97,7 +139,7 @@ export function PlanCompare() {
             size="compact"
             icon="rotate-ccw"
             label="Start again from your plan"
-            onPress={() => dispatch(restartComparison, undefined)}
+            onPress={restart}
           />
         )}
       </View>
@@ -107,13 +149,17 @@ export function PlanCompare() {
 
 async function choose(name: PlanName): Promise<boolean> {
   const { records } = useApp.getState();
+  if (!records || hasRefusedTyping()) return false;
+  const status = ownEditsStatus(records);
   const question = {
     title: 'Replace your own edits?',
-    message: `Your plan has hours that are in neither A nor B. Plan ${name} will take their place.`,
+    message:
+      status === 'fitted'
+        ? `Your plan comes to ${timeText(totalPlanned(nextPlan(records)))}. Plan ${name} comes to ${timeText(nextBudget(records))}, and will take its place.`
+        : `Your plan has hours that are in neither A nor B. Plan ${name} will take their place.`,
     dismiss: 'Keep my edits',
   };
-  if (records && hasUncomparedEdits(records) && !(await confirm(question, { label: 'Replace them' })))
-    return false;
+  if (status !== 'held' && !(await confirm(question, { label: 'Replace them' }))) return false;
   return dispatch(choosePlan, name, 'choose_plan');
 }
 

@@ -81,7 +81,8 @@ export function useMinutesField({
   };
 }
 
-type Props = { field: ReturnType<typeof useMinutesField> };
+export type MinutesField = ReturnType<typeof useMinutesField>;
+type Props = { field: MinutesField };
 
 export const MinutesInput = ({ field }: Props) => (
   <Input
