@@ -2,11 +2,15 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { slimZod } = require('./scripts/slim-zod');
+
 const config = getDefaultConfig(__dirname);
 
 const rootRoute = path.join(__dirname, 'app', '_layout.tsx');
+const resolveZod = slimZod();
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === 'zod/mini' && !context.dev) return resolveZod(context.originModulePath);
   // The one way in for dev/: the root layout is swapped for one that adds the fake store.
   const isSeam =
     process.env.WEEKVANE_DEV_TOOLS === '1' &&
