@@ -83,7 +83,10 @@ test.describe('with the local backend', () => {
     await expect(app.card('AI summary')).toBeVisible();
     await expect(app.text(DISCLAIMER)).toBeVisible();
     await app.tap('Next');
-    await app.button(/^Use/).last().click();
+    await expect(app.text('The draft says Test. You logged 1h 30m of 4h')).toBeVisible();
+    await app.tap('Use');
+    await expect(app.field('Action for Cold outreach')).toHaveValue('My own words');
+    await app.tap('Use');
     await expect(app.field('Action for Cold outreach')).not.toHaveValue('My own words');
     await app.field('Action for Referral asks').fill('Ask on Friday');
     await app.toPlan();
@@ -95,7 +98,7 @@ test.describe('with the local backend', () => {
     expect((await app.saved()).records.closed[0].review).toMatchObject({
       aiDraftUsed: true,
       perAreaJson: [
-        { impact: 1, decision: 'grow' },
+        { impact: 1, decision: 'test', testWeeks: 2 },
         { action: 'Ask on Friday', aiSuggested: false },
         { aiSuggested: true },
       ],
@@ -193,7 +196,7 @@ test.describe('with the local backend', () => {
     await openReview(app);
     await app.tap('AI draft');
     await expectNothingLost(app);
-    await expect(app.alert(/10 drafts and summaries.* 12:00\sAM tomorrow/)).toBeVisible();
+    await expect(app.alert(/limit of 10 a day. It resets at 12:00\sAM/)).toBeVisible();
     await expect(app.button('Retry')).toBeHidden();
 
     await app.setClock('2027-01-08T00:05Z');

@@ -15,7 +15,10 @@ const answeredBy = (handler) => async (app: App) => {
 
 export const AI_SCENES = {
   'draft-consent': review('impact', () => firstWeek().log(0, 90).outcome(3), askForDraft),
-  'draft-consent-again': review('impact', salesWeeks, askForDraft, { settings: { ...subscribed(), aiConsentAt: `${TODAY}T09:00:00Z` } }),
+  'draft-consent-again': review('impact', salesWeeks, askForDraft, {
+    ...CONSENTED_PLUS,
+    settings: { ...subscribed(), aiConsentAt: `${TODAY}T09:00:00Z` },
+  }),
   'draft-without-outcome': review('impact', firstWeek, askForDraft),
   'draft-waiting': answeredBy(() => undefined),
   'draft-failed': review('impact', drafted, askForDraft, CONSENTED_PLUS),

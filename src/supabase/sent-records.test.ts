@@ -17,7 +17,7 @@ const FIELDS_NAMED_BY = {
     'days gone by': 'daysGone',
     'focus areas': 'id areaId active',
     guesses: 'hypothesis',
-    'when results should show': 'delayWeeks',
+    'expected delays': 'delayWeeks',
     [`newest ${MAX_NOTES_SENT}`]: 'date text',
     impact: 'impact',
     'guess checks, decisions, tests': 'hypothesisCheck decision testWeeks weeks weekNumber hasEnded',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
+import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { Dialog } from '@/components/overlays/dialog';
 import type { Records, WeekRecord } from '@/domain/model/records';
@@ -12,10 +13,12 @@ import { useApp } from '@/state/store';
 import { openPrivacyPolicy } from '../common/legal-links';
 import { WhatIsSent } from './what-is-sent';
 
+const WHERE_IT_GOES = `These records go through our server to ${AI_PROVIDER}, only when you ask. You can withdraw this in Settings.`;
+
 type Wording = { eyebrow: string; title: string; agree: string };
 
 /** Something worth doing before the request, which the sheet then leads with. */
-type Advice = { message: string; label: string; onPress: () => void };
+type Advice = { title: string; lead: string; label: string; onPress: () => void };
 
 type Asking = {
   sent: DraftRecords;
@@ -56,22 +59,26 @@ export function useAiConsent({ eyebrow, title, agree }: Wording) {
     <Dialog
       isOpen={asking.isOpen}
       eyebrow={eyebrow}
-      title={title}
-      lead={`These records go through our server to ${AI_PROVIDER}, only when you ask. You can withdraw this in Settings.`}
+      title={advice?.title ?? title}
+      lead={advice?.lead ?? WHERE_IT_GOES}
       onDismiss={() => close()}
       onHidden={finishClosing}
       footer={
         <>
           {advice && <Button label={advice.label} onPress={() => close(advice.onPress)} />}
           {!advice && <Button label={agree} onPress={agreeAndSend} />}
-          <View className="flex-row flex-wrap">
-            {advice && <Button grow variant="link" size="small" label={agree} onPress={agreeAndSend} />}
-            <Button grow variant="link" size="small" label="Not now" onPress={() => close()} />
+          <View className="flex-row flex-wrap justify-evenly">
+            {advice && <Button variant="link" size="small" label={agree} onPress={agreeAndSend} />}
+            <Button variant="link" size="small" label="Not now" onPress={() => close()} />
           </View>
         </>
       }
     >
-      {advice && <Notice tone="warning" icon="activity" message={advice.message} />}
+      {advice && (
+        <Text variant="detail" className="px-1">
+          {WHERE_IT_GOES}
+        </Text>
+      )}
       {asking.hasListGrown && <Notice icon="info" message="This list has grown since you last agreed." />}
       <WhatIsSent sent={asking.sent} />
       <View className="-mt-3 items-start px-1">

@@ -14,18 +14,14 @@ import { FailureNotice, WaitingNotice } from './request-notices';
 type Props = { review?: Review; access: DraftAccess; onStart: () => void };
 
 export function DraftButton({ review, access, onStart }: Props) {
-  const isBusy = review?.aiDraftStatus === 'pending';
   const button = {
     variant: 'tonal',
     icon: access === 'locked' ? 'lock' : 'zap',
     label: 'AI draft',
+    disabled: review?.aiDraftStatus === 'pending',
     onPress: onStart,
   } as const;
-  return useIsCompact() ? (
-    <IconButton {...button} disabled={isBusy} />
-  ) : (
-    <Button {...button} size="small" isBusy={isBusy} />
-  );
+  return useIsCompact() ? <IconButton {...button} /> : <Button {...button} size="small" />;
 }
 
 function useRequestStatus(review?: Review) {

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/feedback/notice';
 import { dailyLimitText } from '@/domain/wording/draft';
 import { useAiRequests } from '@/state/ai-requests';
-import { useApp, useToday } from '@/state/store';
+import { useApp } from '@/state/store';
 
 export const WaitingNotice = ({ message, onCancel }: { message: string; onCancel: () => void }) => (
   <Notice
@@ -17,17 +17,16 @@ type FailureProps = { message: string; onRetry: () => void; onDismiss?: () => vo
 
 /** While a daily limit holds, it says until when in place of offering a retry. */
 export function FailureNotice({ message, onRetry, onDismiss }: FailureProps) {
-  const today = useToday();
   const limit = useAiRequests((requests) => requests.limit);
   const isLimited = useApp(({ instant }) => limit !== undefined && instant < limit.endsAt);
-  const dismiss = onDismiss ? [{ label: 'OK', onPress: onDismiss }] : [];
+  const dismiss = (label: string) => (onDismiss ? [{ label, onPress: onDismiss }] : []);
   return limit && isLimited ? (
     <Notice
       isAlert
       tone="warning"
       icon="clock"
-      message={`${message}\n${dailyLimitText(limit, today)}`}
-      actions={dismiss}
+      message={`${message}. ${dailyLimitText(limit)}`}
+      actions={dismiss('Dismiss')}
     />
   ) : (
     <Notice
@@ -35,7 +34,7 @@ export function FailureNotice({ message, onRetry, onDismiss }: FailureProps) {
       tone="warning"
       icon="cloud-off"
       message={message}
-      actions={[{ label: 'Retry', onPress: onRetry }, ...dismiss]}
+      actions={[{ label: 'Retry', onPress: onRetry }, ...dismiss('OK')]}
     />
   );
 }

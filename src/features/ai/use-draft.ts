@@ -8,14 +8,17 @@ import { openPaywall } from '../paywall/gate';
 import { useAiConsent } from './consent';
 
 const RECORD_OUTCOME_FIRST = {
-  message: 'This week has no outcome yet. Your one free draft can tell you more with it.',
+  title: 'No outcome yet',
+  lead: 'Your one free draft can tell you more once this week’s number is in.',
   label: 'Record it first',
   onPress: () => router.navigate({ pathname: '/outcome', params: { within: 'review' } }),
 };
 
 /** The way from a tap to a request: the Paywall, the outcome and consent, as far as the gate asks for them. */
 export function useDraft() {
-  const access = useApp(({ records, settings, instant }) => records ? draftGate(records, settings, instant).access : 'locked');
+  const access = useApp(({ records, settings, instant }) =>
+    records ? draftGate(records, settings, instant).access : 'locked',
+  );
   const { withConsent, sheet } = useAiConsent({
     eyebrow: access === 'free' ? 'AI draft · Your first is free' : 'AI draft',
     title: 'Draft this review?',

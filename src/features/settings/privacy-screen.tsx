@@ -10,12 +10,15 @@ import { Screen } from '@/components/screens/screen';
 import { NEVER_SENT, SENT_RECORDS } from '@/domain/wording/draft';
 import { AI_PROVIDER } from '@/state/ai';
 
-const DATA_FLOWS: {
+type DataFlow = {
   icon: IconName;
   title: string;
   text: string;
   list?: { title: string; detail: string }[];
-}[] = [
+  footnote?: string;
+};
+
+const DATA_FLOWS: DataFlow[] = [
   {
     icon: 'share',
     title: 'A backup, when you export one',
@@ -24,8 +27,9 @@ const DATA_FLOWS: {
   {
     icon: 'zap',
     title: 'An AI draft or summary, when you ask',
-    text: `Up to 12 weeks of the records below go through our server to ${AI_PROVIDER}. Our server keeps none of them. The provider may keep them for a time to check for abuse. ${NEVER_SENT}`,
+    text: `Up to 12 weeks of the records below go through our server to ${AI_PROVIDER}. Our server keeps none of them. The provider may keep them for a time to check for abuse.`,
     list: Object.values(SENT_RECORDS),
+    footnote: NEVER_SENT,
   },
   {
     icon: 'bar-chart',
@@ -46,7 +50,7 @@ export const PrivacyScreen = () => (
       title="What leaves this phone"
       lead="There is no account, no cloud sync, no ads and no ad tracking. This is the whole list."
     />
-    {DATA_FLOWS.map(({ icon, title, text, list }) => (
+    {DATA_FLOWS.map(({ icon, title, text, list, footnote }) => (
       <Card key={title}>
         <View className="flex-row items-center gap-3">
           <IconTile name={icon} />
@@ -61,6 +65,7 @@ export const PrivacyScreen = () => (
             <Text variant="detail">{item.detail}</Text>
           </View>
         ))}
+        {footnote && <Text tone="quiet">{footnote}</Text>}
       </Card>
     ))}
     <Notice
