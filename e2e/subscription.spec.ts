@@ -89,7 +89,7 @@ test('a lapse in mid-review locks at once, and keeps the plan that was chosen', 
   await app.tab('This Week').click();
   await app.tap('Continue review');
   await expect(app.tab('Compare plans, with Weekvane Plus')).toBeVisible();
-  await app.tap('Confirm next week');
+  await app.tap('Confirm next week', 'Done');
   await expect(app.card('Social posts')).toContainText('0m of 2h 15m');
 });
 
@@ -128,19 +128,19 @@ test('every free feature works with the network cut', async ({ app, context }) =
   await app.page.getByRole('switch').check();
   await app.tap('Confirm first week', '+60 minutes on Referral asks');
   await app.reviewToPlan('Stop', 'Grow', 'Keep');
-  await app.tap('Confirm next week');
+  await app.tap('Confirm next week', 'Done');
   await app.tab('Settings').click();
   await app.pickBackup(await (await app.exportBackup()).path());
   await app.reply('Replace and restore');
   await app.tab('Playbook').click();
-  await expect(app.button(/^Referral asks/)).toContainText('1h in 2 weeks');
+  await expect(app.button(/^Referral asks/)).toContainText('1h in 1 week');
 });
 
 test('the multi-week review spans 2 to 12 weeks, and leaves a missed week as a gap', async ({ app }) => {
   await app.launch({ records: crowdedWeeks().records, store: { subscribed: true }, path: '/trends' });
-  await app.radio('12 weeks').click();
+  await app.tap(...Array(4).fill('One week more'));
   await expect(app.button('One week more')).toBeDisabled();
-  await expect(app.picture(/1 change note\. 16–22 Nov: not recorded.*Target 1,500,000/)).toBeVisible();
+  await expect(app.picture(/1 change note\. 16–22 Nov: not recorded.*Target \$1,500,000/)).toBeVisible();
   await expect(app.picture(/16–22 Nov: no records/)).toBeVisible();
   await expect(app.picture(/^Decisions for Kunden.*9–15 Nov Grow, 16–22 Nov none/)).toBeVisible();
 

@@ -46,7 +46,7 @@ export function SubscriptionRows() {
       <LinkRow
         icon="credit-card"
         label="Manage subscription"
-        detail="Change or cancel it in the store"
+        detail="Opens your account in the store"
         onPress={() => manageSubscription().then(reportStoreAnswer)}
       />
       <LinkRow
