@@ -92,8 +92,8 @@ export function PaywallScreen() {
   const { working, answer, askStore, clearAnswer } = useCheckout(access);
 
   const failure = typeof offer === 'string' ? offer : undefined;
-  const standing = access === 'held' || access === 'pending' ? access : failure;
-  const message = (answer && STORE_MESSAGES[answer]) ?? (standing && STORE_MESSAGES[standing]);
+  const message = (answer && STORE_MESSAGES[answer]) ?? (failure && STORE_MESSAGES[failure]);
+  const whyLocked = access !== 'free' && access !== 'subscribed' && STORE_MESSAGES[access];
   const canBuy = !failure && access !== 'held';
 
   const running = (task: StoreTask) => ({
@@ -124,7 +124,9 @@ export function PaywallScreen() {
       }
     >
       <PageTitle eyebrow="Weekvane Plus" title="See more in every week" />
-      {access === 'stale' && <Notice tone="warning" icon="wifi-off" message={STORE_MESSAGES.stale} />}
+      {whyLocked && whyLocked !== message && (
+        <Notice isAlert tone="warning" icon="lock" message={whyLocked} />
+      )}
       <PlusPicture />
       <Benefits records={records} wanted={benefit} />
       <View className="gap-2 px-1">

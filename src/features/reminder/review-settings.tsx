@@ -52,7 +52,7 @@ export function ReviewSettings() {
           <SwitchRow
             icon="bell"
             label="Remind me"
-            detail="One notification on your review day"
+            detail="Once, on your review day"
             isOn={!!time}
             onChange={(isOn) => (isOn ? turnOnReminder() : setReminderTime(undefined))}
           />
