@@ -7,7 +7,7 @@ import { tickAction } from '@/domain/history/actions';
 import { shiftDay, type Day } from '@/domain/model/calendar';
 import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, TEST_LENGTHS, WEEKDAYS } from '@/domain/model/entities';
 import { activeAreas, allWeeks, type Records } from '@/domain/model/records';
-import { choosePlan, stepComparedPlan } from '@/domain/plan/comparison';
+import { choosePlan, editComparedPlan } from '@/domain/plan/comparison';
 import { editNextPlan, fitNextPlan } from '@/domain/plan/edits';
 import { takeBudgetOffer, takeOffer } from '@/domain/plan/offers';
 import { planArea } from '@/domain/plan/open-plan';
@@ -92,7 +92,7 @@ export function* randomLife(
         summary: pick(TEXTS),
       }),
     () => story.try(setDraftApplied, chance(0.5)),
-    () => story.try(stepComparedPlan, { name: 'B', areaId: areaId(), direction: pick([1, -1] as const) }),
+    () => story.try(editComparedPlan, { name: 'B', areaId: areaId(), plannedMin: below(300) }),
     () => story.try(choosePlan, pick(['A', 'B'] as const)),
     () =>
       story.changeGoal({ weekStartDay: pick(WEEKDAYS), weeklyBudgetMin: 60 + 15 * below(100) }, chance(0.2)),

@@ -106,6 +106,7 @@ test('acceptance 7: Compare plans opens the Paywall for a free user', async ({ a
 test('acceptance 8: a subscriber makes plans A and B and chooses B', async ({ app }) => {
   await app.launch({ records: atStep('plan').records, store: { subscribed: true }, path: '/review' });
   await app.tab('Compare plans').click();
+  await app.radio('Copy of A').click();
   await app.tap(
     'Less time for Social posts in plan A',
     ...Array(4).fill('More time for Social posts in plan B'),

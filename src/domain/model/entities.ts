@@ -159,8 +159,6 @@ const progressSchema = z.object({
           z.object({ lines: z.array(planLineSchema), from: z.array(planLineSchema) }),
         ),
       ),
-      // The plan as it stood before the latest run of steps on one area.
-      run: z.optional(z.object({ name: planName, areaId: id, from: z.array(planLineSchema) })),
     }),
   ),
 });

@@ -7,7 +7,7 @@ import { refuse } from '../model/result';
 import { answerFor, continuingCount } from '../review/answers';
 import { changeProgress, progressOf } from '../review/progress';
 import { totalPlanned } from '../week/totals';
-import { fitToBudget, stepOnGrid } from './allocation';
+import { fitToBudget } from './allocation';
 import { atBudget, continuing, isPlannable, nextPlan, UNPLANNABLE } from './next-plan';
 
 export type Comparison = NonNullable<Progress['comparison']>;
@@ -118,15 +118,6 @@ export const editComparedPlan: Command<PlanLine & { name: PlanName }> = (records
     byHand: { ...plans.byHand, [name]: { lines, from } },
   };
   return changeProgress(records, { comparison }, now);
-};
-
-export const stepComparedPlan: Command<{ name: PlanName; areaId: string; direction: 1 | -1 }> = (
-  records,
-  { name, areaId, direction },
-  now,
-) => {
-  const plannedMin = stepOnGrid(rowFor(comparedPlans(records)[name], areaId)?.plannedMin ?? 0, direction);
-  return editComparedPlan(records, { name, areaId, plannedMin }, now);
 };
 
 export const choosePlan: Command<PlanName> = (records, chosen, now) =>

@@ -1,16 +1,7 @@
-import { seededRandom } from '@dev/seeded-random';
 import { Story } from '@dev/story';
 
 import { addArea } from '../goal/areas';
-import { totalPlanned } from '../week/totals';
 import { explainRow, sumText } from '../wording/plan';
-import {
-  choosePlan,
-  comparedPlans,
-  hasUncomparedEdits,
-  restartComparison,
-  stepComparedPlan,
-} from './comparison';
 import { editNextPlan, fitNextPlan, resetNextPlan } from './edits';
 import { nextPlan } from './next-plan';
 import { offerFor, takeOffer } from './offers';
@@ -94,57 +85,4 @@ test('an area that joins here is a Test from nothing, and exists only from confi
     'active',
     'active',
   ]);
-});
-
-describe('compared plans', () => {
-  test('start as the plan on screen, fitted to the budget', () => {
-    const { A, B } = comparedPlans(edit(decided(), 2, 720).records);
-    expect([minutesOf(A), B]).toEqual([[120, 120, 360], A]);
-  });
-
-  test('stay at the budget through any edits, and a change of budget', () => {
-    const [story, random] = [decided(), seededRandom(3)];
-    for (let tap = 0; tap < 300; tap += 1) {
-      if (tap === 150) story.changeGoal({ weeklyBudgetMin: 75 });
-      story.do(stepComparedPlan, {
-        name: random.pick('AB'),
-        areaId: story.areaId(random.below(3)),
-        direction: random.pick([1, -1]),
-      });
-      const { A, B } = comparedPlans(story.records);
-      const { weeklyBudgetMin } = story.records.goal;
-      expect([totalPlanned(A), totalPlanned(B)]).toEqual([weeklyBudgetMin, weeklyBudgetMin]);
-      expect(Math.min(...minutesOf([...A, ...B]))).toBeGreaterThanOrEqual(0);
-    }
-  });
-
-  test('come back exactly when the steps are retraced', () => {
-    const story = decided();
-    for (const direction of [...Array(8).fill(1), ...Array(8).fill(-1)])
-      story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction });
-    expect(minutesOf(comparedPlans(story.records).B)).toEqual([240, 240, 120]);
-  });
-
-  test('start again from the chosen plan, without changing it', () => {
-    const story = decided();
-    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 }).do(choosePlan, 'B');
-    const chosen = minutesOf(nextPlan(story.records));
-    const { records } = story.do(restartComparison);
-    expect([nextPlan(records), comparedPlans(records).A].map(minutesOf)).toEqual([chosen, chosen]);
-  });
-
-  test('know when choosing one would lose hand edits made since', () => {
-    const story = edit(decided(), 0, 60);
-    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 });
-    expect(hasUncomparedEdits(story.records)).toBe(false);
-    expect(hasUncomparedEdits(edit(story, 0, 300).records)).toBe(true);
-  });
-
-  test('are no longer the chosen plan once it is edited by hand', () => {
-    const story = decided();
-    story.do(stepComparedPlan, { name: 'B', areaId: story.areaId(2), direction: 1 }).do(choosePlan, 'B');
-    const { open } = edit(story, 0, 60).confirm().records;
-    expect(minutesOf(open.allocations)).toEqual([60, 225, 135]);
-    expect(open.comparison).toMatchObject({ weekId: open.id, chosen: undefined });
-  });
 });

@@ -49,5 +49,3 @@ export const budgetOf = ({ goal }: Pick<Records, 'goal'>, week: WeekRecord): num
 
 export const totalPlanned = (rows: readonly { plannedMin: number }[]): number =>
   sumOf(rows, (row) => row.plannedMin);
-
-export const notesIn = (week: WeekRecord) => week.changeNotes;

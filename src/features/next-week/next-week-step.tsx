@@ -157,7 +157,6 @@ export function NextWeekStep({ onBack }: { onBack: () => void }) {
     <>
       <RunningTotal />
       <StepButtons onBack={back}>
-        {' '}
         <Button grow label="Confirm next week" onPress={confirmPlan} />
       </StepButtons>
     </>
