@@ -1,4 +1,4 @@
-import type { Disk } from '@/storage/slices';
+import type { Disk } from '@/storage/disk';
 
 const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
 
@@ -11,6 +11,8 @@ export class MemoryDisk implements Disk {
   unreadable = new Set<string>();
   /** iOS: these keys fail once, and then read as null. */
   failsOnce = new Set<string>();
+  /** Android: these keys fail once, and then read well. */
+  hiccups = new Set<string>();
   private forgotten = new Set<string>();
 
   constructor(readonly values = new Map<string, string>()) {}
@@ -34,6 +36,7 @@ export class MemoryDisk implements Disk {
       this.forgotten.add(key);
       throw new Error('failed to read storage file');
     }
+    if (this.hiccups.delete(key)) throw new Error('database is locked');
     const value = this.forgotten.has(key) ? null : (this.values.get(key) ?? null);
     if (this.unreadable.has(key) || Buffer.byteLength(value ?? '') > ANDROID_READ_LIMIT_BYTES) {
       throw new Error('row could not be read');

@@ -6,18 +6,12 @@ import { readEvents, sharedBackend } from '@dev/backend/local-backend';
 
 import { App } from './support/app';
 import { needsBackend, watchTraffic } from './support/backend';
+import { damageSection, twentyWeeks } from './support/damage';
 import { asFile, SALES_BACKUP } from './support/files';
 import { firstWeek, salesWeeks } from './support/samples';
 import { expect, test } from './support/test';
 
 const CHIP = '+15 minutes on Cold outreach';
-
-async function damageSection(app, place) {
-  const stored = await app.rawStorage();
-  const [key] = JSON.parse(stored['weekvane/pointer']).current.at(place);
-  await app.launch({ storage: { ...stored, [key]: 'damaged' } });
-  return key;
-}
 
 test('a backup that went through mail and an editor restores, after showing what it holds', async ({
   release: app,
@@ -63,33 +57,89 @@ test('with storage full, a save and a restore fail aloud, and the save can be re
   expect((await app.saved()).records).toMatchObject({ closed: [], open: { timeLogs: [{ minutes: 15 }] } });
 });
 
-test('an unreadable save falls back to the one before, and says so', async ({ release: app }) => {
+test('an unreadable save falls back to the one before, and saves again once that is accepted', async ({
+  release: app,
+}) => {
   await app.launch(firstWeek());
   await app.tap(CHIP, CHIP);
   await damageSection(app, -1);
-  await expect(app.alert('this is the version before it')).toBeVisible();
+  await expect(app.alert('Your records for 4–10 Jan may not be as you left them')).toBeVisible();
   await expect(app.card('Cold outreach')).toContainText('15m of 4h');
+
+  await app.tap('Choose what to do', /^Carry on/, CHIP);
+  await expect(app.alert('Nothing is saved')).toBeHidden();
+  expect((await app.saved()).records.open.timeLogs).toHaveLength(2);
 });
 
-test('with nothing readable, recovery offers retry, the raw data, a restore and a fresh start', async ({
+test('with weeks lost the rest opens and nothing is saved, and the raw data restores what was read', async ({
   app,
 }) => {
-  await app.launch(salesWeeks());
+  await app.launch(twentyWeeks());
   const key = await damageSection(app, 1);
   const before = await app.rawStorage();
-  await app.tap(/^Try again/);
-  await expect(app.alert('Still unreadable')).toBeVisible();
-  expect((await app.exportBackup(/^Export the raw data/)).suggestedFilename()).toMatch('raw-data');
+  await expect(app.alert('Your records for 17 Aug – 15 Nov 2026 could not be read')).toBeVisible();
+  await app.tap('Choose what to do');
+  const raw = (await Promise.all([app.page.waitForEvent('download'), app.tap(/^Export the raw data/)]))[0];
   expect(await app.rawStorage()).toEqual(before);
 
+  await app.pickBackup(await raw.path());
+  await expect(app.text(/This raw data holds 8 weeks.* could not be read/)).toBeVisible();
+  await app.reply('Replace and restore');
+  await expect(app.heading('This Week')).toBeVisible();
+  expect([(await app.saved()).records.closed.length, (await app.rawStorage())[key]]).toEqual([7, 'damaged']);
+
+  await damageSection(app, 1);
+  await app.tap('Choose what to do');
+  await app.deleteAll(/^Start over/);
+  expect(JSON.stringify(await app.rawStorage())).not.toMatch(/damaged|Referral/);
+});
+
+test('with nothing readable, recovery offers a retry and a restore', async ({ app }) => {
+  await app.launch({ storage: { 'weekvane/pointer': '{', 'weekvane/1-0': 'damaged' } });
+  await app.tap(/^Try again/);
+  await expect(app.alert('Still unreadable')).toBeVisible();
   await app.pickBackup(asFile(SALES_BACKUP));
   await app.reply('Restore');
   await expect(app.heading('This Week')).toBeVisible();
-  expect((await app.rawStorage())[key]).toBe('damaged');
+  expect((await app.rawStorage())['weekvane/1-0']).toBe('damaged');
+});
 
-  await damageSection(app, 1);
-  await app.deleteAll(/^Start over/);
-  expect(JSON.stringify(await app.rawStorage())).not.toMatch(/damaged|Referral/);
+test('when two tabs save at once, the one whose log is lost is warned', async ({ release: app }) => {
+  const tabs = [app, new App(await app.page.context().newPage(), app.url)];
+  await app.launch({ ...firstWeek(), store: { online: false } });
+  await tabs[1].visit('/');
+  const chips = [CHIP, CHIP.replace('15', '30')];
+  for (const [place, tab] of tabs.entries()) {
+    await tab.button(chips[place]).evaluate((chip) => {
+      new BroadcastChannel('go').onmessage = () => chip.click();
+    });
+  }
+  await app.page.evaluate(() => new BroadcastChannel('go').postMessage('go'));
+  await app.settle();
+
+  const [log] = (await app.saved()).records.open.timeLogs;
+  const loser = tabs[log.minutes === 15 ? 1 : 0];
+  await expect(loser.alert('another window')).toBeVisible();
+  await loser.tap('Reload');
+  await expect(loser.card('Cold outreach')).toContainText(`${log.minutes}m of 4h`);
+  await expect(loser.alert('another window')).toBeHidden();
+});
+
+test('analytics switched off with storage full stay off', async ({ release: app }) => {
+  await app.launch({ records: firstWeek().records, settings: { analyticsEnabled: true }, path: '/settings' });
+  await app.fillStorage();
+  await app.page.getByRole('switch', { name: /analytics/ }).uncheck();
+  await app.visit('/settings');
+  await expect(app.page.getByRole('switch', { name: /analytics/ })).not.toBeChecked();
+});
+
+test('the two red buttons of Delete all do not overlap', async ({ release: app }) => {
+  await app.launch({ ...firstWeek(), path: '/settings' });
+  await app.tap(/^Delete all data/);
+  const first = await app.button('Delete all data').boundingBox();
+  await app.reply('Delete all data');
+  const second = await app.button('Delete everything for good').boundingBox();
+  expect(second.y).toBeGreaterThanOrEqual(first.y + first.height);
 });
 
 base('a screen that crashes offers an export and a way back', async ({ page }) => {

@@ -13,6 +13,7 @@ class File extends Entry {
   }
   create = () => files.set(this.uri, Buffer.alloc(0));
   write = (text) => void files.set(this.uri, Buffer.from(text));
+  delete = () => void files.delete(this.uri);
   arrayBuffer = async () => Uint8Array.from(files.get(this.uri)).buffer;
 }
 

@@ -1,3 +1,4 @@
+import { phoneStore } from '@/storage/phone-store';
 import { sendUsageEvent, type ActionType, type ScreenName } from '@/supabase/usage-events';
 
 import { changeSettings } from './saving';
@@ -18,3 +19,6 @@ export function trackScreen(screen: ScreenName): void {
 }
 
 export const setAnalytics = (analyticsEnabled: boolean): void => changeSettings({ analyticsEnabled });
+
+/** What the next launch will find. */
+export const isAnalyticsStoredOn = (): boolean => phoneStore.storedSettings()?.analyticsEnabled ?? false;

@@ -1,6 +1,6 @@
 import { writeBackup, type Backup } from '@/domain/backup/backup';
 import { restoredDocument } from '@/domain/backup/policy';
-import { refuse, type Result } from '@/domain/model/result';
+import { accept, refuse, type Result } from '@/domain/model/result';
 import { exportFile } from '@/storage/backup-files';
 import { phoneStore } from '@/storage/phone-store';
 
@@ -11,19 +11,21 @@ import { emptyDocument, refreshClock, useApp } from './store';
 
 export { pickBackup } from '@/storage/backup-files';
 
-export async function exportBackup(): Promise<Result<void>> {
+/** Gives the time of the file once the share sheet has closed. That alone does not say that it was saved. */
+export async function exportBackup(): Promise<Result<string | undefined>> {
   const { records, settings } = useApp.getState();
   if (!records) return refuse('There are no records to export yet.');
   const { today, instant } = refreshClock();
   const shared = await exportFile(`weekvane-backup-${today}.json`, writeBackup(records, settings, instant));
-  if (shared.ok) {
-    changeSettings({ lastExportedAt: instant });
-    track('export_backup');
-  }
-  return shared;
+  return shared.ok ? accept(shared.value ? instant : undefined) : shared;
 }
 
-export async function exportRawData(): Promise<Result<void>> {
+export function recordBackup(lastExportedAt: string): void {
+  changeSettings({ lastExportedAt });
+  track('export_backup');
+}
+
+export async function exportRawData(): Promise<Result<unknown>> {
   const raw = await phoneStore.rawText();
   return raw.ok ? exportFile(`weekvane-raw-data-${refreshClock().today}.json`, raw.value) : raw;
 }

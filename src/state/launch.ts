@@ -1,10 +1,14 @@
 import { refuse, type Result } from '@/domain/model/result';
 import { withoutPendingDraft } from '@/domain/review/draft';
 import { removeExportedCopies, removePickedCopies } from '@/storage/files';
+import { onSaveElsewhere } from '@/storage/other-windows';
 import { phoneStore } from '@/storage/phone-store';
 import { readSetupDraft } from '@/storage/setup-draft';
 
-import { emptyDocument, refreshClock, useApp } from './store';
+import { saveSoon } from './saving';
+import { emptyDocument, refreshClock, showStored, useApp } from './store';
+
+const CHECK_AFTER_MS = 1500;
 
 /** Removes slices that nothing points to, and cached copies of backups. */
 export async function sweepLeftovers(): Promise<Result<void>> {
@@ -18,23 +22,34 @@ export async function sweepLeftovers(): Promise<Result<void>> {
   }
 }
 
-export async function loadRecords(): Promise<void> {
+export async function loadRecords({ checksOldWeeksLater = false } = {}): Promise<void> {
   const [loaded, setupDraft] = await Promise.all([
-    phoneStore.load(),
+    phoneStore.load({ checksOldWeeksLater }),
     readSetupDraft().catch(() => undefined),
   ]);
   if (!loaded.ok) return useApp.setState({ load: { status: 'unreadable', reason: loaded.reason } });
 
-  const { document: { records, settings } = emptyDocument(), fellBack } = loaded.value;
+  const { document: { records, settings } = emptyDocument(), damage } = loaded.value;
   refreshClock();
-  useApp.setState({
-    load: { status: 'ready' },
-    records: records && withoutPendingDraft(records),
-    settings,
-    fellBack,
-    setupDraft,
-  });
+  useApp.setState({ setupDraft });
+  showStored({ records: records && withoutPendingDraft(records), settings }, damage);
   void sweepLeftovers();
 }
 
-export const dismissFallbackNotice = (): void => useApp.setState({ fellBack: false });
+/** Draws the first screen before it checks old weeks, so that years of records do not hold it up. */
+export async function launch(): Promise<void> {
+  await loadRecords({ checksOldWeeksLater: true });
+  setTimeout(async () => {
+    if (!(await phoneStore.checkOldWeeks())) await loadRecords();
+  }, CHECK_AFTER_MS);
+}
+
+export const watchOtherWindows = (): (() => void) =>
+  onSaveElsewhere(() => useApp.setState({ isOutdated: true }));
+
+/** Goes on with what could be read. The rest is set aside. */
+export function acceptDamage(): void {
+  phoneStore.acceptLoss();
+  useApp.setState({ damage: undefined, saveFailure: undefined });
+  saveSoon();
+}

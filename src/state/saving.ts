@@ -5,7 +5,8 @@ import { jobQueue } from '@/storage/job-queue';
 import { phoneStore } from '@/storage/phone-store';
 import { writeSetupDraft } from '@/storage/setup-draft';
 
-import { useApp } from './store';
+import { forgetAiRequests } from './ai-requests';
+import { showStored, useApp } from './store';
 
 const enqueue = jobQueue();
 let isSaveWaiting = false;
@@ -46,13 +47,8 @@ export const swapDocument = (document: StoredDocument, how: 'replace' | 'erase')
   enqueue(async () => {
     const stored = await (how === 'erase' ? phoneStore.erase() : phoneStore.replace(document));
     if (!stored.ok) return stored;
+    forgetAiRequests();
     saveSetupDraft(undefined);
-    useApp.setState({
-      ...document,
-      load: { status: 'ready' },
-      fellBack: false,
-      hasUnsaved: false,
-      saveFailure: undefined,
-    });
+    showStored(document);
     return stored;
   });

@@ -1,14 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import type { Damage } from '@/domain/backup/damage';
 import { dayOf, type Day } from '@/domain/model/calendar';
 import { freshSettings, type Now, type StoredDocument } from '@/domain/model/records';
 
 export type AppState = StoredDocument & {
   /** Until this is `ready`, `records` being null says nothing about what is stored. */
   load: { status: 'loading' | 'ready' } | { status: 'unreadable'; reason: string };
-  /** The newest save could not be read, so the one before it is shown. */
-  fellBack: boolean;
+  /** What the launch found wrong with storage, until the user has accepted it. */
+  damage?: Damage;
+  /** Another browser tab has saved since this one loaded. */
+  isOutdated?: boolean;
   /** True from a change until a write that holds it has succeeded. */
   hasUnsaved: boolean;
   /** Setup's half-typed form, as it was stored. Setup checks its shape. */
@@ -31,7 +34,7 @@ export const useApp = create<AppState>(() => {
   return {
     ...emptyDocument(),
     load: { status: 'loading' },
-    fellBack: false,
+
     hasUnsaved: false,
     today,
     instant,
@@ -46,3 +49,14 @@ export function refreshClock(): Now {
   useApp.setState({ today: now.today, instant: now.instant });
   return now;
 }
+
+/** Shows a document that is just as it is stored. */
+export const showStored = (document: StoredDocument, damage?: Damage): void =>
+  useApp.setState({
+    ...document,
+    load: { status: 'ready' },
+    damage,
+    isOutdated: false,
+    hasUnsaved: false,
+    saveFailure: undefined,
+  });

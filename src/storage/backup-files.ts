@@ -1,31 +1,53 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import { BACKUP_TOO_LARGE, MAX_BACKUP_BYTES, readBackup, type Backup } from '@/domain/backup/backup';
 import { accept, refuse, type Result } from '@/domain/model/result';
 
-import { openPicked, removePickedCopies, shareJson } from './files';
+import { pickFile, shareJson } from './files';
 
-export const exportFile = (name: string, text: string): Promise<Result<void>> =>
-  shareJson(name, text).then(accept, () =>
-    refuse('The file could not be made. Free some space and try again.'),
+/** A second tap, while the picker or the share sheet from the first is opening. */
+const isAlreadyOpen = (error: { code?: string }) =>
+  ['ERR_PICKING_IN_PROGRESS', 'ERR_SHARING_IN_PROGRESS'].includes(error.code ?? '');
+
+/** True once the share sheet has closed, whether or not the file went anywhere. */
+export const exportFile = (name: string, text: string): Promise<Result<boolean>> =>
+  shareJson(name, text).then(
+    () => accept(true),
+    (error) =>
+      isAlreadyOpen(error)
+        ? accept(false)
+        : refuse('The file could not be made. Free some space and try again.'),
   );
 
-async function pickAndRead(): Promise<Result<Backup | undefined>> {
-  // Any type: mail apps and older Androids label JSON as something else.
-  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
-  const file = assets?.[0] && openPicked(assets[0]);
-  if (!file) return accept(undefined);
+async function pickBytes(): Promise<Result<ArrayBuffer> | undefined> {
+  const picked = await pickFile();
+  if (!picked) return undefined;
   try {
-    return file.size > MAX_BACKUP_BYTES
-      ? BACKUP_TOO_LARGE
-      : readBackup(new TextDecoder().decode(await file.arrayBuffer()));
+    return picked.file.size > MAX_BACKUP_BYTES ? BACKUP_TOO_LARGE : accept(await picked.file.arrayBuffer());
   } finally {
-    removePickedCopies();
+    picked.removeCopy();
   }
+}
+
+function decode(bytes: ArrayBuffer): Result<string> {
+  try {
+    return accept(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    return refuse(
+      'This file is not UTF-8 text. Choose the file that Export made, or save it again as UTF-8.',
+    );
+  }
+}
+
+async function pickAndRead(): Promise<Result<Backup | undefined>> {
+  const bytes = await pickBytes();
+  if (!bytes) return accept(undefined);
+  const text = bytes.ok ? decode(bytes.value) : bytes;
+  return text.ok ? readBackup(text.value) : text;
 }
 
 /** The backup that the user picks, or no value if they cancel. */
 export const pickBackup = (): Promise<Result<Backup | undefined>> =>
-  pickAndRead().catch(() =>
-    refuse('That file could not be opened. Save it to this phone and choose it again.'),
+  pickAndRead().catch((error) =>
+    isAlreadyOpen(error)
+      ? accept(undefined)
+      : refuse('That file could not be opened. Save it to this phone and choose it again.'),
   );

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { POINTER_KEY } from '@/domain/backup/stored/keys';
+import { shiftDay } from '@/domain/model/calendar';
 import { allWeeks, freshSettings } from '@/domain/model/records';
 import { MemoryDisk } from '@dev/memory-disk';
 import { sampleHistory } from '@dev/sample-history';
 import { Story } from '@dev/story';
 
 import { DocumentStore } from './document-store';
-import { POINTER_KEY } from './pointer';
 
 const today = '2027-01-07';
 const settings = freshSettings('install');
@@ -21,7 +22,7 @@ async function launch(disk) {
   return { store, disk, loaded: await store.load() };
 }
 const found = async (disk) => (await launch(disk.relaunched())).loaded;
-const whole = (document) => ({ ok: true, value: { document, fellBack: false } });
+const whole = (document) => ({ ok: true, value: { document } });
 
 async function withEntriesFrom(...documents) {
   const launched = await launch(new MemoryDisk());
@@ -56,12 +57,25 @@ test.each([
 test('a tap writes no closed week, and nothing piles up', async () => {
   const { store, disk, loaded } = await launch((await withEntriesFrom(BEFORE)).disk);
   const before = new Map(disk.values);
+  const multiSet = jest.spyOn(disk, 'multiSet');
   const story = new Story(loaded.value.document.records, today);
   for (let tap = 0; tap < 5; tap += 1)
     await store.save({ ...loaded.value.document, records: story.log(1, 15).records });
   const written = [...disk.values].filter(([key, value]) => before.get(key) !== value);
-  expect([written.length, disk.values.size]).toEqual([5, before.size + 2]);
+  expect([written.length, disk.values.size]).toEqual([4, before.size]);
+  expect(multiSet.mock.lastCall[0]).toEqual([[expect.any(String), JSON.stringify([story.records.open])]]);
   expect(Math.max(...written.map(([, value]) => value.length))).toBeLessThan(8000);
+});
+
+test('a tap writes as little for someone who has logged for a year and never reviewed', async () => {
+  const story = Story.setUp('2026-01-05');
+  for (let week = 0; week < 52; week += 1) story.on(shiftDay(story.today, 7)).log(0, 30);
+  const { store, disk } = await withEntriesFrom({ records: story.records, settings });
+  const multiSet = jest.spyOn(disk, 'multiSet');
+  const logged = { records: story.log(1, 15).records, settings };
+  await store.save(logged);
+  expect(String(multiSet.mock.lastCall).length).toBeLessThan(8000);
+  expect(await found(disk)).toEqual(whole(logged));
 });
 
 test('36,000 logs survive on storage that cannot read a value over 2 MB', async () => {
@@ -96,49 +110,6 @@ test('a restore that does not fit fails whole and gives its room back', async ()
   expect(disk.values).toEqual(before);
 });
 
-describe.each([
-  ['that Android fails to read', (disk, key) => disk.unreadable.add(key)],
-  ['that iOS fails to read once and then calls null', (disk, key) => disk.failsOnce.add(key)],
-  ['cut short', (disk, key) => disk.values.set(key, disk.values.get(key).slice(0, 50))],
-  ['that breaks the schema', (disk, key) => disk.values.set(key, '[{"id":1}]')],
-])('with a value %s', (_, damage) => {
-  async function damaged(pickKey) {
-    const disk = (await withEntriesFrom(BEFORE, LOGGED)).disk.relaunched();
-    const key = pickKey(disk);
-    damage(disk, key);
-    return { ...(await launch(disk)), key, bytes: new Map(disk.values) };
-  }
-
-  test('the newest save falls back to the one before, and is kept through later saves', async () => {
-    const { store, disk, loaded, key, bytes } = await damaged((stored) => sliceKeys(stored).at(-1));
-    expect(loaded.value).toEqual({ document: BEFORE, fellBack: true });
-    await store.sweep();
-    for (const document of [OTHER, BEFORE, OTHER]) await store.save(document);
-    expect(await found(disk)).toEqual(whole(OTHER));
-    expect(disk.values.get(key)).toBe(bytes.get(key));
-  });
-
-  test.each([
-    ['history', (disk) => sliceKeys(disk)[1]],
-    ['pointer', () => POINTER_KEY],
-  ])('an unreadable %s is never an empty app, and is never saved over', async (_part, pickKey) => {
-    const { store, disk, loaded, bytes } = await damaged(pickKey);
-    expect([loaded.ok, (await store.load()).ok, (await store.save(EMPTY)).ok]).toEqual([false, false, false]);
-    await store.sweep();
-    expect(disk.values).toEqual(bytes);
-    expect((await store.rawText()).value).toMatch('Book more qualified meetings');
-
-    await store.replace(OTHER);
-    const next = await launch(disk.relaunched());
-    await next.store.sweep();
-    expect(next.loaded).toEqual(whole(OTHER));
-    bytes.delete(POINTER_KEY);
-    expect(
-      [...bytes].filter(([key, value]) => next.disk.values.get(key) !== value).map(([key]) => key),
-    ).toEqual([]);
-  });
-});
-
 test('delete all leaves no record behind, even unlisted or on a full disk, and touches no other key', async () => {
   const { disk } = await withEntriesFrom(BEFORE, LOGGED);
   disk.values.set('someone-else', 'kept');
@@ -151,10 +122,47 @@ test('delete all leaves no record behind, even unlisted or on a full disk, and t
   expect(await found(disk)).toEqual(whole(undefined));
 });
 
-test('a save that changes only the settings still leaves a version to fall back to', async () => {
-  const { disk } = await withEntriesFrom(LOGGED, { ...LOGGED, settings: EMPTY.settings });
-  disk.unreadable.add(sliceKeys(disk).at(-1));
-  expect((await launch(disk)).loaded.value).toEqual({ document: LOGGED, fellBack: true });
+test.each([
+  ['analytics', { analyticsEnabled: true }],
+  ['AI consent', { aiConsentAt: '2027-01-01T09:00:00Z' }],
+])('on a full disk, turning off %s is still stored', async (_, consent) => {
+  for (const document of [BEFORE, LOGGED]) {
+    const { store, disk, loaded } = await launch(
+      (await withEntriesFrom({ ...BEFORE, settings: { ...settings, ...consent } })).disk,
+    );
+    disk.capacity = disk.size;
+    const records = document === BEFORE ? loaded.value.document.records : document.records;
+    expect((await store.save({ records, settings })).ok).toBe(document === BEFORE);
+    expect(await found(disk)).toEqual(whole(BEFORE));
+  }
+});
+
+test.each(['multiSet', 'setItem'])(
+  'a %s that never answers fails within seconds, and the next save works',
+  async (call) => {
+    const { store, disk } = await withEntriesFrom(BEFORE);
+    jest.useFakeTimers();
+    jest.spyOn(disk, call).mockReturnValueOnce(new Promise(() => undefined));
+    const answer = jest.fn();
+    void store.save(LOGGED).then(answer);
+    await jest.advanceTimersByTimeAsync(4000);
+    jest.useRealTimers();
+    expect(answer).toHaveBeenCalledWith({ ok: false, reason: expect.stringContaining('not responding') });
+    await store.save(LOGGED);
+    expect(await found(disk)).toEqual(whole(LOGGED));
+  },
+);
+
+test('of two windows that save at nearly the same moment, one is told, and the other’s save is whole', async () => {
+  for (let lag = 0; lag < 40; lag += 1) {
+    const first = await withEntriesFrom(BEFORE);
+    const second = await launch(first.disk);
+    const saving = first.store.save(LOGGED);
+    for (let tick = 0; tick < lag; tick += 1) await undefined;
+    const [one, two] = await Promise.all([saving, second.store.save(OTHER)]);
+    expect(one.ok).toBe(!two.ok);
+    expect(await found(first.disk)).toEqual(whole(one.ok ? LOGGED : OTHER));
+  }
 });
 
 test('a second window cannot save over the first one’s newer records', async () => {

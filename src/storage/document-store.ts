@@ -1,47 +1,35 @@
-import { FORMAT_VERSION } from '@/domain/model/migrations';
+import { isLoss, UNREADABLE, type Damage } from '@/domain/backup/damage';
+import { withdrawsConsent } from '@/domain/backup/policy';
+import { checksum } from '@/domain/backup/stored/checksum';
+import { parseKey } from '@/domain/backup/stored/keys';
+import { BLANK_POINTER } from '@/domain/backup/stored/pointer';
 import type { StoredDocument } from '@/domain/model/records';
 import { accept, refuse, type Result } from '@/domain/model/result';
 
+import { withTimeout, type Disk } from './disk';
 import { jobQueue } from './job-queue';
-import {
-  BLANK_POINTER,
-  isFromNewerApp,
-  isSliceKey,
-  KEY_PREFIX,
-  keysMentionedIn,
-  keysNamedBy,
-  parsePointer,
-  POINTER_KEY,
-  type Pointer,
-  type Version,
-} from './pointer';
-import { fromSections, isSameSection, toSections, toSlices, type Disk, type Section } from './slices';
+import { planWrite } from './layout';
+import { findUnread, readDocument, readEverything, type Found } from './reading';
+import { Writer } from './writer';
 
-/** No document is a clean install. `fellBack` says that the newest save was unreadable and the one before is shown. */
-export type Loaded = { document?: StoredDocument; fellBack: boolean };
+/** No document is a clean install. With damage, the document is all that could be read. */
+export type Loaded = { document?: StoredDocument; damage?: Damage };
 
-type Written = { section: Section; keys: string[] };
-type Intent = 'save' | 'replace';
+type Opened = Pick<Found, 'document' | 'layout'> & { writer: Writer; isOnHold: boolean };
 
-const UNREADABLE = refuse('Your records could not be read from this phone’s storage.');
-const FROM_NEWER_APP = refuse('Your records were saved by a newer Weekvane. Please update the app.');
+const READ_TIMEOUT_MS = 20_000;
+
 const UNWRITABLE = refuse('This phone’s storage is full or not responding.');
+const ON_HOLD = refuse('Some of your records could not be read.');
 const CHANGED_ELSEWHERE = refuse(
   'Weekvane is open in another window, which has newer records. Reload this one.',
 );
 
-/**
- * The one document, kept in slices. New slices go under unused keys and the pointer is written last, so a kill
- * at any moment leaves the version before or the version after.
- */
+/** The one document, kept in slices. docs/storage.md describes the design. */
 export class DocumentStore {
   /** Absent until a load has succeeded, which is what blocks saves over unread data. */
-  private pointer?: Pointer;
-  /** Pointers whose write failed, but which may have reached the disk all the same. */
-  private unconfirmed: Pointer[] = [];
-  private pointerText: string | null = null;
-  private written: Written[] = [];
-  private erased: string[] = [];
+  private opened?: Opened;
+  private sequence = 0;
   private readonly queue = jobQueue();
 
   constructor(
@@ -49,152 +37,125 @@ export class DocumentStore {
     private readonly newId: () => string,
   ) {}
 
-  load = () => this.enqueue(() => this.read(), UNREADABLE);
+  /** A launch passes `checksOldWeeksLater`, and calls `checkOldWeeks` once its first screen is drawn. */
+  load = ({ checksOldWeeksLater = false } = {}) =>
+    this.enqueue<Loaded>(async () => {
+      this.opened = undefined;
+      const found = await withTimeout(
+        readDocument(this.disk, this.newId, checksOldWeeksLater),
+        READ_TIMEOUT_MS,
+      );
+      if (!found.ok) return found;
+      this.opened = this.open(found.value);
+      return accept({ document: found.value.document, damage: found.value.damage });
+    }, UNREADABLE);
+
+  /** False calls for a full load. Saves go on meanwhile: they keep the old checksums, so they hide nothing. */
+  async checkOldWeeks(): Promise<boolean> {
+    for (const section of this.opened?.layout.history ?? []) {
+      if (section.uncheckedText === undefined) continue;
+      const found = checksum(section.uncheckedText);
+      if ((section.checksum ??= found) !== found) return false;
+      section.uncheckedText = undefined;
+      // Lets a tap through.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    return true;
+  }
+
+  storedSettings = () => this.opened?.document?.settings;
+
+  /** After a load that lost something, saves are refused until this is called. */
+  acceptLoss(): void {
+    if (this.opened) this.opened.isOnHold = false;
+  }
 
   /** Keeps the version before as the one to fall back to. */
-  save = (document: StoredDocument) => this.enqueue(() => this.write(document, 'save'), UNWRITABLE);
+  save = (document: StoredDocument) =>
+    this.enqueue(async () => {
+      const { opened } = this;
+      if (!opened) return UNREADABLE;
+      if (opened.isOnHold) return ON_HOLD;
+      return this.write(opened, document).catch(() => this.saveWithdrawal(opened, document));
+    }, UNWRITABLE);
 
   /** For a restore. Works after a failed load too, by setting aside all that is there. */
-  replace = (document: StoredDocument) => this.enqueue(() => this.write(document, 'replace'), UNWRITABLE);
+  replace = (document: StoredDocument) =>
+    this.enqueue(async () => {
+      const opened = await this.openAnyway();
+      return this.write({ ...opened, layout: { history: [], setAside: opened.layout.setAside } }, document, {
+        isForced: true,
+      });
+    }, UNWRITABLE);
 
-  /** Points at nothing, which fits even on a full disk. `sweep` then removes the slices. */
+  /** Points at nothing, which fits even on a full disk. `sweep` then tells whether every slice has gone. */
   erase = () =>
     this.enqueue(async () => {
-      const mentioned = keysMentionedIn((await this.storedPointer()) ?? '');
-      await this.writePointer(BLANK_POINTER);
-      this.erased = mentioned;
+      const { writer } = await this.openAnyway();
+      await writer.write({ slices: [], pointer: BLANK_POINTER }, true);
+      this.opened = { writer, layout: { history: [], setAside: [] }, isOnHold: false };
       return accept(undefined);
     }, UNWRITABLE);
 
-  /** Every write tidies up after itself. This is for the caller that must know it has worked. */
-  sweep = () => this.enqueue(async () => accept(await this.removeUnreferenced()), UNWRITABLE);
+  /** Removes slices that nothing names, such as those of a save that was killed. */
+  sweep = () =>
+    this.enqueue(
+      async () => accept(this.opened?.isOnHold ? undefined : await this.opened?.writer.sweep()),
+      UNWRITABLE,
+    );
 
-  /** Whatever can be read, as it is, for rescue by hand. */
+  /** Whatever can be read, as it is. `readBackup` restores from it. */
   rawText = () =>
     this.enqueue(async () => {
-      const keys = (await this.disk.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-      const pairs = await Promise.all(
-        keys.map(async (key) => [key, await this.disk.getItem(key).catch(() => null)]),
-      );
-      return accept(JSON.stringify(Object.fromEntries(pairs), null, 2));
+      const texts = await withTimeout(readEverything(this.disk), READ_TIMEOUT_MS);
+      return accept(JSON.stringify(Object.fromEntries(texts), null, 2));
     }, UNREADABLE);
 
   private enqueue<Value>(work: () => Promise<Result<Value>>, failure: Result<Value>): Promise<Result<Value>> {
     return this.queue(work).catch(() => failure);
   }
 
-  private storedPointer = () => this.disk.getItem(POINTER_KEY).catch(() => null);
-
-  private sliceKeys = async () => (await this.disk.getAllKeys()).filter(isSliceKey);
-
-  private async readVersion(version: Version, format: number): Promise<StoredDocument> {
-    const slices = new Map(await this.disk.multiGet(version.flat()));
-    if (version.flat().some((key) => !slices.get(key))) throw new Error('A slice is missing.');
-    const document = fromSections(
-      version.map((keys) => keys.map((key) => slices.get(key)).join('')),
-      format,
-    );
-    // Sections in an older format are all written afresh by the next save.
-    const reusable = format === FORMAT_VERSION ? toSections(document) : [];
-    this.written = reusable.map((section, index) => ({ section, keys: version[index] ?? [] }));
-    return document;
+  private open({ document, damage, layout, pointerText, keys }: Found): Opened {
+    this.sequence = Math.max(this.sequence, ...keys.map((key) => parseKey(key).sequence));
+    return { document, layout, writer: new Writer(this.disk, pointerText, keys), isOnHold: isLoss(damage) };
   }
 
-  private async read(): Promise<Result<Loaded>> {
-    this.pointer = undefined;
-    this.pointerText = await this.disk.getItem(POINTER_KEY);
-    if (this.pointerText === null && (await this.sliceKeys()).length > 0) return UNREADABLE;
-    if (this.pointerText !== null && isFromNewerApp(this.pointerText)) return FROM_NEWER_APP;
-    const pointer = this.pointerText === null ? BLANK_POINTER : parsePointer(this.pointerText);
+  private openAnyway = async () =>
+    this.opened ?? this.open(await withTimeout(findUnread(this.disk), READ_TIMEOUT_MS));
 
-    const { format, current, lastGood, setAside } = pointer;
-    const document = current && (await this.readVersion(current, format).catch(() => undefined));
-    if (document || !current) {
-      this.pointer = pointer;
-      return accept({ document, fellBack: false });
-    }
-    if (!lastGood) return UNREADABLE;
-    const older = await this.readVersion(lastGood, format);
-    this.pointer = {
-      ...BLANK_POINTER,
-      current: lastGood,
-      setAside: [...new Set([...setAside, ...current.flat()])],
-    };
-    return accept({ document: older, fellBack: true });
-  }
-
-  private async write(document: StoredDocument, intent: Intent): Promise<Result<void>> {
-    const previous = this.pointer;
-    if (!previous && intent === 'save') return UNREADABLE;
-    const present = await this.sliceKeys();
-    const foundText = await this.storedPointer();
-    if (intent === 'save' && this.isFromAnotherWriter(foundText)) return CHANGED_ELSEWHERE;
-    // Slices with no pointer read as damage, so a first save begins with a blank one.
-    if (foundText === null && present.length === 0) await this.writePointer(BLANK_POINTER);
-
-    const batch = this.newId().slice(-12);
-    const fresh: [string, string][] = [];
-    const add = (text: string) => {
-      const key = `${KEY_PREFIX}${batch}-${fresh.length}`;
-      fresh.push([key, text]);
-      return key;
-    };
-    const written = toSections(document).map((section, index, { length }) => {
-      // The head and the open week are always written, so that the last good version has copies of its own.
-      const before = index > 0 && index < length - 1 ? this.written[index] : undefined;
-      const isOnDisk =
-        before && isSameSection(before.section, section) && before.keys.every((key) => present.includes(key));
-      return isOnDisk ? before : { section, keys: toSlices(section).map(add) };
+  private async write(
+    opened: Opened,
+    document: StoredDocument,
+    { isForced = false, keepsLastGood = true } = {},
+  ): Promise<Result<void>> {
+    const { writer, layout } = opened;
+    this.sequence += 1;
+    const write = planWrite(document, layout, {
+      sequence: this.sequence,
+      id: this.newId().slice(-6),
+      keepsLastGood,
     });
-
-    const unread = () =>
-      foundText === null
-        ? present
-        : [...new Set([...present, ...keysMentionedIn(foundText), add(foundText)])];
-    const pointer = {
-      format: FORMAT_VERSION,
-      current: written.map(({ keys }) => keys),
-      lastGood: intent === 'save' ? previous?.current : undefined,
-      setAside: previous?.setAside ?? unread(),
-    };
-
-    if (fresh.length > 0) await this.writeSlices(fresh);
-    await this.writePointer(pointer);
-    this.written = written;
-    // The save has happened. What is left here, the next one removes.
-    await this.removeUnreferenced().catch(() => undefined);
+    const owner = await writer.write(write, isForced);
+    if (owner === 'other') return CHANGED_ELSEWHERE;
+    if (owner === 'gone') {
+      const present = await writer.sliceKeys();
+      const history = layout.history.filter(({ keys }) => keys.every((key) => present.includes(key)));
+      return this.write({ ...opened, layout: { history, setAside: layout.setAside } }, document, {
+        isForced: true,
+      });
+    }
+    this.opened = { writer, document, layout: write.layout, isOnHold: false };
     return accept(undefined);
   }
 
-  private isFromAnotherWriter = (text: string | null) =>
-    text !== null &&
-    text !== this.pointerText &&
-    !this.unconfirmed.some((pointer) => JSON.stringify(pointer) === text);
-
-  private async writeSlices(slices: [string, string][]) {
-    try {
-      await this.disk.multiSet(slices);
-    } catch (error) {
-      // Gives back the room that the part written took.
-      await this.disk.multiRemove(slices.map(([key]) => key));
-      throw error;
+  /** A withdrawn consent must not come back at the next launch, so on a full disk it takes the last good version's room. */
+  private async saveWithdrawal(opened: Opened, { records, settings }: StoredDocument): Promise<Result<void>> {
+    const stored = opened.document;
+    if (!stored || !withdrawsConsent(stored.settings, settings)) return UNWRITABLE;
+    for (const document of [stored, { ...stored, settings }]) {
+      const written = await this.write(this.opened ?? opened, document, { keepsLastGood: false });
+      if (!written.ok) return written;
     }
-  }
-
-  private async writePointer(pointer: Pointer) {
-    const text = JSON.stringify(pointer);
-    this.unconfirmed.push(pointer);
-    await this.disk.setItem(POINTER_KEY, text);
-    [this.pointer, this.pointerText, this.unconfirmed] = [pointer, text, []];
-  }
-
-  private async removeUnreferenced() {
-    if (!this.pointer || this.isFromAnotherWriter(await this.disk.getItem(POINTER_KEY))) return;
-    const named = new Set([this.pointer, ...this.unconfirmed].flatMap(keysNamedBy));
-    const unnamed = [...new Set([...(await this.sliceKeys()), ...this.erased])].filter(
-      (key) => !named.has(key),
-    );
-    if (unnamed.length > 0) await this.disk.multiRemove(unnamed);
-    this.erased = [];
+    return records === stored.records ? accept(undefined) : UNWRITABLE;
   }
 }

@@ -1,4 +1,4 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
+import { getDocumentAsync } from 'expo-document-picker';
 
 let downloadUrls: string[] = [];
 
@@ -8,7 +8,10 @@ export async function shareJson(name: string, text: string): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
-export const openPicked = (asset: DocumentPickerAsset) => asset.file;
+export async function pickFile() {
+  const file = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0]?.file;
+  return file && { file, removeCopy: removePickedCopies };
+}
 
 // A browser reads the chosen file where it is.
 export const removePickedCopies = (): void => undefined;

@@ -4,7 +4,7 @@ import type { Records, StoredDocument } from '../model/records';
 import { withoutPendingDraft } from '../review/draft';
 import type { Backup } from './backup';
 
-const REVIEWS_BETWEEN_REMINDERS = 4;
+const REVIEWS_BEFORE_REMINDER = 4;
 
 /** A restore replaces the records. The phone keeps its own id, entitlement and consents. */
 export const restoredDocument = (backup: Backup, phone: Settings): StoredDocument => ({
@@ -13,11 +13,15 @@ export const restoredDocument = (backup: Backup, phone: Settings): StoredDocumen
     ...phone,
     analyticsEnabled: phone.analyticsEnabled && backup.settings.analyticsEnabled,
     freeAiDraftUsed: phone.freeAiDraftUsed || backup.settings.freeAiDraftUsed,
-    lastExportedAt: backup.exportedAt,
+    lastExportedAt: backup.exportedAt ?? backup.settings.lastExportedAt,
+    reminderTime: backup.settings.reminderTime ?? phone.reminderTime,
   },
 });
 
-/** After every fourth review without an export, how many there have been. Otherwise nothing. */
+export const withdrawsConsent = (before: Settings, after: Settings): boolean =>
+  (before.analyticsEnabled && !after.analyticsEnabled) || (!!before.aiConsentAt && !after.aiConsentAt);
+
+/** From the fourth review without a backup, how many there have been. Otherwise nothing. */
 export function unexportedReviews(
   { closed }: Pick<Records, 'closed'>,
   lastExportedAt?: string,
@@ -28,5 +32,5 @@ export function unexportedReviews(
     ({ completedAt }) => completedAt && Date.parse(completedAt) <= exportedMs,
   );
   const count = newestExported < 0 ? reviews.length : newestExported;
-  return count > 0 && count % REVIEWS_BETWEEN_REMINDERS === 0 ? count : undefined;
+  return count >= REVIEWS_BEFORE_REMINDER ? count : undefined;
 }

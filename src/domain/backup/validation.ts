@@ -1,84 +1,85 @@
-import type * as z from 'zod/mini';
-
 import { fullDayText } from '../format/days';
 import { countText } from '../format/numbers';
-import { lengthInDays } from '../model/calendar';
-import type { Review, Week } from '../model/entities';
+import { lengthInDays, type Span } from '../model/calendar';
+import type { PlanComparison, Review, Week } from '../model/entities';
 import { MAX_ACTIVE_AREAS } from '../model/limits';
-import { activeAreas } from '../model/records';
-import { ROW_LISTS, ROW_NAMES, type BackupFile } from './format';
+import { activeAreas, compareText, type WeekRecord } from '../model/records';
+import { ROW_LISTS, ROW_NAMES, type BackupFile, type RowList } from './format';
+
+type Rows = Pick<BackupFile, RowList>;
 
 const WEEK_DAYS = { min: 4, max: 10 };
-const WRONG_KIND = 'is the wrong kind of value';
 
-function problemText(issue: z.core.$ZodIssue): string {
-  if (issue.input === undefined) return 'is missing';
-  switch (issue.code) {
-    case 'too_big':
-      return issue.origin === 'string'
-        ? `is longer than ${issue.maximum} characters`
-        : `is over ${issue.maximum}`;
-    case 'too_small':
-      return issue.origin === 'string' ? 'is empty' : `is under ${issue.minimum}`;
-    case 'invalid_format':
-      if (issue.format === 'regex') return 'is empty';
-      return `is not a real date, written like 2027-01-31${issue.format === 'date' ? '' : 'T09:00:00Z'}`;
-    case 'invalid_value':
-      return typeof issue.input === typeof issue.values[0]
-        ? `is not one of ${issue.values.join(', ')}`
-        : WRONG_KIND;
-    default:
-      return issue.code === 'invalid_type' && issue.expected === 'int' ? 'is not a whole number' : WRONG_KIND;
-  }
-}
-
-/** "in time log 12, “minutes” is over 960". */
-export function fieldError(issue: z.core.$ZodIssue): string {
-  const [section, index] = issue.path;
-  const list = ROW_LISTS.find((name) => name === section);
-  const field = `“${issue.path.findLast((step) => typeof step === 'string')}”`;
-  if (!list || typeof index !== 'number') return `${field} ${problemText(issue)}`;
-  const row = `${ROW_NAMES[list]} ${index + 1}`;
-  return issue.path.length > 2 ? `in ${row}, ${field} ${problemText(issue)}` : `${row} ${problemText(issue)}`;
-}
-
-const hasRepeats = (keys: string[]) => new Set(keys).size < keys.length;
+const hasRepeats = (keys: string[]) => keys.length > 1 && new Set(keys).size < keys.length;
 const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 const areaIdsOf = (rows: { areaId: string }[] = []) => rows.map((row) => row.areaId);
+const reviewAreaLists = ({ perAreaJson, progress, joinedAreaIds = [] }: Review) => [
+  ...[perAreaJson, progress?.answers, progress?.draft?.areas].map(areaIdsOf),
+  joinedAreaIds,
+];
+const comparisonAreaLists = ({ planA, planB }: PlanComparison) => [planA, planB].map(areaIdsOf);
 
-function* countErrors(file: BackupFile) {
-  if (file.goals.length !== 1) yield `it has ${countText(file.goals.length, 'goal')} instead of one`;
-  const active = activeAreas({ areas: file.focusAreas }).length;
+function hasRealLength(week: Span): boolean {
+  const days = lengthInDays(week);
+  return days >= WEEK_DAYS.min && days <= WEEK_DAYS.max;
+}
+
+/** The file's lists, with what its other open weeks hold added at their ends. */
+function allRows({ otherOpenWeeks = [], ...rows }: BackupFile): Rows {
+  return {
+    ...rows,
+    weeks: rows.weeks.concat(otherOpenWeeks.map((week) => ({ ...week, state: 'planning' }))),
+    allocations: rows.allocations.concat(otherOpenWeeks.flatMap((week) => week.allocations)),
+    reviews: rows.reviews.concat(otherOpenWeeks.flatMap((week) => week.review ?? [])),
+    planComparisons: rows.planComparisons.concat(otherOpenWeeks.flatMap((week) => week.comparison ?? [])),
+  };
+}
+
+function* countErrors(rows: Rows) {
+  if (rows.goals.length !== 1) yield `it has ${countText(rows.goals.length, 'goal')} instead of one`;
+  const active = activeAreas({ areas: rows.focusAreas }).length;
   if (active < 1 || active > MAX_ACTIVE_AREAS)
     yield `it has ${active} active focus areas instead of 1 to ${MAX_ACTIVE_AREAS}`;
   for (const list of ROW_LISTS) {
-    if (hasRepeats(idsOf(file[list]))) yield `two ${ROW_NAMES[list]}s have the same id`;
+    if (hasRepeats(idsOf(rows[list]))) yield `two ${ROW_NAMES[list]}s have the same id`;
   }
   for (const list of ['reviews', 'planComparisons'] as const) {
-    if (hasRepeats(file[list].map((row) => row.weekId))) yield `one week has two ${ROW_NAMES[list]}s`;
+    if (hasRepeats(rows[list].map((row) => row.weekId))) yield `one week has two ${ROW_NAMES[list]}s`;
   }
-  if (hasRepeats(file.allocations.map(({ weekId, areaId }) => JSON.stringify([weekId, areaId])))) {
+  if (hasRepeats(rows.allocations.map(({ weekId, areaId }) => `${weekId.length} ${weekId}${areaId}`))) {
     yield 'one week plans the same focus area twice';
   }
 }
 
-function* weekErrors(weeks: Week[]) {
+function* openWeekErrors({ weeks, otherOpenWeeks = [], ...file }: BackupFile) {
   const open = weeks.filter((week) => week.state !== 'closed');
   if (open.length !== 1) yield `it has ${open.length} open weeks instead of one`;
-  if (open[0] !== weeks.at(-1)) yield 'a closed week comes after the open one';
-  for (const [index, week] of weeks.entries()) {
-    const days = lengthInDays(week);
-    const isValid = days >= WEEK_DAYS.min && days <= WEEK_DAYS.max;
-    if (!isValid) yield `the week of ${fullDayText(week.startDate)} has the wrong end date`;
-    if (week.startDate <= (weeks[index - 1]?.endDate ?? ''))
-      yield `two weeks overlap on ${fullDayText(week.startDate)}`;
+  if (otherOpenWeeks.length === 0) return;
+
+  for (const { id, startDate, allocations, review, comparison } of otherOpenWeeks) {
+    if ([...allocations, review, comparison].some((row) => row && row.weekId !== id))
+      yield `the week of ${fullDayText(startDate)} holds the plan or review of another week`;
+  }
+  // The flat lists are read only for the weeks in `weeks`, so such a row would be dropped.
+  const others = new Set(idsOf(otherOpenWeeks));
+  for (const list of ROW_LISTS.filter((name) => name !== 'weeks')) {
+    const index = file[list].findIndex((row) => 'weekId' in row && others.has(row.weekId));
+    if (index >= 0) yield `${ROW_NAMES[list]} ${index + 1} refers to a week that is not in “weeks”`;
   }
 }
 
-const areaListsOf = ({ perAreaJson, progress }: Review) =>
-  [perAreaJson, progress?.answers, progress?.draft?.areas].map(areaIdsOf);
+function* weekErrors(unsorted: Week[]) {
+  const weeks = [...unsorted].sort((a, b) => compareText(a.startDate, b.startDate));
+  for (const [index, week] of weeks.entries()) {
+    const before = weeks[index - 1];
+    if (!hasRealLength(week)) yield `the week of ${fullDayText(week.startDate)} has the wrong end date`;
+    if (!before) continue;
+    if (week.startDate <= before.endDate) yield `two weeks overlap on ${fullDayText(week.startDate)}`;
+    if (week.state === 'closed' && before.state !== 'closed') yield 'a closed week comes after the open one';
+  }
+}
 
-function* referenceErrors(file: BackupFile) {
+function* referenceErrors(file: Rows) {
   const known = {
     goalId: new Set(idsOf(file.goals)),
     weekId: new Set(idsOf(file.weeks)),
@@ -98,8 +99,8 @@ function* referenceErrors(file: BackupFile) {
   }
 
   const nested = {
-    review: file.reviews.flatMap(areaListsOf),
-    'plan comparison': file.planComparisons.flatMap(({ planA, planB }) => [planA, planB].map(areaIdsOf)),
+    review: file.reviews.flatMap(reviewAreaLists),
+    'plan comparison': file.planComparisons.flatMap(comparisonAreaLists),
   };
   for (const [owner, lists] of Object.entries(nested)) {
     if (lists.flat().some((id) => !known.areaId.has(id)))
@@ -114,17 +115,59 @@ function* referenceErrors(file: BackupFile) {
     yield 'a plan comparison refers to a week that is not in the file';
   }
 
-  const joining = file.reviews.flatMap((review) => review.progress?.joining ?? []);
-  const isStray = joining.some((area) => !known.goalId.has(area.goalId));
-  if (isStray || hasRepeats(idsOf([...activeAreas({ areas: file.focusAreas }), ...joining]))) {
-    yield 'the review in progress adds a focus area that does not fit the others';
+  const active = activeAreas({ areas: file.focusAreas });
+  const openId = file.weeks.find((week) => week.state !== 'closed')?.id;
+  for (const { weekId, progress: { joining = [] } = {} } of file.reviews) {
+    const isStray = joining.some((area) => !known.goalId.has(area.goalId));
+    // A review that was put aside may name an area that has come back since.
+    if (isStray || hasRepeats(idsOf(weekId === openId ? [...active, ...joining] : joining)))
+      yield 'the review in progress adds a focus area that does not fit the others';
   }
 }
 
-/** The first way in which well-formed rows fail to make one history. `file.weeks` is oldest first. */
+/** The first way in which well-formed rows fail to make one history. */
 export function historyError(file: BackupFile): string | undefined {
-  for (const faults of [countErrors(file), weekErrors(file.weeks), referenceErrors(file)]) {
+  const rows = allRows(file);
+  for (const faults of [
+    countErrors(rows),
+    openWeekErrors(file),
+    weekErrors(rows.weeks),
+    referenceErrors(rows),
+  ]) {
     for (const fault of faults) return fault;
   }
   return undefined;
+}
+
+const areaListsIn = ({ allocations, review, comparison }: WeekRecord) => [
+  areaIdsOf(allocations),
+  ...(review ? reviewAreaLists(review) : []),
+  ...(comparison ? comparisonAreaLists(comparison) : []),
+];
+
+/** Every area that the weeks name. */
+export function areaIdsIn(weeks: WeekRecord[]): Set<string> {
+  const ids = new Set<string>();
+  for (const week of weeks) {
+    for (const list of areaListsIn(week)) for (const id of list) ids.add(id);
+    for (const { areaId } of [...week.timeLogs, ...week.changeNotes]) if (areaId) ids.add(areaId);
+  }
+  return ids;
+}
+
+/** Whether a stored week could stand in a backup that has its areas. */
+export function isSoundWeek(week: WeekRecord, goalId: string, weekIds: Set<string>): boolean {
+  const { id, allocations, timeLogs, changeNotes, outcomeEntries, review, comparison } = week;
+  const isOwn = (row?: { weekId: string }) => !row || row.weekId === id;
+  return (
+    week.goalId === goalId &&
+    hasRealLength(week) &&
+    [allocations, timeLogs, changeNotes, outcomeEntries].every(
+      (rows) => rows.every(isOwn) && !hasRepeats(idsOf(rows)),
+    ) &&
+    [review, comparison].every(isOwn) &&
+    (!comparison || [...comparison.planA, ...comparison.planB].every((row) => weekIds.has(row.weekId))) &&
+    !areaListsIn(week).some(hasRepeats) &&
+    (review?.progress?.joining ?? []).every((area) => area.goalId === goalId)
+  );
 }

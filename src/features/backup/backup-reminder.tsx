@@ -15,7 +15,7 @@ export function BackupReminder({ closed }: Pick<Records, 'closed'>) {
     <Notice
       tone="clay"
       icon="save"
-      message={`${count} reviews are only on this phone. Its own backup does not hold them.`}
+      message={`${count} reviews are only on this phone. Export a backup to keep them safe.`}
       actions={[{ label: 'Export', onPress: exportRecords }]}
     />
   );

@@ -2,7 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
+import { writeBackup } from '@/domain/backup/backup';
+import { freshSettings } from '@/domain/model/records';
 import { sampleHistory } from '@dev/sample-history';
 import { files } from '@dev/testing/memory-files';
 import { launch, relaunch, saved, tap } from '@dev/testing/phone-app';
@@ -10,19 +13,27 @@ import { launch, relaunch, saved, tap } from '@dev/testing/phone-app';
 const records = sampleHistory({ today: '2027-01-07', closedWeeks: 2 });
 const EXPORTED = 'file:///cache/exports/weekvane-backup-2027-01-07.json';
 
+const ORIGINAL = 'content://drive/attachment';
+
+/** As the picker's sources have it: iOS always makes a copy of its own, and either platform one more if asked. */
 function willPick(bytes) {
-  const uri = 'file:///cache/DocumentPicker/attachment';
-  files.set(uri, bytes);
-  getDocumentAsync.mockResolvedValueOnce({
-    canceled: false,
-    assets: [{ uri, mimeType: 'application/octet-stream' }],
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory = true }) => {
+    const uris = [
+      ORIGINAL,
+      Platform.OS === 'ios' && 'file:///tmp/Inbox/attachment',
+      copyToCacheDirectory && 'file:///cache/DocumentPicker/attachment',
+    ].filter(Boolean);
+    for (const uri of uris) files.set(uri, bytes);
+    return { canceled: false, assets: [{ uri: uris.at(-1), mimeType: 'application/octet-stream' }] };
   });
 }
 
+afterEach(() => files.clear());
 beforeEach(() => launch({ records, path: '/settings' }));
 
 test('a backup goes to the share sheet, delete all leaves nothing, and the picked file restores', async () => {
-  await tap(/^Export a backup/);
+  await tap(/^Export a backup/, 'I saved it');
+  expect(screen.getByText(/^Last .* 7 Jan 2027/)).toBeOnTheScreen();
   expect(shareAsync).toHaveBeenLastCalledWith(
     EXPORTED,
     expect.objectContaining({ mimeType: 'application/json' }),
@@ -38,7 +49,7 @@ test('a backup goes to the share sheet, delete all leaves nothing, and the picke
   willPick(Buffer.concat([Buffer.from('\ufeff'), shared]));
   await tap('Restore a backup', 'Restore');
   expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ type: '*/*' }));
-  expect([(await saved()).records, files.size]).toEqual([records, 0]);
+  expect([(await saved()).records, ...files.keys()]).toEqual([records, ORIGINAL]);
   expect(screen).toHavePathname('/');
 });
 
@@ -58,6 +69,31 @@ test('a cancelled pick says nothing, and a failed share says so', async () => {
   await tap(/^Export a backup/);
   expect(screen.getByRole('alert')).toHaveTextContent(/could not be made/);
   expect(screen.getByText('None made yet')).toBeOnTheScreen();
+});
+
+test('a dismissed share sheet is not counted as a backup', async () => {
+  await tap(/^Export a backup/, 'Not yet');
+  expect(screen.getByText('None made yet')).toBeOnTheScreen();
+  expect((await saved()).settings.lastExportedAt).toBeUndefined();
+});
+
+test('a second tap while the picker or the share sheet opens says nothing', async () => {
+  getDocumentAsync.mockRejectedValueOnce({ code: 'ERR_PICKING_IN_PROGRESS' });
+  shareAsync.mockRejectedValueOnce({ code: 'ERR_SHARING_IN_PROGRESS' });
+  await tap(/^Restore a backup/, /^Export a backup/);
+  expect(screen.queryByText(/Nothing was restored|could not be made|Did you save/)).toBeNull();
+});
+
+test('a file saved again as Windows-1252 is refused, and leaves no copy', async () => {
+  const text = writeBackup(
+    { ...records, goal: { ...records.goal, title: 'Zürich' }, closed: [] },
+    freshSettings('id'),
+    '2027-01-07T09:00:00Z',
+  );
+  willPick(Buffer.from(text, 'latin1'));
+  await tap(/^Restore a backup/);
+  expect(screen.getByText(/not UTF-8 text/)).toBeOnTheScreen();
+  expect([(await saved()).records, ...files.keys()]).toEqual([records, ORIGINAL]);
 });
 
 test('stopping at the second question deletes nothing', async () => {

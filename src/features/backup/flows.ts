@@ -1,20 +1,31 @@
 import { showMessage } from '@/components/overlays/messages';
 import { ask, confirm } from '@/components/overlays/questions';
 import type { Backup } from '@/domain/backup/backup';
+import { lossText } from '@/domain/backup/damage';
 import { fullDayText } from '@/domain/format/days';
 import { countText } from '@/domain/format/numbers';
 import { listText } from '@/domain/format/text';
 import { sumOf } from '@/domain/model/arithmetic';
 import { dayOfInstant } from '@/domain/model/calendar';
 import { allWeeks } from '@/domain/model/records';
-import { deleteAllData, exportBackup, pickBackup, restoreBackup } from '@/state/backups';
+import { deleteAllData, exportBackup, pickBackup, recordBackup, restoreBackup } from '@/state/backups';
 import { useApp } from '@/state/store';
 
 import { reportResult } from '../common/dispatch';
 
-export const exportRecords = (): Promise<boolean> => exportBackup().then(reportResult);
+/** The share sheet closes in the same way when it is dismissed, so only the user can say that there is a backup. */
+export async function exportRecords(): Promise<void> {
+  const exported = await exportBackup();
+  if (!exported.ok) return showMessage(exported.reason);
+  const question = {
+    title: 'Did you save the backup?',
+    message: 'Keep the file somewhere besides this phone, such as your cloud drive or email.',
+    dismiss: 'Not yet',
+  };
+  if (exported.value && (await confirm(question, { label: 'I saved it' }))) recordBackup(exported.value);
+}
 
-function contentsOf({ records, exportedAt }: Backup): string {
+function contentsOf({ records, exportedAt, damage }: Backup): string {
   const weeks = allWeeks(records);
   const counts = [
     countText(weeks.length, 'week'),
@@ -28,7 +39,11 @@ function contentsOf({ records, exportedAt }: Backup): string {
       'change note',
     ),
   ];
-  return `This backup was made on ${fullDayText(dayOfInstant(exportedAt))}. It holds ${listText(counts)}.`;
+  const source = exportedAt
+    ? `This backup was made on ${fullDayText(dayOfInstant(exportedAt))}. It`
+    : 'This raw data';
+  const loss = damage ? lossText(damage, useApp.getState().today) : '';
+  return `${source} holds ${listText(counts)}. ${loss}`.trim();
 }
 
 // A dialog rather than a passing message: the cause takes a moment to read.
@@ -71,6 +86,8 @@ const DELETE_QUESTIONS = [
     title: 'This cannot be undone',
     message: 'There is no other copy, unless you have exported a backup.',
     label: 'Delete everything for good',
+    // A hurried second tap on the first red button then lands on “Keep my data”.
+    dismissFirst: true,
   },
 ];
 

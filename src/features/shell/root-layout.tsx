@@ -8,7 +8,7 @@ import { SwipeRoot } from '@/components/controls/swipe-row';
 import { BannerContext } from '@/components/screens/screen';
 import { startLoadingFonts } from '@/components/theme/font-files';
 import { useAreFontsReady } from '@/components/theme/use-fonts';
-import { loadRecords } from '@/state/launch';
+import { launch, watchOtherWindows } from '@/state/launch';
 import { useApp } from '@/state/store';
 
 import { Navigator } from './navigator';
@@ -25,7 +25,11 @@ export function RootLayout() {
   const load = useApp((state) => state.load);
   const isReady = useAreFontsReady() && load.status !== 'loading';
 
-  useEffect(() => void loadRecords(), []);
+  useEffect(() => {
+    // It mounts again after a crash, when reading storage would drop changes that are not saved yet.
+    if (useApp.getState().load.status === 'loading') void launch();
+    return watchOtherWindows();
+  }, []);
   useEffect(() => {
     if (isReady) hide();
   }, [isReady]);

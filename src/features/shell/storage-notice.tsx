@@ -1,18 +1,37 @@
+import { router } from 'expo-router';
+
 import { Notice } from '@/components/feedback/notice';
-import { dismissFallbackNotice } from '@/state/launch';
+import { isLoss, lossText } from '@/domain/backup/damage';
+import { acceptDamage, loadRecords } from '@/state/launch';
 import { saveSoon } from '@/state/saving';
-import { useApp } from '@/state/store';
+import { useApp, useToday } from '@/state/store';
 
 import { exportRecords } from '../backup/flows';
 
-export function StorageNotice() {
-  const saveFailure = useApp((state) => state.saveFailure);
-  const fellBack = useApp((state) => state.fellBack);
+const RELOAD = { label: 'Reload', onPress: () => loadRecords() };
 
+/** The most pressing thing that is wrong with storage. It is shown on every screen. */
+export function StorageNotice() {
+  const damage = useApp((state) => state.damage);
+  const saveFailure = useApp((state) => state.saveFailure);
+  const isOutdated = useApp((state) => state.isOutdated);
+  const today = useToday();
+
+  if (damage && isLoss(damage)) {
+    return (
+      <Notice
+        isAlert
+        tone="danger"
+        icon="alert-triangle"
+        message={`${lossText(damage, today)} Nothing is saved for now.`}
+        actions={[{ label: 'Choose what to do', onPress: () => router.navigate('/recovery') }]}
+      />
+    );
+  }
   if (saveFailure) {
     const actions = [
       { label: 'Export', onPress: exportRecords },
-      { label: 'Save again', onPress: saveSoon },
+      isOutdated ? RELOAD : { label: 'Save again', onPress: saveSoon },
     ];
     return (
       <Notice
@@ -24,15 +43,18 @@ export function StorageNotice() {
       />
     );
   }
+  if (!isOutdated && !damage) return null;
   return (
-    fellBack && (
-      <Notice
-        isAlert
-        tone="warning"
-        icon="rotate-ccw"
-        message="The newest save could not be read, so this is the version before it. Check your last change."
-        actions={[{ label: 'OK', onPress: dismissFallbackNotice }]}
-      />
-    )
+    <Notice
+      isAlert
+      tone="warning"
+      icon="rotate-ccw"
+      message={
+        isOutdated
+          ? 'Weekvane has saved from another window. Reload this one, then check your last change.'
+          : 'Storage was damaged, but your records are back. Check your last change.'
+      }
+      actions={[isOutdated ? RELOAD : { label: 'OK', onPress: acceptDamage }]}
+    />
   );
 }

@@ -1,0 +1,1 @@
+export { DamageScreen as default } from '@/features/shell/recovery-screen';
