@@ -61,11 +61,13 @@ function kindOf(section: Section): 'head' | 'history' | 'open' | 'unreadable' {
 
 /** What is left of a damaged pointer gives 1 for a section of the current version, and -1 for an older one. */
 function pointerHint(text: string): (section?: Section) => number {
-  const [current = [], older = []] = text.split('"lastGood"').map(keysMentionedIn);
+  // With the middle lost, only the first key is known to be on the current side.
   const isMiddleLost = !text.includes('"lastGood"') && text.endsWith('}');
+  const sides = isMiddleLost ? (/"current":\[\["[^"]+"/.exec(text) ?? []) : text.split('"lastGood"');
+  const [current = [], older = []] = sides.map(keysMentionedIn);
   return (section) => {
     const key = section?.keys[0] ?? '';
-    return isMiddleLost ? 0 : Number(current.includes(key)) - Number(older.includes(key));
+    return Number(current.includes(key)) - Number(older.includes(key));
   };
 }
 
@@ -130,10 +132,13 @@ function rebuiltVersion(texts: Texts): Version {
   const placed = historyAmong(sections, open);
   const older = sections.filter((section) => ![head, open, ...placed].includes(section));
   const unreadable = older.find((section) => kindOf(section) === 'unreadable');
+  const chosenTexts = [head, open, ...placed].map((section) => section?.text);
   const isGuess = saves
-    .filter(({ sure }) => sure === saves[0]?.sure)
-    .flatMap((save) => save.sections)
-    .some((section) => kindOf(section) !== 'history' && ![head?.text, open?.text].includes(section.text));
+    .filter(
+      (save) =>
+        save.sure === saves[0]?.sure && save.sections.some((section) => kindOf(section) !== 'history'),
+    )
+    .some((save) => save.sections.some(({ text }) => !chosenTexts.includes(text)));
   // An unreadable section could belong anywhere between the others.
   const history = unreadable ? [unreadable, ...placed.flatMap((section) => [section, unreadable])] : placed;
   return { head, history, open, older, knownFrom: isGuess ? 'contents' : 'keys' };
