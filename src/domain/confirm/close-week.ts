@@ -127,7 +127,11 @@ export const confirmNextWeek: Command = (records, _, now) => {
   // Earlier weeks close unreviewed, with the plan they had. One without records becomes a gap.
   const skipped = otherOpen.filter((week) => week.startDate < open.startDate && hasEntries(week));
   const later = otherOpen.filter((week) => week.startDate > open.startDate && week !== (unchanged ?? target));
-  const replanned = unchanged ? [] : later.filter((week) => !hasBegun(week, now.today) || !hasEntries(week));
+  // Later weeks that have begun stay open from the first with records, for a review of their own.
+  const firstKept = later.findIndex(hasEntries);
+  const replanned = unchanged
+    ? []
+    : later.filter((week, index) => !hasBegun(week, now.today) || firstKept < 0 || index < firstKept);
 
   const confirmed: Records = {
     ...records,

@@ -3,7 +3,7 @@ import type { Goal } from '../model/entities';
 import { openWeeks, type Command, type Records, type WeekRecord } from '../model/records';
 import { accept } from '../model/result';
 import { goalSnapshot } from '../week/new-week';
-import { currentWeek, refiled, withWeeks } from '../week/open-weeks';
+import { currentWeek, withWeeks, withWeeksAheadRedone } from '../week/open-weeks';
 import { measureOf } from '../week/outcome';
 import { budgetOf } from '../week/totals';
 
@@ -49,11 +49,7 @@ export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (re
     weeks,
   );
 
-  // A week ahead that holds only a wrong clock's records is laid out afresh, on the new start day.
-  const ahead = edited.otherOpen.filter((week) => week.startDate > current.startDate && !week.confirmedAt);
-  return accept(
-    refiled({ ...edited, otherOpen: edited.otherOpen.filter((week) => !ahead.includes(week)) }, ahead),
-  );
+  return accept(withWeeksAheadRedone(edited, current));
 };
 
 export const setReviewDay: Command<Goal['reviewDayOffset']> = (records, reviewDayOffset) =>

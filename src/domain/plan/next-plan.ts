@@ -1,15 +1,9 @@
 import { spokenTime } from '../format/durations';
 import { sumOf } from '../model/arithmetic';
-import {
-  allocationSchema,
-  type Decision,
-  type FocusArea,
-  type PlanLine,
-  type PlanName,
-} from '../model/entities';
+import { allocationSchema, type FocusArea, type PlanLine, type PlanName } from '../model/entities';
 import { PLANNED_MINUTES } from '../model/limits';
 import { memoize } from '../model/memoize';
-import { openWeeks, rowFor, type Records, type WeekRecord } from '../model/records';
+import { rowFor, type Records } from '../model/records';
 import { refuse } from '../model/result';
 import { answersOf, savedProgress } from '../review/answers';
 import { progressOf } from '../review/progress';
@@ -42,25 +36,25 @@ export const usualBudget = (records: Records): number =>
 export const nextBudget = (records: Records): number =>
   savedProgress(records).shortWeek?.budgetMin ?? usualBudget(records);
 
-/** An area still undecided counts as kept. One that sat the week out keeps any time it has been given since. */
+/** An area still undecided counts as kept. One that was not in the week reviewed starts as a Test from nothing. */
 function decidedAreas(records: Records) {
-  const newest = openWeeks(records).at(-1) ?? records.open;
-  const plannedIn = (week: WeekRecord, area: FocusArea) => usualPlanned(rowFor(week.allocations, area.id));
-  const row = (role: PlanRow['role'], area: FocusArea, previousMin: number, decision: Decision) => ({
+  const starting = (role: PlanRow['role']) => (area: FocusArea) => ({
     role,
     area,
     areaId: area.id,
-    previousMin,
-    decision,
+    previousMin: 0,
+    decision: 'test' as const,
   });
   return [
-    ...answersOf(records).map(({ area, decision = 'keep' }) =>
-      row('reviewed', area, plannedIn(records.open, area), decision),
-    ),
-    ...satOutAreas(records).map((area) =>
-      row('satOut', area, plannedIn(newest, area), plannedIn(newest, area) > 0 ? 'keep' : 'test'),
-    ),
-    ...savedProgress(records).joining.map((area) => row('joining', area, 0, 'test')),
+    ...answersOf(records).map(({ area, decision = 'keep' }) => ({
+      role: 'reviewed' as const,
+      area,
+      areaId: area.id,
+      previousMin: usualPlanned(rowFor(records.open.allocations, area.id)),
+      decision,
+    })),
+    ...satOutAreas(records).map(starting('satOut')),
+    ...savedProgress(records).joining.map(starting('joining')),
   ].sort((a, b) => a.area.order - b.area.order);
 }
 

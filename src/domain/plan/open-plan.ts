@@ -12,7 +12,7 @@ import {
   type WeekRecord,
 } from '../model/records';
 import { accept, refuse } from '../model/result';
-import { currentWeek, withWeeks } from '../week/open-weeks';
+import { currentWeek, withWeeks, withWeeksAheadRedone } from '../week/open-weeks';
 import { areaTime, budgetOf, totalPlanned } from '../week/totals';
 import { fitToBudget } from './allocation';
 import { isPlannable, UNPLANNABLE } from './next-plan';
@@ -41,7 +41,8 @@ export function withPlanned(
 export const planArea: Command<PlanLine> = (records, line, now) => {
   if (findArea(records, line.areaId)?.status !== 'active') return refuse('A stopped area gets no time.');
   if (!isPlannable(line.plannedMin)) return UNPLANNABLE;
-  return accept(withWeeks(records, [withPlanned(records, currentWeek(records, now.today), line, now)]));
+  const week = withPlanned(records, currentWeek(records, now.today), line, now);
+  return accept(withWeeksAheadRedone(withWeeks(records, [week]), week));
 };
 
 /** The current week's plan for the active areas, against its budget. */

@@ -96,3 +96,11 @@ export function refiled(records: Records, dropped: WeekRecord[] = []): Records {
   );
   return withEntries(emptied, [...weeks, ...dropped].flatMap(entriesOf));
 }
+
+/** Unplanned weeks after `current` hold only a wrong clock's records. This makes them follow its plan and start day again. */
+export function withWeeksAheadRedone(records: Records, current: Span): Records {
+  const ahead = records.otherOpen.filter((week) => week.startDate > current.startDate && !week.confirmedAt);
+  return ahead.length === 0
+    ? records
+    : refiled({ ...records, otherOpen: records.otherOpen.filter((week) => !ahead.includes(week)) }, ahead);
+}

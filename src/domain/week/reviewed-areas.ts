@@ -7,9 +7,9 @@ export function satOutAreas(records: Records): FocusArea[] {
   const { open, otherOpen } = records;
   const isInReview = (area: FocusArea) =>
     tookPart(open, area) || rowFor(open.review?.progress?.answers, area.id);
-  return activeAreas(records).filter(
-    (area) => !isInReview(area) && otherOpen.some((week) => tookPart(week, area)),
-  );
+  const cameLater = (area: FocusArea) =>
+    open.review?.reopenedAt ?? otherOpen.some((week) => tookPart(week, area));
+  return activeAreas(records).filter((area) => !isInReview(area) && cameLater(area));
 }
 
 export function reviewedAreas(records: Records): FocusArea[] {
