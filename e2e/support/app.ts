@@ -113,10 +113,15 @@ export class App {
 
   rawStorage = () => this.page.evaluate(() => ({ ...localStorage }));
 
-  /** The document that the next launch would load. */
-  async saved() {
+  /** What the next launch would load. */
+  async loaded() {
     const disk = new MemoryDisk(new Map(Object.entries(await this.rawStorage())));
-    const loaded = await new DocumentStore(disk, randomUUID).load();
+    return new DocumentStore(disk, randomUUID).load();
+  }
+
+  /** The stored document, which must be whole. */
+  async saved() {
+    const loaded = await this.loaded();
     expect(loaded.ok).toBe(true);
     expect(loaded.value.damage).toBeUndefined();
     return loaded.value.document;
@@ -181,6 +186,7 @@ export class App {
 
   async exportBackup(button = /^Export a backup/) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(button)]);
+    await this.reply('I saved it');
     return download;
   }
 
