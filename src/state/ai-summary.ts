@@ -18,7 +18,10 @@ async function requestSummary(key: string, records: Records, weeks: WeekRecord[]
   track('request_summary');
   const request = new AbortController();
   setSummary(key, { request });
-  const { draft, limit } = await fetchDraft({ installId: settings.installId, kind: 'summary', records, weeks, today }, request);
+  const { draft, limit } = await fetchDraft(
+    { installId: settings.installId, kind: 'summary', records, weeks, today },
+    request,
+  );
   if (summaryAt(key)?.request !== request) return;
   useAiRequests.setState({ limit });
   setSummary(key, { text: draft?.summary, hasFailed: !draft });
@@ -33,5 +36,9 @@ function cancelSummary(key: string) {
 export function useSummary(records: Records, weeks: WeekRecord[]) {
   const key = JSON.stringify(recordsToSend(records, weeks, useToday()));
   const summary = useAiRequests(({ summaries }) => summaries[key]);
-  return { ...summary, send: () => void requestSummary(key, records, weeks), cancel: () => cancelSummary(key) };
+  return {
+    ...summary,
+    send: () => void requestSummary(key, records, weeks),
+    cancel: () => cancelSummary(key),
+  };
 }

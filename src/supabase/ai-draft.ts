@@ -14,7 +14,11 @@ export { DAILY_AI_LIMIT } from '@contract/draft';
 
 const TIMEOUT_MS = 30_000;
 
-type DraftQuery = Pick<DraftRequest, 'installId' | 'kind'> & { records: Records; weeks: WeekRecord[]; today: Day };
+type DraftQuery = Pick<DraftRequest, 'installId' | 'kind'> & {
+  records: Records;
+  weeks: WeekRecord[];
+  today: Day;
+};
 
 const overLimitSchema = z.object({ error: z.literal('over_limit'), limit: z.optional(z.int()) });
 

@@ -24,5 +24,7 @@ export async function callFunction(
   signal?: AbortSignal,
 ): Promise<{ data: unknown; response?: Response }> {
   const backend = await connect().catch(() => undefined);
-  return backend && !signal?.aborted ? backend.functions.invoke<unknown>(name, { body, signal }) : { data: null };
+  return backend && !signal?.aborted
+    ? backend.functions.invoke<unknown>(name, { body, signal })
+    : { data: null };
 }

@@ -21,7 +21,9 @@ export const hasAiConsent = ({ aiConsentAt, aiConsentVersion }: Settings): boole
 function accessOf({ closed }: Records, settings: Settings, instant: string): DraftAccess {
   if (accessAt(settings, instant) === 'subscribed') return 'subscribed';
   const firstReview = pastReviews(closed).at(-1);
-  return !settings.freeAiDraftUsed && (!firstReview || firstReview.aiDraftStatus === 'failed') ? 'free' : 'locked';
+  return !settings.freeAiDraftUsed && (!firstReview || firstReview.aiDraftStatus === 'failed')
+    ? 'free'
+    : 'locked';
 }
 
 /** All that stands between a tap on "AI draft" and the request. */

@@ -4,7 +4,14 @@ import { reopenReview } from '../confirm/reopen';
 import { freshSettings } from '../model/records';
 import { saveChangeNote } from '../week/entries';
 import { answerFor } from './answers';
-import { currentDraftSummary, draftBasis, receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
+import {
+  currentDraftSummary,
+  draftBasis,
+  receiveDraft,
+  setDraftApplied,
+  setDraftStatus,
+  takeSuggestion,
+} from './draft';
 import { AI_CONSENT_VERSION, draftGate } from './draft-gate';
 import { goToStep } from './progress';
 import { startReview } from './start';
@@ -15,12 +22,21 @@ const inReview = () => Story.setUp('2027-01-04').on('2027-01-10').log(0, 60).do(
 
 const draftFor = ({ records }, decision = 'keep') => ({
   summary: 'A steady week.',
-  areas: records.areas.map(({ id }) => ({ areaId: id, impact: 3, hypothesisCheck: 'partly', decision, action: `To ${decision}`, reason: `Why ${decision}`, aiSuggested: true })),
+  areas: records.areas.map(({ id }) => ({
+    areaId: id,
+    impact: 3,
+    hypothesisCheck: 'partly',
+    decision,
+    action: `To ${decision}`,
+    reason: `Why ${decision}`,
+    aiSuggested: true,
+  })),
 });
 
 const drafted = (story = inReview()) => story.do(receiveDraft, draftFor(story));
 
-const gateOf = ({ records }, settings = {}) => draftGate(records, { ...freshSettings('install'), ...settings }, NOON);
+const gateOf = ({ records }, settings = {}) =>
+  draftGate(records, { ...freshSettings('install'), ...settings }, NOON);
 
 describe('the gate', () => {
   const PLUS = { entitlementActive: true, entitlementCheckedAt: NOON };
@@ -30,16 +46,36 @@ describe('the gate', () => {
     ['a first review', inReview, {}, 'free'],
     ['a first review, once the draft is used', inReview, USED, 'locked'],
     ['a second review', () => inReview().review(), {}, 'locked'],
-    ['a second review, after a failure in the first', () => inReview().do(setDraftStatus, 'failed').review(), {}, 'free'],
-    ['a drafted review that is reopened', () => drafted().confirm().do(reopenReview, undefined), USED, 'locked'],
+    [
+      'a second review, after a failure in the first',
+      () => inReview().do(setDraftStatus, 'failed').review(),
+      {},
+      'free',
+    ],
+    [
+      'a drafted review that is reopened',
+      () => drafted().confirm().do(reopenReview, undefined),
+      USED,
+      'locked',
+    ],
     ['a subscriber', () => inReview().review(), { ...USED, ...PLUS }, 'subscribed'],
-    ['a subscriber unconfirmed for 8 days', inReview, { ...USED, ...PLUS, entitlementCheckedAt: '2027-01-02T12:00:00Z' }, 'locked'],
+    [
+      'a subscriber unconfirmed for 8 days',
+      inReview,
+      { ...USED, ...PLUS, entitlementCheckedAt: '2027-01-02T12:00:00Z' },
+      'locked',
+    ],
   ])('for %s', (_, story, settings, access) => {
     expect(gateOf(story(), settings).access).toBe(access);
   });
 
   it('asks for a missing outcome before the free draft only, and not again on a retry', () => {
-    const gates = [gateOf(inReview()), gateOf(inReview().outcome(0)), gateOf(inReview(), PLUS), gateOf(inReview().do(setDraftStatus, 'failed'))];
+    const gates = [
+      gateOf(inReview()),
+      gateOf(inReview().outcome(0)),
+      gateOf(inReview(), PLUS),
+      gateOf(inReview().do(setDraftStatus, 'failed')),
+    ];
     expect(gates.map((gate) => gate.asksForOutcome)).toEqual([true, false, false, false]);
   });
 
@@ -60,13 +96,17 @@ describe('the summary', () => {
 
   it('is kept through answers, notes and the next week’s logs', () => {
     const story = drafted().decide('stop').do(saveChangeNote, { date: '2027-01-10', text: 'Quiet' });
-    expect(story.on('2027-01-11').log(1, 30).confirm().records.closed[0].review.aiSummary).toBe('A steady week.');
+    expect(story.on('2027-01-11').log(1, 30).confirm().records.closed[0].review.aiSummary).toBe(
+      'A steady week.',
+    );
   });
 
   it('is stale on arrival if the figures changed while the request was out', () => {
     const story = inReview();
     const basis = draftBasis(story.records);
-    expect(currentDraftSummary(story.outcome(4).do(receiveDraft, { ...draftFor(story), basis }).records)).toBeUndefined();
+    expect(
+      currentDraftSummary(story.outcome(4).do(receiveDraft, { ...draftFor(story), basis }).records),
+    ).toBeUndefined();
   });
 });
 
@@ -86,7 +126,11 @@ describe('a drafted action and reason go with their decision', () => {
     const areaId = story.areaId(0);
     story.do(receiveDraft, draftFor(story, 'grow')).do(takeSuggestion, { areaId, field: 'decision' });
 
-    expect(answerFor(story.records, areaId)).toMatchObject({ decision: 'grow', action: 'To grow', reason: 'Why grow' });
+    expect(answerFor(story.records, areaId)).toMatchObject({
+      decision: 'grow',
+      action: 'To grow',
+      reason: 'Why grow',
+    });
   });
 });
 

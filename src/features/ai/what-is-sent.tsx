@@ -16,7 +16,11 @@ function rowsOf({ weeks, areas, changeNotes }: DraftRecords): Row[] {
   const areaWeeks = weeks.flatMap((week) => week.areas);
   const answered = areaWeeks.filter((row) => row.impact ?? row.hypothesisCheck ?? row.decision ?? row.action);
   return [
-    { ...SENT_RECORDS.outcomes, icon: 'activity', amount: weeks.filter((week) => week.outcome !== undefined).length },
+    {
+      ...SENT_RECORDS.outcomes,
+      icon: 'activity',
+      amount: weeks.filter((week) => week.outcome !== undefined).length,
+    },
     { ...SENT_RECORDS.time, icon: 'clock', amount: timeText(sumOf(areaWeeks, (row) => row.loggedMin)) },
     { ...SENT_RECORDS.areas, icon: 'target', amount: areas.length },
     { ...SENT_RECORDS.notes, icon: 'edit-3', amount: changeNotes.length },
@@ -31,7 +35,9 @@ function SentRow({ icon, title, detail, amount }: Row) {
       {!isCompact && <Icon name={icon} tone="quiet" />}
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="control" className="shrink">{title}</Text>
+          <Text variant="control" className="shrink">
+            {title}
+          </Text>
           <Text variant="amount">{amount}</Text>
         </View>
         <Text variant="detail">{detail}</Text>
@@ -43,11 +49,19 @@ function SentRow({ icon, title, detail, amount }: Row) {
 export const WhatIsSent = ({ sent }: { sent: DraftRecords }) => (
   <>
     <RowCard>
-      {rowsOf(sent).map((row) => <SentRow key={row.title} {...row} />)}
+      {rowsOf(sent).map((row) => (
+        <SentRow key={row.title} {...row} />
+      ))}
     </RowCard>
     <View className="px-1">
       <Text variant="detail">{NEVER_SENT}</Text>
-      <Disclosure summary={<Text variant="control" tone="clay">See exactly what is sent</Text>}>
+      <Disclosure
+        summary={
+          <Text variant="control" tone="clay">
+            See exactly what is sent
+          </Text>
+        }
+      >
         <Text selectable variant="detail" className="rounded-control bg-card p-3">
           {JSON.stringify(sent, null, 2)}
         </Text>

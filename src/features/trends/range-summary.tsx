@@ -8,7 +8,11 @@ import { FailureNotice, WaitingNotice } from '../ai/request-notices';
 
 export function RangeSummary({ records, weeks }: { records: Records; weeks: WeekRecord[] }) {
   const { request, hasFailed, text, send, cancel } = useSummary(records, weeks);
-  const { withConsent, sheet } = useAiConsent({ eyebrow: 'AI summary', title: 'Summarise these weeks?', agree: 'Send and summarise' });
+  const { withConsent, sheet } = useAiConsent({
+    eyebrow: 'AI summary',
+    title: 'Summarise these weeks?',
+    agree: 'Send and summarise',
+  });
   const start = () => withConsent(records, weeks, send);
 
   return (
