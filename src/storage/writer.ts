@@ -52,16 +52,17 @@ export class Writer {
     const before = isForced ? 'us' : await this.owner();
     if (before !== 'us') return giveRoomBack().then(() => before);
 
-    const [text, named, formerlyNamed] = [pointerText(pointer), new Set(keysNamedBy(pointer)), this.named];
-    [this.ownPointers, this.named] = [
-      [...this.ownPointers, text],
-      [...formerlyNamed, ...named],
-    ];
+    const text = pointerText(pointer);
+    const named = new Set(keysNamedBy(pointer));
+    const retired = this.named.filter((key) => !named.has(key));
+    this.ownPointers.push(text);
+    this.named = [...retired, ...named];
     await withTimeout(this.disk.setItem(POINTER_KEY, text));
-    [this.ownPointers, this.named] = [[text], [...named]];
+    this.ownPointers = [text];
+    this.named = [...named];
 
     // Only what this write retired goes, as another window may be in mid-save. A sweep takes what is left.
-    await this.remove(formerlyNamed.filter((key) => !named.has(key))).catch(() => undefined);
+    await this.remove(retired).catch(() => undefined);
     return (await this.owner()) === 'other' ? 'other' : 'us';
   }
 

@@ -117,6 +117,7 @@ export function recoverWeeks({ history, open, older }: Version, goalId: string, 
 
   const weeks = [...kept, ...withoutMoved(copies, [...kept])].sort(byDate);
   const openFrom = (weeks.find((week) => kept.has(week) && week.state !== 'closed') ?? END_OF_TIME).startDate;
+  // A copy of the week that was open before a confirm is closed now, if the open section shows that confirm.
   const closedCount =
     1 +
     weeks.findLastIndex(
