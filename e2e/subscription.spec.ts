@@ -55,7 +55,7 @@ test('the Paywall says when the store is offline, absent, or has nothing to rest
   await release.tap(/^Multi-week review/);
   await expect(release.alert('Purchases are unavailable here')).toBeVisible();
   await expect(release.text('has nothing to show yet')).toBeVisible();
-  await expect(release.button('Subscribe')).toBeHidden();
+  await expect(release.button(/^(Subscribe|Try again)$/)).toBeHidden();
 });
 
 test('offline, the cache holds for seven days and not for a clock set back', async ({ app }) => {
@@ -80,6 +80,7 @@ test('offline, the cache holds for seven days and not for a clock set back', asy
 test('a lapse in mid-review locks at once, and keeps the plan that was chosen', async ({ app }) => {
   await app.launch({ records: atStep('plan').records, store: { subscribed: true }, path: '/review' });
   await app.tab('Compare plans').click();
+  await app.radio('Copy of A').click();
   await app.tap('More time for Social posts in plan B', 'Use plan B');
 
   await app.visit('/settings');

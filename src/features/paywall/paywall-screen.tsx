@@ -27,7 +27,7 @@ import { Benefits } from './benefits';
 import { resumeAfterPaywall } from './gate';
 import { LegalButtons } from './legal-buttons';
 import { PlusPicture } from './plus-picture';
-import { reportStoreAnswer, STORE_MESSAGES, type StoreAnswer } from './store-messages';
+import { canRetry, reportStoreAnswer, STORE_MESSAGES, type StoreAnswer } from './store-messages';
 
 const periodText = ({ period: { count, unit } }: Offer) => (count === 1 ? unit : countText(count, unit));
 
@@ -117,7 +117,7 @@ export function PaywallScreen() {
           {access === 'held' ? (
             <Button label="Manage subscription" {...running('manage')} />
           ) : (
-            failure && <Button label="Try again" onPress={tryAgain} />
+            failure && canRetry(failure) && <Button label="Try again" onPress={tryAgain} />
           )}
           <Button variant="link" size="small" label="Restore purchases" {...running('restore')} />
         </>

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { showMessage } from '@/components/overlays/messages';
-import type { PurchaseOutcome, RestoreOutcome } from '@/domain/model/subscription';
+import type { PurchaseOutcome, RestoreOutcome, StoreFailure } from '@/domain/model/subscription';
 
 export type StoreAnswer = PurchaseOutcome | RestoreOutcome | 'opened';
 
@@ -25,6 +25,10 @@ export const STORE_MESSAGES = {
   cancelled: undefined,
   opened: undefined,
 } satisfies Record<StoreAnswer | 'stale', string | undefined>;
+
+/** A phone's store may answer differently next time. The web has none. */
+export const canRetry = (failure: StoreFailure): boolean =>
+  failure !== 'unavailable' || Platform.OS !== 'web';
 
 export function reportStoreAnswer(answer: StoreAnswer): void {
   const message = STORE_MESSAGES[answer];
