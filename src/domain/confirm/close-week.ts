@@ -146,7 +146,10 @@ export const confirmNextWeek: Command = (records, _, now) => {
       { ...open, state: 'closed', review: completedReview(records, next.startDate, now) },
     ],
     open: { ...next, state: 'active' },
-    otherOpen: later.filter((week) => !replanned.includes(week)),
+    // This is now the latest confirm, so an earlier Reopen no longer stands in the way of undoing it.
+    otherOpen: later
+      .filter((week) => !replanned.includes(week))
+      .map((week) => ({ ...week, review: week.review && { ...week.review, reopenedAt: undefined } })),
   };
   return accept(withEntries(confirmed, replanned.flatMap(entriesOf)));
 };

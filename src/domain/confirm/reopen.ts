@@ -1,6 +1,6 @@
 import { canRemoveArea, withoutArea } from '../goal/remove-area';
 import { reviewedWeeks, type ReviewedWeek } from '../history/past-reviews';
-import type { Day } from '../model/calendar';
+import { DAYS_IN_WEEK, shiftDay, type Day } from '../model/calendar';
 import type { FocusArea, Goal, PlanLine, Progress, Review } from '../model/entities';
 import { MAX_ACTIVE_AREAS } from '../model/limits';
 import {
@@ -19,7 +19,7 @@ import { savedProgress } from '../review/answers';
 import { changeReview } from '../review/progress';
 import { setAside } from '../review/start';
 import { hasBegun } from '../week/dates';
-import { refiled, weekFor } from '../week/open-weeks';
+import { carriedOn, firstOpenWeek, refiled, weekFor } from '../week/open-weeks';
 import { measureOf } from '../week/outcome';
 import { weekToPlan } from '../week/review-day';
 import { budgetOf, usualPlanned } from '../week/totals';
@@ -99,6 +99,16 @@ function withPlanOf(records: Records, planned: WeekRecord): Records {
   });
 }
 
+/** The empty week that a confirm passed over, if it holds today. The planned week's dates follow from its own. */
+function passedOverWeek(records: Records, today: Day): WeekRecord[] {
+  const last = records.closed.at(-1);
+  const { startDate } = firstOpenWeek(records);
+  const span = { startDate: shiftDay(startDate, -DAYS_IN_WEEK), endDate: shiftDay(startDate, -1) };
+  return last && span.startDate > last.endDate && hasBegun(span, today) && today <= span.endDate
+    ? [carriedOn(records, last, span)]
+    : [];
+}
+
 /** Undoes the latest confirm. Nothing recorded or planned since is lost. */
 export const reopenReview: Command = (records, _, now) => {
   const week = reopenableWeek(records, now.today);
@@ -130,6 +140,7 @@ export const reopenReview: Command = (records, _, now) => {
         },
         otherOpen: [
           ...opened.filter((other) => other !== week),
+          ...passedOverWeek(records, now.today),
           ...begun.map((later) => withEarlyOutcomesMarked(goal, later)),
         ].map(setAside),
       },

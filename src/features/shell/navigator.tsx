@@ -18,6 +18,7 @@ export function Navigator() {
   useAppLifecycle();
   const weekState = useApp((state) => state.records?.open.state);
   const hasSetupDraft = useApp((state) => state.setupDraft !== undefined);
+  const isDamaged = useApp((state) => !!state.damage);
   const isSetUp = weekState !== undefined && weekState !== 'planning';
   const { page, ink, clay, line } = usePalette();
   const colors = {
@@ -54,6 +55,9 @@ export function Navigator() {
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>
           <Stack.Screen name="setup" options={{ gestureEnabled: false }} />
+        </Stack.Protected>
+        <Stack.Protected guard={isDamaged}>
+          <Stack.Screen name="recovery" />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>
