@@ -83,7 +83,7 @@ export function OutcomeChart(props: OutcomeChartProps) {
           )}
         <Labels labels={labels} />
       </Canvas>
-      {target !== undefined && !namesTarget && <IconText icon="flag">{targetText(target)}</IconText>}
+      {target !== undefined && !namesTarget && <IconText icon="target">{targetText(target)}</IconText>}
     </>
   );
 }

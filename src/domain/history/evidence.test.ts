@@ -215,6 +215,18 @@ describe('slow work', () => {
     );
   });
 
+  test('does not pair a bridge week’s time with a later change', () => {
+    const story = lived([[10, 1]], {
+      resetsWeekly: true,
+      areas: [{ name: 'Content', hypothesis: '', delayWeeks: 1 }],
+    });
+    live(
+      story.on('2027-01-12').changeGoal({ weekStartDay: 0 }),
+      [20, 30, 40, 50].map((minutes) => [minutes, minutes / 10]),
+    );
+    expect(pairs(story).map(([minutes]) => minutes)).toEqual([10, 40]);
+  });
+
   test('is not searched for a better delay', () => {
     expect(pattern(slowWeeks(4))).toMatchObject({ delayWeeks: 4, label: 'opposite' });
   });

@@ -54,6 +54,10 @@ const weeklyChanges = (goal: Goal, weeks: WeekRecord[]) =>
       : { week, index, change: exactChange(from, to) };
   });
 
+// A week without records is a gap, not a week of no work.
+const isWholeWeek = (week: WeekRecord) =>
+  !isBridge(week) && week.timeLogs.length + week.outcomeEntries.length > 0;
+
 function firstWeekOf(area: FocusArea, closed: WeekRecord[]): WeekRecord | undefined {
   // An area added during a late review takes part in a week that was already over.
   const createdOn = dayOfInstant(area.createdAt);
@@ -78,9 +82,8 @@ const patternsIn = memoize((closed: WeekRecord[]) =>
     return memoize((area: FocusArea): Patterns => {
       if (weeks.length < MIN_CLOSED_WEEKS) return {};
       const firstWeek = firstWeekOf(area, closed);
-      // A week without records is a gap, not a week of no work.
       const counts = (week: WeekRecord) =>
-        firstWeek && week.startDate >= firstWeek.startDate && (week.timeLogs.length > 0 || outcomeOf(week));
+        firstWeek && week.startDate >= firstWeek.startDate && isWholeWeek(week);
 
       function patternAfter(delay: number): Pattern {
         const pairs = changes.flatMap(({ week: later, index, change }) => {
@@ -103,7 +106,7 @@ export function steadyPatternFor({ closed, goal }: Records, area: FocusArea): Pa
   return pattern?.doubt ? undefined : pattern;
 }
 
-/** What the records show for each active area in the open week. */
+/** What the records show for each area of the week reviewed. */
 export function evidenceFor(records: Records): AreaEvidence[] {
   const patternsFor = patternsIn(records.closed)(records.goal);
   const weekMin = totalLogged(records.open);

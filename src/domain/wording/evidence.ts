@@ -72,7 +72,7 @@ export function steadinessReason({ label, pairs, doubt }: Pattern, today: Day): 
   if (label === 'unclear') return 'Time here and the outcome did not line up.';
   if (!doubt) return 'It holds with any one week left out, and chance seldom does that.';
   if (doubt.reason === 'drift')
-    return 'Time here and the outcome both drifted over these weeks. Any two things that drift will line up.';
+    return 'Time here and the outcome both drifted over these weeks. Things that drift often line up by chance.';
   const odd = doubt.reason === 'odd_week' && pairs[doubt.index];
   if (odd)
     return `It leans on one odd week, ${spanText(odd.week, today)}. Without that week it is much weaker.`;

@@ -122,6 +122,11 @@ describe('the outcome chart', () => {
     );
   });
 
+  test.each(WIDTHS)('tells three close millions apart at a width of %p', (width) => {
+    const { labels } = layoutOf([1_200_500, 1_201_700, 1_204_900], 2_000_000, '$', width);
+    expect(labels.filter(isFigure).map(textOf).sort()).toEqual(['$1,200,500', '$1,201,700', '$1,204,900']);
+  });
+
   test('labels a dip from below', () => {
     const { dots, labels } = layoutOf([30, 31, 12, 30, 32, 33]);
     expect(labels.find((label) => textOf(label) === '12').y).toBeGreaterThan(dots[2].y);

@@ -26,19 +26,15 @@ const spreadOf = (values: number[]) => Math.max(...values) - Math.min(...values)
 /** A target is drawn only if the values keep at least half of the chart's height. */
 const isNear = (target: number, values: number[]) => spreadOf([...values, target]) <= 2 * spreadOf(values);
 
-/** Over the dot or under it, then to either side, then a little further off. */
-function spotsAround({ x, y }: Point, text: string, step: number, targetLevel = -Infinity): PlacedLabel[] {
+/** Over the dot or under it, then to either side, then further off. */
+function spotsAround({ x, y }: Point, text: string, step: number): PlacedLabel[] {
   // Never so far that it stands nearer the next week's dot.
   const aside = Math.min(textWidth(text) / 2, step / 3);
-  // Beyond the dashed line, a value could be taken for the target's.
-  const isJustUnderTarget = y > targetLevel && y - targetLevel < 10;
-  return [0, 7].flatMap((further) => {
-    const [over, under] = [y - 11 - further, y + 19 + further];
-    const levels = isJustUnderTarget ? [under, over] : [over, under];
-    return [x, x - aside, x + aside].flatMap((middle) =>
-      levels.map((level) => ({ lines: [text], x: middle, y: level })),
-    );
-  });
+  return [0, 6, 12].flatMap((further) =>
+    [x, x - aside, x + aside].flatMap((middle) =>
+      [y - 11 - further, y + 19 + further].map((level) => ({ lines: [text], x: middle, y: level })),
+    ),
+  );
 }
 
 /** The newest, the oldest, the extremes, then the rest from the newest back, as long as each has `room` to itself. */
@@ -75,9 +71,14 @@ export function outcomeLayout({ points, unit, target }: OutcomeSeries, width: nu
     : undefined;
 
   const room = Math.max(...values.map((value) => textWidth(write(value))));
-  const [newest = [], ...others] = dotsToLabel(dots, room).map((dot) =>
-    spotsAround(dot, write(dot.value), width / points.length, targetLine?.y),
-  );
+  const [newest = [], ...others] = dotsToLabel(dots, room).map((dot, rank) => {
+    const spots = spotsAround(dot, write(dot.value), width / points.length);
+    // Beyond the dashed line a value could be taken for the target's, so only the bold one may go there.
+    const onOwnSide = spots.filter(
+      ({ y }) => !targetLine || (y - targetLine.y) * (dot.y - targetLine.y) >= 0,
+    );
+    return rank === 0 ? [...onOwnSide, ...spots].map((spot) => ({ ...spot, isStrong: true })) : onOwnSide;
+  });
   const targetSpots = targetLine
     ? [-6, 14].flatMap((dy) =>
         [0, width, width / 2].map((x) => ({ lines: [targetLine.text], x, y: targetLine.y + dy })),
@@ -88,11 +89,7 @@ export function outcomeLayout({ points, unit, target }: OutcomeSeries, width: nu
     !strokes.some((stroke) => touches(box, stroke, 2)) &&
     !dots.some((dot) => touches(box, [dot, dot], 7)) &&
     !(targetLine && targetLine.y > box.top - 1 && targetLine.y < box.bottom + 1);
-  const labels = placeLabels([newest.map((spot) => ({ ...spot, isStrong: true })), targetSpots, ...others], {
-    width,
-    gap: 5,
-    isClear,
-  });
+  const labels = placeLabels([newest, targetSpots, ...others], { width, gap: 5, isClear });
 
   return {
     scale,
