@@ -2,6 +2,7 @@ import { Story } from '@dev/story';
 
 import { recentSlots } from '../history/timeline';
 import { allWeeks } from '../model/records';
+import { choosePlan } from '../plan/comparison';
 import { recordableDays, reviewableDays } from '../week/dates';
 import { deleteEntry, saveChangeNote, saveLog, saveOutcome } from '../week/entries';
 import { currentWeek } from '../week/open-weeks';
@@ -63,7 +64,7 @@ test('fourteen weeks, with a Saturday install, a Friday review, a Tuesday review
 
 test('a second confirm makes no second week', () => {
   const story = Story.setUp('2027-01-10').review();
-  expect(story.try(confirmNextWeek).ok).toBe(false);
+  expect(story.try(confirmNextWeek).reason).toBe('This week has already been confirmed.');
   expect(allWeeks(story.records).map((week) => week.state)).toEqual(['closed', 'active']);
 });
 
@@ -133,4 +134,19 @@ test('a closed week allows only the deletion of a log, and keeps its evidence as
 
 test.each([0, 961, 1.5, NaN])('a log of %p minutes is refused', (minutes) => {
   expect(() => Story.setUp('2027-01-04').log(0, minutes)).toThrow('outside what can be recorded');
+});
+
+test('a week is active, then in review, then closed', () => {
+  const story = Story.setUp('2027-01-10');
+  const state = () => allWeeks(story.records)[0].state;
+  expect([state(), story.decide() && state(), story.confirm() && state()]).toEqual([
+    'active',
+    'in_review',
+    'closed',
+  ]);
+});
+
+test('a chosen plan is saved with its source', () => {
+  const { open } = Story.setUp('2027-01-10').decide().do(choosePlan, 'B').confirm().records;
+  expect(open.allocations.map((row) => row.source)).toEqual(Array(3).fill('compareB'));
 });

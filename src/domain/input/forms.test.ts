@@ -1,5 +1,6 @@
 import { ROLE_TEMPLATES, startingSetup } from '../goal/templates';
-import { areaListForm, goalForm } from './forms';
+import { BUDGET_FIELD, readDuration } from './duration-reader';
+import { areaForm, areaListForm, changeNoteForm, goalForm } from './forms';
 
 const sales = startingSetup(ROLE_TEMPLATES[0]);
 const errorsOf = ({ error }) =>
@@ -43,4 +44,16 @@ test('a name is repeated whatever its case, spacing or accent encoding', () => {
   expect(errorsOf(areaListForm.safeParse({ areas }))).toEqual({
     'areas.1.name': 'You already have an area with this name.',
   });
+});
+
+test.each([
+  ['an area’s name', 40, (name) => areaForm.safeParse({ name, hypothesis: '' })],
+  ['a guess', 280, (hypothesis) => areaForm.safeParse({ name: 'Calls', hypothesis })],
+  ['a change note', 500, (text) => changeNoteForm.safeParse({ areaId: '', date: '2027-01-04', text })],
+])('%s holds exactly %i characters', (_, most, parse) => {
+  expect([most, most + 1].map((length) => parse('x'.repeat(length)).success)).toEqual([true, false]);
+});
+
+test('a budget is at least an hour', () => {
+  expect(['45m', '1h'].map((text) => readDuration(text, BUDGET_FIELD).ok)).toEqual([false, true]);
 });

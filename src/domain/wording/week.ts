@@ -40,7 +40,8 @@ export function reviewLineText(records: Records, week: WeekRecord, today: Day): 
   if (hasAnswers(week))
     return `${spanText(week, today)} is ${week.review?.reopenedAt ? 'reopened' : 'in review'}`;
   if (isDue(goal, week, today)) return `${spanText(week, today)} is ready`;
-  if (!hasBegun(week, today)) return 'Time you log now counts toward this week.';
+  if (!hasBegun(week, today))
+    return `Time you log now counts toward this ${isBridge(week) ? 'bridge week' : 'week'}.`;
   const reviewDay = reviewDayOf(goal, week);
   if (reviewDay <= today) return 'Nothing to review yet';
   return (
