@@ -90,7 +90,7 @@ test.describe('with the local backend', () => {
     await expect(app.field('Action for Cold outreach')).not.toHaveValue('My own words');
     await app.field('Action for Referral asks').fill('Ask on Friday');
     await app.toPlan();
-    await app.tap('Confirm next week', 'Start review');
+    await app.tap(CONFIRM, 'Done', 'Start review');
     await app.reply('Review it anyway');
     await app.tap('AI draft');
     await expect(app.button('Subscribe')).toBeVisible();

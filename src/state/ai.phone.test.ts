@@ -93,3 +93,14 @@ test.each([
   await waiting;
   expect([document(), before.settings.freeAiDraftUsed]).toEqual([before, false]);
 });
+
+test('Delete all ends a request that is still out', async () => {
+  callFunction.mockImplementation(
+    (_, __, signal) =>
+      new Promise((resolve) => signal.addEventListener('abort', () => resolve({ data: null }))),
+  );
+  const waiting = requestDraft();
+  await deleteAllData();
+  expect(callFunction.mock.lastCall[2].aborted).toBe(true);
+  await waiting;
+});
