@@ -37,6 +37,8 @@ const ROUTES = {
   paywall: [() => launch({ records, path: '/paywall' }), 'See more in every week'],
   plan: [open('/plan'), /plan/i],
   privacy: [open('/privacy'), 'What leaves this phone'],
+  // With nothing damaged it leads home. storage.phone.test.tsx opens it.
+  recovery: [open('/recovery'), 'This Week'],
   review: [() => openStep('outcome'), /number/i],
   setup: [() => launch().then(() => tap(/^Sales/)), /goal/i],
   trends: [open('/trends'), 'Time by area'],
