@@ -1,8 +1,9 @@
 import { setNextBudget } from '@/domain/plan/short-week';
 import { saveChangeNote } from '@/domain/week/entries';
 
+import { SUBSCRIBED } from './scenes/compare';
 import { TODAY } from './support/app';
-import { atStep, firstWeek, subscribed } from './support/samples';
+import { atStep, firstWeek } from './support/samples';
 import { expect, test } from './support/test';
 
 const allKept = () => firstWeek().decide();
@@ -10,8 +11,7 @@ const allKept = () => firstWeek().decide();
 const openPlan = (app, story?) =>
   app.launch({
     records: atStep('plan', story).records,
-    settings: subscribed(),
-    store: { subscribed: true },
+    ...SUBSCRIBED,
     path: '/review',
   });
 

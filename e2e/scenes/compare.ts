@@ -1,6 +1,9 @@
 import { answered, crowdedWeeks, firstWeek, oneArea } from '../support/samples';
 import { PLUS, review } from './launch';
 
+/** On either build. */
+export const SUBSCRIBED = { ...PLUS, store: { subscribed: true } };
+
 const compare = (app) => app.tab(/^Compare plans/).click();
 
 const choosePlanB = async (app) => {
@@ -11,7 +14,7 @@ const choosePlanB = async (app) => {
 const typeAndLeave = (field, text) => field.fill(text).then(() => field.blur());
 
 export const COMPARE_SCENES = {
-  compare: review('plan', answered, compare, PLUS),
+  compare: review('plan', answered, compare, SUBSCRIBED),
   'compare-fitted': review(
     'plan',
     () => firstWeek().decide(),
@@ -21,9 +24,9 @@ export const COMPARE_SCENES = {
       await app.tap('More time for Cold outreach in plan B');
       await typeAndLeave(app.field('Time for Cold outreach in plan A'), '12');
     },
-    PLUS,
+    SUBSCRIBED,
   ),
-  'compare-in-use': review('plan', answered, (app) => choosePlanB(app).then(() => compare(app)), PLUS),
+  'compare-in-use': review('plan', answered, (app) => choosePlanB(app).then(() => compare(app)), SUBSCRIBED),
   'compare-over-edits': review(
     'plan',
     answered,
@@ -34,10 +37,10 @@ export const COMPARE_SCENES = {
       await app.tap('Use plan A');
       await app.heading('Replace your own edits?').waitFor();
     },
-    PLUS,
+    SUBSCRIBED,
   ),
-  'compare-crowded': review('plan', () => crowdedWeeks().decide(), compare, PLUS),
-  'compare-empty': review('plan', () => oneArea().decide(), compare, PLUS),
+  'compare-crowded': review('plan', () => crowdedWeeks().decide(), compare, SUBSCRIBED),
+  'compare-empty': review('plan', () => oneArea().decide(), compare, SUBSCRIBED),
   'plan-hours-or-minutes': review(
     'plan',
     () => firstWeek().changeGoal({ weeklyBudgetMin: 2400 }).decide(),
