@@ -13,7 +13,7 @@ export const DATA_SCENES = {
   'weeks-lost': on(twentyWeeks, '/', (app) => damageSection(app, 1)),
   'weeks-lost-choices': on(twentyWeeks, '/', async (app) => {
     await damageSection(app, 1);
-    await app.tap('Choose what to do');
+    await app.tap('Options');
   }),
   'save-failed': on(firstWeek, '/', async (app) => {
     await app.fillStorage();

@@ -15,7 +15,6 @@ const BEFORE = { records: sampleHistory({ today, closedWeeks: 26 }), settings };
 const lived = (change) => ({ records: change(new Story(BEFORE.records, today)).records, settings });
 const LOGGED = lived((story) => story.log(1, 15));
 const OTHER = { records: sampleHistory({ today, closedWeeks: 15, seed: 2 }), settings };
-const EMPTY = { records: null, settings: freshSettings('new') };
 
 async function launch(disk) {
   const store = new DocumentStore(disk, randomUUID);

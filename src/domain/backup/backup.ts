@@ -1,11 +1,9 @@
-import * as z from 'zod/mini';
-
 import type { Settings } from '../model/entities';
 import { FORMAT_VERSION, migrate } from '../model/migrations';
 import { compareText, type Records } from '../model/records';
 import { accept, refuse, type Result } from '../model/result';
 import { FROM_NEWER_APP, type Damage } from './damage';
-import { fieldError, schemaFault, tidyFields } from './fields';
+import { fieldError, parseFile } from './fields';
 import { backupFileSchema, type BackupFile } from './format';
 import { hasTooManyValues, isObject, parseJson } from './json';
 import { limitFault } from './limits';
@@ -46,16 +44,11 @@ export function writeBackup(records: Records, settings: Settings, exportedAt: st
 
 function readFile(json: unknown, version: unknown): Result<Backup> {
   if (typeof version === 'number' && version > FORMAT_VERSION) return NEWER_BACKUP;
-  const migrated = migrate(json, Number(version));
-  const schema = z.compile(backupFileSchema);
-  if (!z.validate(schema, migrated)) {
-    tidyFields(migrated);
-    const fault = schemaFault(backupFileSchema, migrated);
-    if (fault) return damaged(fieldError(fault));
-  }
+  const parsed = parseFile(migrate(json, Number(version)));
+  if (!parsed.ok) return damaged(parsed.reason);
 
-  const file = schema.parse(migrated);
-  const overLimit = limitFault(file);
+  const file = parsed.value;
+  const overLimit = limitFault(file, 'file');
   const fault = overLimit ? fieldError(overLimit) : historyError(file);
   if (fault) return damaged(fault);
   file.weeks.sort((a, b) => compareText(a.startDate, b.startDate));

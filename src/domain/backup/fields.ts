@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
 
-import { ROW_LISTS, ROW_NAMES } from './format';
+import { sumOf } from '../model/arithmetic';
+import { accept, refuse, type Result } from '../model/result';
+import { backupFileSchema, ROW_LISTS, ROW_NAMES, type BackupFile } from './format';
 import { under, type FieldFault } from './limits';
 import { isObject, MAX_DEPTH } from './json';
 
@@ -27,8 +29,8 @@ function problemText(issue: z.core.$ZodIssue): string {
   }
 }
 
-/** The first field that breaks the schema. A parse would collect them all, and a million of them fill a phone's memory. */
-export function schemaFault(schema: z.core.$ZodType, json: unknown): FieldFault | undefined {
+/** The first field that breaks the schema. */
+function schemaFault(schema: z.core.$ZodType, json: unknown): FieldFault | undefined {
   const isValid: boolean = z.validate(schema, json);
   if (isValid) return undefined;
   if (schema instanceof z.ZodMiniOptional) return schemaFault(schema.def.innerType, json);
@@ -48,7 +50,7 @@ export function schemaFault(schema: z.core.$ZodType, json: unknown): FieldFault 
 }
 
 /** Undoes what databases and scripts do to a file: `null` for a field left out, and a space for the T in a time. */
-export function tidyFields(json: unknown, depth = 0): void {
+function tidyFields(json: unknown, depth = 0): void {
   if (depth > MAX_DEPTH) return;
   if (Array.isArray(json)) json.forEach((row) => tidyFields(row, depth + 1));
   if (!isObject(json)) return;
@@ -68,4 +70,31 @@ export function fieldError({ path, problem }: FieldFault): string {
   const field = `“${path.findLast((step) => typeof step === 'string')}”`;
   if (!name || typeof index !== 'number') return `${field} ${problem}`;
   return path.length > 2 ? `in ${name} ${index + 1}, ${field} ${problem}` : `${name} ${index + 1} ${problem}`;
+}
+
+// A parse collects every issue, and those of a million bad rows fill a phone's memory.
+const MAX_ROWS_PARSED_UNCHECKED = 50_000;
+const FLAT_LISTS = ['timeLogs', 'allocations', 'changeNotes', 'outcomeEntries'];
+
+function rowCount(json: unknown, depth = 0): number {
+  if (typeof json !== 'object' || json === null || depth > MAX_DEPTH) return 0;
+  if (Array.isArray(json)) return json.length + sumOf(json, (row) => rowCount(row, depth + 1));
+  let count = 0;
+  for (const field in json) {
+    const value: unknown = json[field as keyof object];
+    if (typeof value !== 'object') continue;
+    count += Array.isArray(value) && FLAT_LISTS.includes(field) ? value.length : rowCount(value, depth + 1);
+  }
+  return count;
+}
+
+/** The file's known fields, or the first that is wrong. */
+export function parseFile(json: unknown): Result<BackupFile> {
+  const schema = z.compile(backupFileSchema);
+  const isSafe = rowCount(json) <= MAX_ROWS_PARSED_UNCHECKED || z.validate(schema, json);
+  const file = isSafe && schema.safeParse(json).data;
+  if (file) return accept(file);
+  tidyFields(json);
+  const fault = schemaFault(backupFileSchema, json);
+  return fault ? refuse(fieldError(fault)) : accept(schema.parse(json));
 }

@@ -93,7 +93,10 @@ function* referenceErrors(file: Rows) {
   for (const list of ROW_LISTS) {
     const rows: { id: string; goalId?: string; weekId?: string; areaId?: string }[] = file[list];
     for (const [field, target] of targets) {
-      const index = rows.findIndex(({ [field]: id }) => id !== undefined && !known[field].has(id));
+      // Only a change note's area is optional, so the first row tells which other ids a list has.
+      if (list !== 'changeNotes' && rows[0]?.[field] === undefined) continue;
+      const ids = known[field];
+      const index = rows.findIndex(({ [field]: id }) => id !== undefined && !ids.has(id));
       if (index >= 0) yield `${ROW_NAMES[list]} ${index + 1} refers to a ${target} that is not in the file`;
     }
   }

@@ -49,7 +49,7 @@ test('damage in an old week is reported soon after launch, and a log waits until
   const pointer = await AsyncStorage.getItem('weekvane/pointer');
   await tap(CHIP);
   expect(await AsyncStorage.getItem('weekvane/pointer')).toBe(pointer);
-  await tap('Choose what to do', /^Carry on/);
+  await tap('Options', /^Carry on/);
   expect(screen).toHavePathname('/');
   const { closed, open } = (await saved()).records;
   expect([closed.length, open.timeLogs.length]).toEqual([69, history.open.timeLogs.length + 1]);

@@ -80,7 +80,7 @@ export function DamageScreen() {
         <PageTitle
           eyebrow="Recovery"
           title="Some records did not open"
-          lead="Everything else is here, and nothing has been saved over."
+          lead="The rest are here. Nothing has been saved over."
         />
         <Notice tone="warning" icon="alert-triangle" message={lossText(damage, today)} />
         <Choices
@@ -88,7 +88,7 @@ export function DamageScreen() {
             <LinkRow
               icon="check"
               label="Carry on from here"
-              detail="Keeps what opened, and starts saving again"
+              detail="Saves again, with what opened"
               onPress={acceptDamage}
             />
           }

@@ -24,7 +24,7 @@ export function StorageNotice() {
         tone="danger"
         icon="alert-triangle"
         message={`${lossText(damage, today)} Nothing is saved for now.`}
-        actions={[{ label: 'Choose what to do', onPress: () => router.navigate('/recovery') }]}
+        actions={[{ label: 'Options', onPress: () => router.navigate('/recovery') }]}
       />
     );
   }

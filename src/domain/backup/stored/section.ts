@@ -36,11 +36,11 @@ export function readSection(keys: string[], texts: Texts): Section {
     const read = <Entity extends object>(schema: z.ZodMiniType<Entity>, under: string, telltale: string) => {
       if (!(telltale in Object(json))) return undefined;
       const { data } = schema.safeParse(Object(migrate({ [under]: json }, format))[under]);
-      return data && !limitFault(data) ? data : undefined;
+      return data && !limitFault(data, under) ? data : undefined;
     };
     const settings = read(settingsSchema, 'settings', 'installId');
-    const goal = read(goalSchema, 'goal', 'title');
-    const area = read(focusAreaSchema, 'areas', 'colour');
+    const goal = read(goalSchema, 'goals', 'title');
+    const area = read(focusAreaSchema, 'focusAreas', 'colour');
     if (settings) section.settings = settings;
     else if (goal) section.goal = goal;
     else if (area) section.areas.push(area);
