@@ -33,7 +33,9 @@ async function stateOf(app) {
 async function expectOneTap(app, show, find) {
   const tapped = async (window, isRepeated) => {
     await stopClock(window);
-    await find(window).hover();
+    // Off centre, where a pair of options has no gap.
+    const { width, height } = await find(window).boundingBox();
+    await find(window).hover({ position: { x: 0.7 * width, y: height / 2 } });
     await tapInPlace(window);
     for (const ms of STEPS_MS) {
       await window.page.clock.runFor(ms);
@@ -105,16 +107,17 @@ const TRAPS = {
   'Add area': plan((app) => app.tap(/^Add or bring back/).then(() => app.field('Name').fill('Talks'))),
   'Keep my edits': plan(async (app) => {
     await editPlan(app);
+    await app.field('Time for Referral asks').fill('5h');
     await app.tap(/Change the decision for Social posts/);
     await app.radio('Test').click();
   }),
   'Fit to budget': plan(editPlan),
-  Engineering: SCENES.welcome,
-  Marketing: SCENES.welcome,
+  '20 minutes': SCENES['plan-hours-or-minutes'],
+  Founder: SCENES.welcome,
   'Choose focus areas': SCENES['setup-goal'],
   'Log time': SCENES.week,
   Save: SCENES['log-sheet'],
-  Close: review('plan', answered, (app) => app.tab(/^Compare plans/).click()),
+  Close: review('impact', answered, (app) => app.tap(/^AI draft/)),
   'Use plan A': plan((app) => app.tab('Compare plans').click()),
 };
 
@@ -137,6 +140,14 @@ test('twenty fast taps on +15 give 5h, and a fast one on the next chip counts to
   }
   await app.page.clock.resume();
   await expect(app.card('Cold outreach')).toContainText('5h 30m of 4h');
+});
+
+test('fast taps on a stepper all count, though its explanation gets shorter', async ({ app }) => {
+  await review('plan')(app);
+  await stopClock(app);
+  const { x, y, height } = await app.button('Less time for Referral asks').boundingBox();
+  await app.page.mouse.click(x + 20, y + height - 5, { clickCount: 4 });
+  await expect(app.field('Time for Referral asks')).toHaveValue('7h');
 });
 
 test('two fast taps on Next go two steps', async ({ app }) => {

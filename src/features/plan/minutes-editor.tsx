@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RangeSlider } from '@/components/controls/range-slider';
@@ -36,6 +36,14 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
     onChange: (minutes) => dispatch(plan, { areaId: area.id, plannedMin: minutes }),
   });
 
+  // An edit shortens the explanation, which must not pull the stepper or slider from under the finger.
+  const note = useRef<View>(null);
+  const [noteHeight, setNoteHeight] = useState<number>();
+  function holdNoteHeight() {
+    if (!field.hint) setNoteHeight(note.current?.getBoundingClientRect().height);
+    return false;
+  }
+
   return (
     <View ref={container} role="group" aria-label={area.name} className="gap-1.5 py-3">
       <AreaName area={area}>
@@ -44,8 +52,10 @@ export function MinutesEditor({ area, plannedMin, budgetMin, plan, explanation, 
           <MinutesInput field={field} />
         </View>
       </AreaName>
-      <MinutesNote field={field} hint={explanation} />
-      <View className="flex-row items-center gap-3">
+      <View ref={note} className="gap-1.5" style={{ minHeight: noteHeight }}>
+        <MinutesNote field={field} hint={explanation} />
+      </View>
+      <View className="flex-row items-center gap-3" onStartShouldSetResponderCapture={holdNoteHeight}>
         <MinutesStepper field={field} direction={-1} />
         <RangeSlider
           label={`Share of the week for ${area.name}`}
