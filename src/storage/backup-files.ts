@@ -1,4 +1,5 @@
 import { BACKUP_TOO_LARGE, MAX_BACKUP_BYTES, readBackup, type Backup } from '@/domain/backup/backup';
+import { compiledFileSchema } from '@/domain/backup/fields';
 import { accept, refuse, type Result } from '@/domain/model/result';
 
 import { pickFile, shareJson } from './files';
@@ -18,7 +19,10 @@ export const exportFile = (name: string, text: string): Promise<Result<boolean>>
   );
 
 async function pickBytes(): Promise<Result<ArrayBuffer> | undefined> {
-  const picked = await pickFile();
+  const picking = pickFile();
+  // About a third of the work of a restore, done while the user looks for the file.
+  compiledFileSchema();
+  const picked = await picking;
   if (!picked) return undefined;
   try {
     return picked.file.size > MAX_BACKUP_BYTES ? BACKUP_TOO_LARGE : accept(await picked.file.arrayBuffer());

@@ -88,9 +88,13 @@ function rowCount(json: unknown, depth = 0): number {
   return count;
 }
 
+let compiled: typeof backupFileSchema | undefined;
+
+export const compiledFileSchema = () => (compiled ??= z.compile(backupFileSchema));
+
 /** The file's known fields, or the first that is wrong. */
 export function parseFile(json: unknown): Result<BackupFile> {
-  const schema = z.compile(backupFileSchema);
+  const schema = compiledFileSchema();
   const isSafe = rowCount(json) <= MAX_ROWS_PARSED_UNCHECKED || z.validate(schema, json);
   const file = isSafe && schema.safeParse(json).data;
   if (file) return accept(file);
