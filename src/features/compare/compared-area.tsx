@@ -69,11 +69,10 @@ export function ComparedArea({
     minutes,
     budgetMin,
     maxMin: budgetMin,
-    container,
     onChange: (plannedMin: number) => dispatch(editComparedPlan, { name, areaId: area.id, plannedMin }),
   });
-  const fieldA = useMinutesField(inPlan('A', A));
-  const fieldB = useMinutesField(inPlan('B', B));
+  const fieldA = useMinutesField({ ...inPlan('A', A), container });
+  const fieldB = useMinutesField({ ...inPlan('B', B), container });
 
   return (
     <Card role="group" aria-label={area.name}>
