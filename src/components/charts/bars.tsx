@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { spokenTime } from '@/domain/format/durations';
@@ -11,9 +10,11 @@ export type Share = { id: string; colour: string; minutes: number };
 export const loggedShares = (times: AreaTime[]): Share[] =>
   times.map(({ area, loggedMin }) => ({ id: area.id, colour: area.colour, minutes: loggedMin }));
 
-const widthOf = (minutes: number, wholeMin: number) => ({
+const fill = (colour: string, minutes: number, wholeMin: number) => ({
   width: `${(100 * minutes) / Math.max(1, wholeMin)}%` as const,
-  overflow: 'hidden' as const,
+  flexShrink: 1,
+  borderRadius: 4,
+  backgroundColor: colour,
 });
 
 /** Logged time against the plan. Time over it follows in a lighter tint. */
@@ -36,23 +37,23 @@ export function PlanProgress({
       aria-label={`${label}: ${spokenTime(loggedMin)} logged of ${spokenTime(plannedMin)} planned`}
       className="h-2 flex-row overflow-hidden rounded-full bg-sunken"
     >
-      <Transition property="width" style={widthOf(Math.min(loggedMin, plannedMin), wholeMin)}>
-        <View className="flex-1 rounded-full" style={{ backgroundColor: colour }} />
-      </Transition>
-      <Transition property="width" style={widthOf(wholeMin - plannedMin, wholeMin)}>
-        <View className="ml-0.5 flex-1 rounded-full opacity-40" style={{ backgroundColor: colour }} />
-      </Transition>
+      <Transition property="width" style={fill(colour, Math.min(loggedMin, plannedMin), wholeMin)} />
+      {loggedMin > plannedMin && (
+        <Transition
+          property="width"
+          style={[fill(colour, loggedMin - plannedMin, wholeMin), { marginLeft: 2, opacity: 0.4 }]}
+        />
+      )}
     </View>
   );
 }
 
-const Segment = memo(function Segment({ colour, minutes, wholeMin }: Share & { wholeMin: number }) {
-  return (
-    <Transition property="width" style={widthOf(minutes, wholeMin)}>
-      <View className="mx-px flex-1 rounded-mark" style={{ backgroundColor: colour }} />
-    </Transition>
-  );
-});
+const Segment = ({ colour, minutes, wholeMin }: Share & { wholeMin: number }) => (
+  <Transition
+    property="width"
+    style={[fill(colour, minutes, wholeMin), minutes > 0 && { marginHorizontal: 1 }]}
+  />
+);
 
 /** How a whole is split between areas. */
 export const SplitBar = ({ shares, wholeMin }: { shares: Share[]; wholeMin: number }) => (

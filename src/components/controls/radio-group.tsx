@@ -29,14 +29,19 @@ export type RadioGroupProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-type RadioProps<Value> = { option: Option<Value>; isSelected: boolean; onSelect: (value: Value) => void };
+type RadioProps<Value> = {
+  grow: boolean;
+  option: Option<Value>;
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+};
 
-function Radio<Value>({ option, isSelected, onSelect }: RadioProps<Value>) {
+function Radio<Value>({ grow, option, isSelected, onSelect }: RadioProps<Value>) {
   const { value, label, spoken, icon, tone: chosenTone = 'page' } = option;
   const tone = isSelected ? chosenTone : 'ink';
   return (
     <Pressable
-      grow
+      grow={grow}
       role="radio"
       aria-checked={isSelected}
       aria-label={spoken ?? label}
@@ -64,7 +69,13 @@ export function RadioGroup<Value>({
   return (
     <Grid role="radiogroup" aria-label={label} cellWidth={cellWidth}>
       {options.map((option) => (
-        <Radio key={option.label} option={option} isSelected={option.value === value} onSelect={onChange} />
+        <Radio
+          key={option.label}
+          grow
+          option={option}
+          isSelected={option.value === value}
+          onSelect={onChange}
+        />
       ))}
     </Grid>
   );

@@ -1,9 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 
-import { usePalette } from '../theme/use-palette';
-import type { Tone } from './text';
+import { TONE_COLOURS, type Tone } from './text';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
@@ -23,9 +22,17 @@ export const TONE_BACKGROUNDS = {
 
 export type BackgroundTone = keyof typeof TONE_BACKGROUNDS;
 
-export function Icon({ name, size = 18, tone = 'ink' }: { name: IconName; size?: number; tone?: Tone }) {
-  return <Feather aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+/** One glyph of the icon font. The library's component would check for the font at every icon. */
+export const Icon = ({ name, size = 18, tone = 'ink' }: { name: IconName; size?: number; tone?: Tone }) => (
+  <NativeText
+    aria-hidden
+    allowFontScaling={false}
+    className={clsx('web:select-none', TONE_COLOURS[tone])}
+    style={{ fontFamily: Feather.getFontFamily(), fontSize: size }}
+  >
+    {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+  </NativeText>
+);
 
 export function IconTile({
   name,

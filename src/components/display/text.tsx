@@ -2,6 +2,21 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import type { Ref } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
+export const TONE_COLOURS = {
+  ink: 'text-ink',
+  quiet: 'text-quiet',
+  page: 'text-page',
+  clay: 'text-clay',
+  'on-clay': 'text-on-clay',
+  danger: 'text-danger',
+  warning: 'text-warning',
+  success: 'text-success',
+  stop: 'text-stop',
+  keep: 'text-keep',
+  test: 'text-test',
+  grow: 'text-grow',
+};
+
 // A browser lets a long word push out of a row unless the text may shrink to nothing.
 const textClasses = cva('min-w-0', {
   variants: {
@@ -20,20 +35,7 @@ const textClasses = cva('min-w-0', {
       small: 'font-semi text-eyebrow tracking-normal',
       eyebrow: 'font-heavy text-eyebrow uppercase',
     },
-    tone: {
-      ink: 'text-ink',
-      quiet: 'text-quiet',
-      page: 'text-page',
-      clay: 'text-clay',
-      'on-clay': 'text-on-clay',
-      danger: 'text-danger',
-      warning: 'text-warning',
-      success: 'text-success',
-      stop: 'text-stop',
-      keep: 'text-keep',
-      test: 'text-test',
-      grow: 'text-grow',
-    },
+    tone: TONE_COLOURS,
   },
 });
 
