@@ -5,7 +5,7 @@ import { addArea, editArea, reactivateArea, withdrawArea } from '@/domain/goal/a
 import { removeArea } from '@/domain/goal/remove-area';
 import { tickAction } from '@/domain/history/actions';
 import { shiftDay, type Day } from '@/domain/model/calendar';
-import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, TEST_LENGTHS, WEEKDAYS } from '@/domain/model/entities';
+import { CHECKS, DECISIONS, IMPACTS, REVIEW_STEPS, TEST_LENGTHS, WEEKDAYS } from '@/domain/model/options';
 import { activeAreas, allWeeks, type Records } from '@/domain/model/records';
 import { choosePlan, editComparedPlan } from '@/domain/plan/comparison';
 import { editNextPlan, fitNextPlan } from '@/domain/plan/edits';

@@ -1,7 +1,7 @@
 import { confirmNextWeek } from '@/domain/confirm/close-week';
 import { addArea, hasRoom, reactivateArea, stoppedAreas } from '@/domain/goal/areas';
 import { noonOf, shiftDay, weekContaining, type Day } from '@/domain/model/calendar';
-import { CHECKS, IMPACTS } from '@/domain/model/entities';
+import { CHECKS, IMPACTS } from '@/domain/model/options';
 import { activeAreas, type Records } from '@/domain/model/records';
 import { editNextPlan, fitNextPlan } from '@/domain/plan/edits';
 import { continuing, nextPlan } from '@/domain/plan/next-plan';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
+import { AREA_LIMIT_MESSAGE } from '@/domain/model/limits';
 import { DRAFT_UNAVAILABLE } from '@/domain/review/draft';
 import { saveChangeNote } from '@/domain/week/entries';
 import { totalPlanned } from '@/domain/week/totals';

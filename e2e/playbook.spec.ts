@@ -1,5 +1,5 @@
 import { addArea } from '@/domain/goal/areas';
-import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
+import { AREA_LIMIT_MESSAGE } from '@/domain/model/limits';
 import { saveChangeNote } from '@/domain/week/entries';
 import { lessonWeeks } from '@dev/evidence-weeks';
 import { Story } from '@dev/story';

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DECISION_WORDS } from '@/domain/format/labels';
-import { DECISIONS, type Decision } from '@/domain/model/entities';
+import type { Decision } from '@/domain/model/entities';
+import { DECISIONS } from '@/domain/model/options';
 
 import { Badge } from '../display/badge';
 import { Icon, TONE_BACKGROUNDS, type IconName } from '../display/icon';

@@ -10,10 +10,10 @@ import {
   reviewSchema,
   settingsSchema,
   timeLogSchema,
+  weekRecordSchema,
   weekSchema,
 } from '../model/entities';
 import { FORMAT_VERSION } from '../model/migrations';
-import { weekRecordSchema } from '../model/records';
 
 export const backupFileSchema = z.object({
   schemaVersion: z.int().check(z.gte(1), z.lte(FORMAT_VERSION)),

@@ -1,8 +1,7 @@
 import { withAreas } from '../goal/areas';
-import { AREA_LIMIT_MESSAGE } from '../input/forms';
 import type { Day } from '../model/calendar';
 import type { PlanComparison, PlanName, Review, ReviewArea } from '../model/entities';
-import { MAX_ACTIVE_AREAS } from '../model/limits';
+import { AREA_LIMIT_MESSAGE, MAX_ACTIVE_AREAS } from '../model/limits';
 import {
   entriesOf,
   hasEntries,

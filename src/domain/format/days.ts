@@ -1,6 +1,4 @@
-import { format } from 'date-fns/format';
-
-import { noonOf, shiftDay, type Day, type Span } from '../model/calendar';
+import { shiftDay, weekdayOf, type Day, type Span } from '../model/calendar';
 
 export const WEEKDAY_NAMES = [
   'Sunday',
@@ -12,13 +10,17 @@ export const WEEKDAY_NAMES = [
   'Saturday',
 ] as const;
 
-export const dayText = (day: Day): string => format(noonOf(day), 'd MMM');
+// The app is in English only, and date-fns's `format` would load twenty modules at launch for these names.
+const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-export const fullDayText = (day: Day): string => format(noonOf(day), 'd MMM yyyy');
+export const dayText = (day: Day): string =>
+  `${Number(day.slice(8))} ${MONTH_NAMES[Number(day.slice(5, 7)) - 1]}`;
 
-export const weekdayText = (day: Day): string => format(noonOf(day), 'EEE');
+export const fullDayText = (day: Day): string => `${dayText(day)} ${day.slice(0, 4)}`;
 
-export const namedDayText = (day: Day): string => format(noonOf(day), 'EEEE d MMM');
+export const weekdayText = (day: Day): string => WEEKDAY_NAMES[weekdayOf(day)].slice(0, 3);
+
+export const namedDayText = (day: Day): string => `${WEEKDAY_NAMES[weekdayOf(day)]} ${dayText(day)}`;
 
 /** "Today · Sunday 14 Feb". */
 export function dayHeading(day: Day, today: Day): string {

@@ -4,8 +4,6 @@ import { isolateRtl } from './text';
 
 const grouped = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 15 });
 
-const ungrouped = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 15, useGrouping: false });
-
 /** The locale that numbers are written in, and so the one to read typed numbers by. */
 export const NUMBER_LOCALE = grouped.resolvedOptions().locale;
 
@@ -13,7 +11,9 @@ export const NUMBER_LOCALE = grouped.resolvedOptions().locale;
 export const numberText = (value: number): string => grouped.format(value + 0);
 
 export const editableNumber = (value: number | undefined): string =>
-  value === undefined ? '' : ungrouped.format(value + 0);
+  value === undefined
+    ? ''
+    : (value + 0).toLocaleString(undefined, { maximumSignificantDigits: 15, useGrouping: false });
 
 /** "1 week", "3 weeks". */
 export const countText = (count: number, noun: string): string =>

@@ -1,6 +1,6 @@
 import { Story } from '@dev/story';
 
-import { AREA_LIMIT_MESSAGE } from '../input/forms';
+import { AREA_LIMIT_MESSAGE } from '../model/limits';
 import { allWeeks } from '../model/records';
 import { measureOf, newestOutcome, readOutcome } from '../week/outcome';
 import { addArea, editArea, reactivateArea } from './areas';

@@ -1,7 +1,7 @@
-import { AREA_LIMIT_MESSAGE, isSameName, REPEATED_NAME_MESSAGE, type AreaInput } from '../input/forms';
+import { isSameName, REPEATED_NAME_MESSAGE, type AreaInput } from '../input/forms';
 import { freeColour } from '../model/area-colours';
 import type { FocusArea } from '../model/entities';
-import { MAX_ACTIVE_AREAS } from '../model/limits';
+import { AREA_LIMIT_MESSAGE, MAX_ACTIVE_AREAS } from '../model/limits';
 import {
   activeAreas,
   findArea,

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 
 import { asTypedGoal } from '../input/forms';
-import { DELAYS, WEEKDAYS, type FocusArea } from '../model/entities';
+import type { FocusArea } from '../model/entities';
+import { DELAYS, WEEKDAYS } from '../model/options';
 import type { Records } from '../model/records';
 import { canRedoSetup } from './setup';
 import { findTemplate, startingSetup } from './templates';

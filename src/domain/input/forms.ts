@@ -3,14 +3,14 @@ import * as z from 'zod/mini';
 import { timeText } from '../format/durations';
 import { editableNumber, NUMBER_LOCALE } from '../format/numbers';
 import type { Day } from '../model/calendar';
-import { DELAYS, WEEKDAYS, type Goal } from '../model/entities';
-import { MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
+import type { Goal } from '../model/entities';
+import { AREA_LIMIT_MESSAGE, MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
+import { DELAYS, WEEKDAYS } from '../model/options';
 import type { Result } from '../model/result';
 import { BUDGET_FIELD, LOG_FIELD, readDuration } from './duration-reader';
 import { readNumber } from './number-reader';
 import { collapseSpaces } from './plain-text';
 
-export const AREA_LIMIT_MESSAGE = `You can have up to ${MAX_ACTIVE_AREAS} active focus areas. Stopping one in a review makes room.`;
 export const REPEATED_NAME_MESSAGE = 'You already have an area with this name.';
 
 /** Names that differ only in case, spacing or how an accent is encoded are the same name. */

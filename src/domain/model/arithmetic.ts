@@ -15,3 +15,6 @@ export function median(values: number[]): number {
     .slice(Math.floor((values.length - 1) / 2), Math.floor(values.length / 2) + 1);
   return sum(middle) / middle.length;
 }
+
+export const isWholeWithin = (value: number, range: { min: number; max: number }): boolean =>
+  Number.isInteger(value) && value === clamp(value, range);

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import cases from '@dev/cases/weeks.json';
 
 import { lengthInDays, noonOf, weekAfter, weekContaining } from './calendar';
-import { WEEKDAYS } from './entities';
+import { WEEKDAYS } from './options';
 
 // Days on which midnight does not exist in one of the zones below.
 const NO_MIDNIGHT = [

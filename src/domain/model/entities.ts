@@ -1,15 +1,16 @@
 import * as z from 'zod/mini';
 
 import { BUDGET_MINUTES, LOG_MINUTES, MAX_LENGTH, PLANNED_MINUTES } from './limits';
-
-export const DECISIONS = ['stop', 'keep', 'test', 'grow'] as const;
-export const CHECKS = ['held', 'partly', 'not_held', 'too_early'] as const;
-export const IMPACTS = [1, 2, 3, 4, 5] as const;
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
-export const TEST_LENGTHS = [1, 2, 3, 4] as const;
-export const DELAYS = [0, 1, 2, 3, 4] as const;
-export const REVIEW_DAY_OFFSETS = [-2, -1, 0, 1, 2] as const;
-export const REVIEW_STEPS = ['outcome', 'time', 'impact', 'check', 'evidence', 'decide', 'plan'] as const;
+import {
+  CHECKS,
+  DECISIONS,
+  DELAYS,
+  IMPACTS,
+  REVIEW_DAY_OFFSETS,
+  REVIEW_STEPS,
+  TEST_LENGTHS,
+  WEEKDAYS,
+} from './options';
 
 const id = z.string().check(z.minLength(1));
 const day = z.iso.date();
@@ -227,3 +228,14 @@ export type Progress = z.infer<typeof progressSchema>;
 export type Review = z.infer<typeof reviewSchema>;
 export type PlanComparison = z.infer<typeof planComparisonSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** A week with everything that belongs to it. */
+export const weekRecordSchema = z.object({
+  ...weekSchema.shape,
+  allocations: z.array(allocationSchema),
+  timeLogs: z.array(timeLogSchema),
+  changeNotes: z.array(changeNoteSchema),
+  outcomeEntries: z.array(outcomeEntrySchema),
+  review: z.optional(reviewSchema),
+  comparison: z.optional(planComparisonSchema),
+});

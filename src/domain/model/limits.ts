@@ -17,3 +17,5 @@ export const MAX_LENGTH = {
   action: 280,
   note: 500,
 } as const;
+
+export const AREA_LIMIT_MESSAGE = `You can have up to ${MAX_ACTIVE_AREAS} active focus areas. Stopping one in a review makes room.`;

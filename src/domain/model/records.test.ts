@@ -3,7 +3,8 @@ import { randomLife } from '@dev/random-life';
 import { weekFor } from '../week/open-weeks';
 import { evidenceText } from '../wording/evidence';
 import { sumOf } from './arithmetic';
-import { activeAreas, allWeeks, entriesOf, weekRecordSchema } from './records';
+import { weekRecordSchema } from './entities';
+import { activeAreas, allWeeks, entriesOf } from './records';
 
 test.each(Array.from({ length: 30 }, (_, seed) => seed))(
   'life %i never loses a minute, and has one week active or in review',

@@ -1,30 +1,8 @@
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 
 import type { Day } from './calendar';
-import {
-  allocationSchema,
-  changeNoteSchema,
-  outcomeEntrySchema,
-  planComparisonSchema,
-  reviewSchema,
-  timeLogSchema,
-  weekSchema,
-  type FocusArea,
-  type Goal,
-  type Settings,
-} from './entities';
+import { weekRecordSchema, type FocusArea, type Goal, type Settings } from './entities';
 import { accept, type Result } from './result';
-
-/** A week with everything that belongs to it. */
-export const weekRecordSchema = z.object({
-  ...weekSchema.shape,
-  allocations: z.array(allocationSchema),
-  timeLogs: z.array(timeLogSchema),
-  changeNotes: z.array(changeNoteSchema),
-  outcomeEntries: z.array(outcomeEntrySchema),
-  review: z.optional(reviewSchema),
-  comparison: z.optional(planComparisonSchema),
-});
 
 export type WeekRecord = z.infer<typeof weekRecordSchema>;
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import cases from '@dev/cases/allocation.json';
 
-import { DECISIONS } from '../model/entities';
+import { DECISIONS } from '../model/options';
 import { totalPlanned } from '../week/totals';
 import { beforeBalancing, fitToBudget, previewAllocation, stepOnGrid } from './allocation';
 

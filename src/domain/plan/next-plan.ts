@@ -1,6 +1,6 @@
 import { spokenTime } from '../format/durations';
-import { sumOf } from '../model/arithmetic';
-import { allocationSchema, type FocusArea, type PlanLine, type PlanName } from '../model/entities';
+import { isWholeWithin, sumOf } from '../model/arithmetic';
+import type { FocusArea, PlanLine, PlanName } from '../model/entities';
 import { PLANNED_MINUTES } from '../model/limits';
 import { memoize } from '../model/memoize';
 import { rowFor, type Records } from '../model/records';
@@ -22,8 +22,7 @@ export type PlanRow = SourcedLine & {
   uneditedMin: number;
 };
 
-export const isPlannable = (minutes: number): boolean =>
-  allocationSchema.shape.plannedMin.safeParse(minutes).success;
+export const isPlannable = (minutes: number): boolean => isWholeWithin(minutes, PLANNED_MINUTES);
 export const UNPLANNABLE = refuse(`Plan whole minutes, up to ${spokenTime(PLANNED_MINUTES.max)}.`);
 
 export const continuing = (rows: PlanRow[]): PlanRow[] =>

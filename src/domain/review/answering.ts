@@ -1,6 +1,5 @@
-import { AREA_LIMIT_MESSAGE } from '../input/forms';
 import type { Verdict } from '../model/entities';
-import { MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
+import { AREA_LIMIT_MESSAGE, MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
 import type { Command, Now, Records } from '../model/records';
 import { refuse, type Result } from '../model/result';
 import {

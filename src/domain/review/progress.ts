@@ -1,4 +1,5 @@
-import { REVIEW_STEPS, type Progress, type Review, type ReviewStep } from '../model/entities';
+import type { Progress, Review, ReviewStep } from '../model/entities';
+import { REVIEW_STEPS } from '../model/options';
 import { withOpenWeek, type Command, type Now, type Records } from '../model/records';
 import { accept, refuse, type Result } from '../model/result';
 import { answersOf, savedProgress } from './answers';

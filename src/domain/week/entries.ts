@@ -1,16 +1,8 @@
-import type * as z from 'zod/mini';
-
 import { dayText, namedDayText } from '../format/days';
-import { exactChange } from '../model/arithmetic';
+import { exactChange, isWholeWithin } from '../model/arithmetic';
 import type { Day } from '../model/calendar';
-import {
-  changeNoteSchema,
-  outcomeEntrySchema,
-  timeLogSchema,
-  type ChangeNote,
-  type OutcomeEntry,
-  type TimeLog,
-} from '../model/entities';
+import type { ChangeNote, OutcomeEntry, TimeLog } from '../model/entities';
+import { LOG_MINUTES, MAX_LENGTH } from '../model/limits';
 import {
   allWeeks,
   createdMs,
@@ -32,11 +24,11 @@ import { outcomeOf } from './outcome';
 /** With an `id` it edits that entry; without one it adds a new entry. */
 type Saving<Item> = Omit<Item, 'id' | 'weekId' | 'createdAt'> & { id?: string };
 
-const SCHEMAS: Record<EntryList, z.ZodMiniType<Dated>> = {
-  timeLogs: timeLogSchema,
-  changeNotes: changeNoteSchema,
-  outcomeEntries: outcomeEntrySchema,
-};
+function isWithinLimits({ list, item }: Entry): boolean {
+  if (list === 'outcomeEntries') return Number.isFinite(item.value);
+  if (list === 'changeNotes') return item.text.length <= MAX_LENGTH.note;
+  return isWholeWithin(item.minutes, LOG_MINUTES) && (item.note?.length ?? 0) <= MAX_LENGTH.note;
+}
 
 const CLOSED = refuse('That week is closed, so its records cannot be changed.');
 
@@ -86,13 +78,13 @@ function save<Input extends Saving<Dated> & { areaId?: string }>(
   }
 
   const week = weekFor(records, input.date);
-  const { data: item } = SCHEMAS[list].safeParse({
+  const item = {
     ...(existing ?? { weekId: week.id, createdAt: creationTime(week[list], now) }),
     ...input,
     id: input.id ?? now.newId(),
-  });
-  if (!item) return refuse('That is outside what can be recorded.');
-  const entry = { list, item } as Entry;
+  };
+  const entry = { list, item: item as Dated } as Entry;
+  if (!isWithinLimits(entry)) return refuse('That is outside what can be recorded.');
   const source = openWeeks(records).filter(({ id }) => id === existing?.weekId);
   return accept(
     withEntries(

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -13,7 +12,7 @@ const REMINDERS_AHEAD = 52;
 
 /** `time` is `HH:mm` on the phone's clock. */
 export const momentOf = (day: Day, time: string): Date => parseISO(`${day}T${time}`);
-export const timeOf = (moment: Date): string => format(moment, 'HH:mm');
+export const timeOf = (moment: Date): string => moment.toTimeString().slice(0, 5);
 
 /** When to remind. Each week has a moment of its own, since a weekly repeat could not skip one already reviewed. */
 export function reminderMoments({ records, settings }: StoredDocument, { today, instant }: Now): Date[] {

@@ -3,7 +3,8 @@ import { DECISION_WORDS } from '../format/labels';
 import { countText } from '../format/numbers';
 import { isolateRtl, listText } from '../format/text';
 import type { AreaSummary, StopEffect, VerdictTally, WeekStanding } from '../history/playbook';
-import { DECISIONS, type Decision, type TestLength } from '../model/entities';
+import type { Decision, TestLength } from '../model/entities';
+import { DECISIONS } from '../model/options';
 
 export const STANDING_WORDS: Record<WeekStanding, string> = {
   coming: 'Not begun',

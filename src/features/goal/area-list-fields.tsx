@@ -7,8 +7,8 @@ import { Text } from '@/components/display/text';
 import { FormField } from '@/components/fields/form-field';
 import { Card } from '@/components/layout/card';
 import { showMessage } from '@/components/overlays/messages';
-import { AREA_LIMIT_MESSAGE, type AreaInput, type AreaList } from '@/domain/input/forms';
-import { MAX_ACTIVE_AREAS } from '@/domain/model/limits';
+import type { AreaInput, AreaList } from '@/domain/input/forms';
+import { AREA_LIMIT_MESSAGE, MAX_ACTIVE_AREAS } from '@/domain/model/limits';
 
 import { undoableDeletions } from '../common/undo-deletions';
 import { DelayField } from './delay-field';

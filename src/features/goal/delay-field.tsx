@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { RadioGroup } from '@/components/controls/radio-group';
 import { FieldLabel } from '@/components/fields/text-field';
-import { DELAYS, type FocusArea } from '@/domain/model/entities';
+import type { FocusArea } from '@/domain/model/entities';
+import { DELAYS } from '@/domain/model/options';
 import { delayText } from '@/domain/wording/evidence';
 
 const OPTIONS = DELAYS.map((value) => ({

@@ -12,7 +12,7 @@ import { showMessage } from '@/components/overlays/messages';
 import { MOTION_MS } from '@/components/theme/shape';
 import { timeText } from '@/domain/format/durations';
 import { hasRoom } from '@/domain/goal/areas';
-import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
+import { AREA_LIMIT_MESSAGE } from '@/domain/model/limits';
 import type { Records } from '@/domain/model/records';
 import { fitNextPlan, resetNextPlan } from '@/domain/plan/edits';
 import { nextBudget, nextPlan, previewRows, usualBudget } from '@/domain/plan/next-plan';

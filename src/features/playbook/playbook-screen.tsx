@@ -13,8 +13,8 @@ import { ListScreen } from '@/components/screens/screen';
 import { countText } from '@/domain/format/numbers';
 import { hasRoom } from '@/domain/goal/areas';
 import { pastReviews } from '@/domain/history/past-reviews';
-import { AREA_LIMIT_MESSAGE } from '@/domain/input/forms';
 import type { FocusArea } from '@/domain/model/entities';
+import { AREA_LIMIT_MESSAGE } from '@/domain/model/limits';
 import { activeAreas, type Records, type WeekRecord } from '@/domain/model/records';
 import { useAccess } from '@/state/subscription';
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/layout/card';
 import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
 import { DECISION_WORDS } from '@/domain/format/labels';
-import { DECISIONS } from '@/domain/model/entities';
+import { DECISIONS } from '@/domain/model/options';
 import type { Records, WeekRecord } from '@/domain/model/records';
 import { hasCurrentMeasure, measureOf, readOutcome } from '@/domain/week/outcome';
 import { totalLogged, totalPlanned, weekTime } from '@/domain/week/totals';

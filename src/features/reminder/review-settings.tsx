@@ -8,7 +8,7 @@ import { RowCard } from '@/components/layout/card';
 import { WEEKDAY_NAMES } from '@/domain/format/days';
 import { setReviewDay } from '@/domain/goal/goal';
 import { DAYS_IN_WEEK } from '@/domain/model/calendar';
-import { REVIEW_DAY_OFFSETS } from '@/domain/model/entities';
+import { REVIEW_DAY_OFFSETS } from '@/domain/model/options';
 import { CAN_REMIND, setReminderTime, useReminderProblem, useReminderTime } from '@/state/reminders';
 
 import { dispatch } from '../common/dispatch';

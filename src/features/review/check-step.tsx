@@ -7,7 +7,7 @@ import { IconText } from '@/components/display/icon-text';
 import { Text } from '@/components/display/text';
 import { CHECK_WORDS } from '@/domain/format/labels';
 import { lastVerdict } from '@/domain/history/past-reviews';
-import { CHECKS } from '@/domain/model/entities';
+import { CHECKS } from '@/domain/model/options';
 import type { Records } from '@/domain/model/records';
 import { answerArea } from '@/domain/review/answering';
 import { answersOf } from '@/domain/review/answers';

@@ -6,7 +6,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Button } from '@/components/controls/button';
 import { PALETTES } from '@/components/theme/palettes';
 import { FONTS } from '@/components/theme/shape';
-import { REVIEW_STEPS } from '@/domain/model/entities';
+import { REVIEW_STEPS } from '@/domain/model/options';
 import { goToStep } from '@/domain/review/progress';
 import { sampleHistory } from '@dev/sample-history';
 import { Story } from '@dev/story';

@@ -18,7 +18,7 @@ import { isolateRtl } from '@/domain/format/text';
 import { verdictIn } from '@/domain/history/playbook';
 import { rangeAreas, type RangeArea } from '@/domain/history/range';
 import type { Slot } from '@/domain/history/timeline';
-import { DECISIONS, IMPACTS } from '@/domain/model/entities';
+import { DECISIONS, IMPACTS } from '@/domain/model/options';
 import type { Records } from '@/domain/model/records';
 import { actionsText, guessText } from '@/domain/wording/playbook';
 

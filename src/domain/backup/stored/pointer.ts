@@ -1,23 +1,9 @@
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 
 import { FORMAT_VERSION } from '../../model/migrations';
-import { checksum } from './checksum';
 import { parseJson } from '../json';
-
-/** For each section of the document, the keys of its slices: the head, the history, then the open section. */
-const versionSchema = z.array(z.array(z.string()));
-
-const pointerSchema = z.strictObject({
-  format: z.int().check(z.gte(1)),
-  current: z.optional(versionSchema),
-  lastGood: z.optional(versionSchema),
-  // Slices that could not be used. Only Delete all removes them.
-  setAside: z.array(z.string()),
-  // One for each section of `current`. Format 1 has none.
-  checksums: z.optional(z.array(z.string())),
-  // The checksum of all the above.
-  seal: z.optional(z.string()),
-});
+import { checksum } from './checksum';
+import { pointerSchema } from './pointer-schema';
 
 export type Pointer = Omit<z.infer<typeof pointerSchema>, 'format' | 'seal'>;
 
@@ -33,16 +19,18 @@ export function pointerText(
 
 /** Nothing, unless the pointer is whole. */
 export function parsePointer(text: string): Pointer | undefined {
-  const pointer = pointerSchema.safeParse(parseJson(text)).data;
-  if (!pointer) return undefined;
-  const { format, current = [], lastGood = [], seal } = pointer;
-  // In format 1 a save never dropped or moved a section of the one before.
-  const keepsPlaces = () =>
+  const json = parseJson(text) as z.infer<typeof pointerSchema> | undefined;
+  // The seal proves that the app wrote it, which spares a launch the schemas.
+  if (json?.seal) return pointerText(json, json.format) === JSON.stringify(json) ? json : undefined;
+
+  const pointer = json && pointerSchema.safeParse(json).data;
+  if (!pointer || pointer.format !== 1) return undefined;
+  const { current = [], lastGood = [] } = pointer;
+  // Format 1 has no seal, but a save never dropped or moved a section of the one before.
+  const keepsPlaces =
     current.length >= lastGood.length &&
     current.every(([key], index) => [index, -1].includes(lastGood.findIndex(([other]) => other === key)));
-  const isWhole =
-    format === 1 ? !seal && keepsPlaces() : pointerText(pointer, format) === JSON.stringify(pointer);
-  return isWhole ? pointer : undefined;
+  return keepsPlaces ? pointer : undefined;
 }
 
 export const isFromNewerApp = (text: string): boolean =>

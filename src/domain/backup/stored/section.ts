@@ -4,14 +4,15 @@ import {
   focusAreaSchema,
   goalSchema,
   settingsSchema,
+  weekRecordSchema,
   type FocusArea,
   type Goal,
   type Settings,
 } from '../../model/entities';
 import { migrate } from '../../model/migrations';
-import { weekRecordSchema, type WeekRecord } from '../../model/records';
-import { limitFault } from '../limits';
+import type { WeekRecord } from '../../model/records';
 import { objectsIn } from '../json';
+import { limitFault } from '../limits';
 import { joinSlices, parseKey, type Texts } from './keys';
 
 /** All that can be read of one stored section, whichever kind it is. */
