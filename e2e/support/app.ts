@@ -75,6 +75,7 @@ export class App {
   }
 
   async visit(path) {
+    if (this.page.url().startsWith(this.url)) await this.rawStorage();
     await (this.pausing ??= this.pauseBetweenTaps());
     await this.page.goto(this.url + path);
     await expect(this.page.getByRole('heading', { level: 1 }).first()).toBeVisible();
@@ -111,7 +112,9 @@ export class App {
       }
     });
 
-  rawStorage = () => this.page.evaluate(() => ({ ...localStorage }));
+  /** A save starts on the timer after its tap. */
+  rawStorage = () =>
+    this.page.evaluate(() => new Promise((resolve) => setTimeout(() => resolve({ ...localStorage }))));
 
   /** What the next launch would load. */
   async loaded() {

@@ -1,4 +1,4 @@
-import { useState, type RefObject } from 'react';
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
 
 import { announce } from '@/components/accessibility/assistive';
@@ -123,18 +123,25 @@ export function MinutesNote({ field, hint }: Props & { hint?: string }) {
   );
 }
 
+/** Its props stay the same from one step to the next, so a step does not redraw it. */
 export function MinutesStepper({ field, direction, grow }: Props & { direction: 1 | -1; grow?: boolean }) {
-  const steppedMin = Math.min(stepOnGrid(field.minutes, direction), field.maxMin);
+  const latest = useRef(field);
+  useLayoutEffect(() => {
+    latest.current = field;
+  });
+  const stepped = ({ minutes, maxMin }: MinutesField) => Math.min(stepOnGrid(minutes, direction), maxMin);
+  function step() {
+    const steppedMin = stepped(latest.current);
+    latest.current.set(steppedMin);
+    announce(spokenTime(steppedMin));
+  }
   return (
     <IconButton
       grow={grow}
       icon={direction > 0 ? 'plus' : 'minus'}
       label={`${direction > 0 ? 'More' : 'Less'} time for ${field.subject}`}
-      disabled={steppedMin === field.minutes}
-      onPress={() => {
-        field.set(steppedMin);
-        announce(spokenTime(steppedMin));
-      }}
+      disabled={stepped(field) === field.minutes}
+      onPress={step}
     />
   );
 }
