@@ -3,7 +3,8 @@ import { Story } from '@dev/story';
 import { addArea } from '../goal/areas';
 import { editNextPlan } from '../plan/edits';
 import { answersOf } from './answers';
-import { hasFreeDraft, receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
+import { receiveDraft, setDraftApplied, setDraftStatus, takeSuggestion } from './draft';
+import { draftGate } from './draft-gate';
 import { hintFor, takeHints } from './hints';
 import { goToStep, progressOf } from './progress';
 import { startReview } from './start';
@@ -127,6 +128,8 @@ describe('a draft', () => {
     ['pending', true],
   ])('that was %s when the first review ended is still free: %p', (status, isFree) => {
     const story = inReview().do(setDraftStatus, status);
+    const hasFreeDraft = (records, settings) =>
+      draftGate(records, settings, '2027-01-10T12:00Z').access === 'free';
     expect(hasFreeDraft(story.records, { freeAiDraftUsed: false })).toBe(true);
     expect(hasFreeDraft(story.review().review().records, { freeAiDraftUsed: false })).toBe(isFree);
     expect(hasFreeDraft(story.records, { freeAiDraftUsed: true })).toBe(false);
