@@ -160,13 +160,11 @@ export function twelfthWeek(areas?) {
     }
     story.confirm();
   }
-  return story
-    .do(tickAction, { areaId: story.areaId(0), isDone: true })
-    .do(saveChangeNote, {
-      areaId: story.areaId(places.at(-2) ?? 0),
-      date: TODAY,
-      text: 'Three intros after one onboarding call',
-    });
+  return story.do(tickAction, { areaId: story.areaId(0), isDone: true }).do(saveChangeNote, {
+    areaId: story.areaId(places.at(-2) ?? 0),
+    date: TODAY,
+    text: 'Three intros after one onboarding call',
+  });
 }
 
 /** Steps 3 and 4 answered as in the review before, and nothing decided. */

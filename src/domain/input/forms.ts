@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 
 import { timeText } from '../format/durations';
 import { editableNumber, NUMBER_LOCALE } from '../format/numbers';
-import type { Day } from '../model/calendar';
 import type { Goal } from '../model/entities';
 import { AREA_LIMIT_MESSAGE, MAX_ACTIVE_AREAS, MAX_LENGTH } from '../model/limits';
 import { DELAYS, WEEKDAYS } from '../model/options';
@@ -39,8 +38,6 @@ export const readOptionalNumber = (text: string, unit: string): Result<number | 
   text.trim() === '' ? { ok: true, value: undefined } : readNumber(text, NUMBER_LOCALE, unit);
 
 const day = z.iso.date('Choose a day.');
-
-export const isDay = (text: unknown): text is Day => day.safeParse(text).success;
 
 const goalFields = z.object({
   title: line(MAX_LENGTH.goalTitle).check(z.minLength(1, 'Write your goal.')),

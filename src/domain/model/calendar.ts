@@ -60,3 +60,6 @@ export const daysOf = (span: Span): Day[] =>
 
 /** To the nearest whole week, so that a bridge week counts as one. */
 export const weeksBetween = (from: Day, to: Day): number => Math.round(daysBetween(from, to) / DAYS_IN_WEEK);
+
+export const isDay = (text: string | undefined): text is Day =>
+  /^\d{4}-\d\d-\d\d$/.test(text ?? '') && !Number.isNaN(noonOf(text ?? '').getTime());

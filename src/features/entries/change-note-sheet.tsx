@@ -8,6 +8,7 @@ import { choosableAreas } from '@/domain/model/records';
 import { saveChangeNote } from '@/domain/week/entries';
 
 import { EntrySheet, useEntryParams } from './entry-sheet';
+import { lazyResolver } from './lazy-resolver';
 
 const NO_AREA = { id: '', name: 'No area' };
 
@@ -15,7 +16,7 @@ export function ChangeNoteSheet() {
   const { records, entry, date, params } = useEntryParams('changeNotes');
   const areas = [NO_AREA, ...choosableAreas(records, entry?.areaId)];
   const form = useForm({
-    resolver: zodResolver(changeNoteForm),
+    resolver: lazyResolver(() => zodResolver(changeNoteForm)),
     defaultValues: { areaId: entry?.areaId ?? NO_AREA.id, text: entry?.text ?? '', date },
   });
 

@@ -15,6 +15,7 @@ import { overfullDay } from '@/domain/week/slips';
 
 import { durationHint } from '../common/input-hints';
 import { EntrySheet, useEntryParams } from './entry-sheet';
+import { lazyResolver } from './lazy-resolver';
 import { confirmOverfullDay } from './queries';
 
 export function LogSheet() {
@@ -27,7 +28,7 @@ export function LogSheet() {
     spoken: spokenTime(minutes),
   }));
   const form = useForm({
-    resolver: zodResolver(logForm),
+    resolver: lazyResolver(() => zodResolver(logForm)),
     defaultValues: {
       areaId: area?.id ?? '',
       minutes: entry ? timeText(entry.minutes) : '',

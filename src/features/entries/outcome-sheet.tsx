@@ -5,14 +5,15 @@ import { FormField } from '@/components/fields/form-field';
 import { KEYPADS } from '@/components/fields/text-field';
 import { dayText, spanText } from '@/domain/format/days';
 import { amountText, editableNumber } from '@/domain/format/numbers';
-import { isDay, outcomeForm } from '@/domain/input/forms';
-import type { Day } from '@/domain/model/calendar';
+import { outcomeForm } from '@/domain/input/forms';
+import { isDay, type Day } from '@/domain/model/calendar';
 import { saveOutcome } from '@/domain/week/entries';
 import { weekFor } from '@/domain/week/open-weeks';
 import { measureOf, newestOutcome } from '@/domain/week/outcome';
 
 import { amountHint } from '../common/input-hints';
 import { EntrySheet, useEntryParams } from './entry-sheet';
+import { lazyResolver } from './lazy-resolver';
 import { queryOutcome } from './queries';
 
 export function OutcomeSheet() {
@@ -20,7 +21,7 @@ export function OutcomeSheet() {
   const { goal } = records;
   const measureOn = (day: Day) => entry?.formerMeasure ?? measureOf(goal, weekFor(records, day));
   const form = useForm({
-    resolver: zodResolver(outcomeForm(measureOn(date).measureUnit)),
+    resolver: lazyResolver(() => zodResolver(outcomeForm(measureOn(date).measureUnit))),
     defaultValues: { value: editableNumber(entry?.value), date },
   });
   const picked = useWatch({ control: form.control, name: 'date' });

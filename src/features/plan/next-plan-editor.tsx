@@ -6,6 +6,7 @@ import { Button } from '@/components/controls/button';
 import { Disclosure } from '@/components/controls/disclosure';
 import { Text } from '@/components/display/text';
 import { Prompt } from '@/components/feedback/prompt';
+import { AfterPaint } from '@/components/layout/after-paint';
 import { Card, RowCard } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { showMessage } from '@/components/overlays/messages';
@@ -142,12 +143,14 @@ export function NextPlanEditor() {
           );
         })}
       </RowCard>
-      <PlanActions records={settled} />
-      <View className="-mt-3 px-1">
-        <Disclosure summary={<Text variant="detail">How the preview was worked out</Text>}>
-          <Sums records={settled} />
-        </Disclosure>
-      </View>
+      <AfterPaint>
+        <PlanActions records={settled} />
+        <View className="-mt-3 px-1">
+          <Disclosure summary={<Text variant="detail">How the preview was worked out</Text>}>
+            <Sums records={settled} />
+          </Disclosure>
+        </View>
+      </AfterPaint>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
+import { AfterPaint } from '@/components/layout/after-paint';
 import { timeText } from '@/domain/format/durations';
 import { pastReviews } from '@/domain/history/past-reviews';
 import type { Records } from '@/domain/model/records';
@@ -10,9 +11,14 @@ import { hintFor, takeHints, untakenHints } from '@/domain/review/hints';
 import { dispatchDecision } from '../common/dispatch';
 import { DecideCard } from './decide-card';
 
+const CARDS_IN_VIEW = 2;
+
 export function DecideStep({ records }: { records: Records }) {
   const answers = answersOf(records);
   const isAllDecided = untakenHints(records).length === 0;
+  const cards = answers.map((answer) => (
+    <DecideCard key={answer.area.id} records={records} answer={answer} />
+  ));
   return (
     <>
       {pastReviews(records.closed).length === 0 && (
@@ -32,9 +38,8 @@ export function DecideStep({ records }: { records: Records }) {
           onPress={() => dispatchDecision(takeHints, undefined)}
         />
       )}
-      {answers.map((answer) => (
-        <DecideCard key={answer.area.id} records={records} answer={answer} />
-      ))}
+      {cards.slice(0, CARDS_IN_VIEW)}
+      <AfterPaint>{cards.slice(CARDS_IN_VIEW)}</AfterPaint>
     </>
   );
 }

@@ -2,12 +2,14 @@ import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { CHART_HEIGHTS } from '@/components/charts/heights';
 import { OutcomeChart } from '@/components/charts/lazy-charts';
 import { Button, IconButton } from '@/components/controls/button';
 import { Badge } from '@/components/display/badge';
 import { IconText } from '@/components/display/icon-text';
 import { Figure } from '@/components/display/stats';
 import { Text } from '@/components/display/text';
+import { AfterPaint } from '@/components/layout/after-paint';
 import { Card } from '@/components/layout/card';
 import { namedDayText, spanText } from '@/domain/format/days';
 import { amountText, changeText, figureText } from '@/domain/format/numbers';
@@ -126,7 +128,9 @@ export function OutcomeCard({ records }: { records: Records }) {
       )}
 
       {points.length > 1 && points.some((point) => point.value !== undefined) && (
-        <OutcomeChart measureName={measureName} unit={unit} points={points} target={goal.target} />
+        <AfterPaint placeholder={<View style={{ height: CHART_HEIGHTS.outcome }} />}>
+          <OutcomeChart measureName={measureName} unit={unit} points={points} target={goal.target} />
+        </AfterPaint>
       )}
     </Card>
   );

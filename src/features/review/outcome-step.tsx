@@ -6,6 +6,7 @@ import { Disclosure } from '@/components/controls/disclosure';
 import { IconText } from '@/components/display/icon-text';
 import { Text } from '@/components/display/text';
 import { Prompt } from '@/components/feedback/prompt';
+import { AfterPaint } from '@/components/layout/after-paint';
 import { Card, Divider } from '@/components/layout/card';
 import { showMessage } from '@/components/overlays/messages';
 import { dayText, spanText, weekdayText } from '@/domain/format/days';
@@ -108,6 +109,8 @@ export const OutcomeStep = ({ records }: { records: Records }) => (
     <OtherWeeks key={records.open.id} records={records} />
     <OutcomeCard records={records} />
     <LateOutcome records={records} />
-    <ContextCard records={records} />
+    <AfterPaint>
+      <ContextCard records={records} />
+    </AfterPaint>
   </>
 );

@@ -8,10 +8,10 @@ import { PageTitle, SectionTitle } from '@/components/layout/page-title';
 import { ListScreen } from '@/components/screens/screen';
 import { spanText } from '@/domain/format/days';
 import type { Day } from '@/domain/model/calendar';
-import { hasEntries, openWeeks, type Records } from '@/domain/model/records';
+import { hasEntries, openWeeks, type Records, type WeekRecord } from '@/domain/model/records';
 import { hasBegun, isFarAhead } from '@/domain/week/dates';
 import { entryListOf, type EntryListItem } from '@/domain/week/entry-list';
-import { currentWeek, weekFor } from '@/domain/week/open-weeks';
+import { currentWeek } from '@/domain/week/open-weeks';
 import { measureOf } from '@/domain/week/outcome';
 import { timingText } from '@/domain/wording/week';
 import { useToday } from '@/state/store';
@@ -51,7 +51,10 @@ function Overview() {
   );
 }
 
-type Row = EntryListItem | { key: string; title: string } | typeof EMPTY_ROW;
+type Row = (EntryListItem & { unit: string }) | { key: string; title: string } | typeof EMPTY_ROW;
+
+// Older ones can still be reached through Fill in and the review.
+const OTHER_WEEKS_LISTED = 12;
 
 const EMPTY_ROW = { key: 'empty', isEmpty: true };
 
@@ -60,15 +63,20 @@ function rowsOf(records: Records, today: Day): Row[] {
   const current = currentWeek(records, today);
   const others = openWeeks(records)
     .filter((week) => week !== current && hasEntries(week))
+    .slice(-OTHER_WEEKS_LISTED)
     .reverse();
+  const linesOf = (week: WeekRecord) => {
+    const unit = measureOf(records.goal, week).measureUnit;
+    return entryListOf(week).map((line) => ({ ...line, unit }));
+  };
   return [
-    ...(hasEntries(current) ? entryListOf(current) : [EMPTY_ROW]),
+    ...(hasEntries(current) ? linesOf(current) : [EMPTY_ROW]),
     ...others.flatMap((week) => [
       {
         key: week.id,
         title: `${spanText(week, today)} · ${hasBegun(week, today) ? 'Still open' : 'Dated ahead'}`,
       },
-      ...entryListOf(week),
+      ...linesOf(week),
     ]),
   ];
 }
@@ -83,25 +91,24 @@ const NOTHING_RECORDED = (
 );
 
 export function ThisWeekScreen() {
-  // The list is below the fold, so at launch and after a tap it waits until the cards have been painted.
+  // The list is below the fold, so after a tap it waits until the cards have been painted.
   const records = useDeferredValue(useRecords());
-  const isPainted = useDeferredValue(true, false);
+  const { areas } = records;
   const today = useToday();
 
   function renderRow({ item }: { item: Row }) {
     if ('isEmpty' in item) return NOTHING_RECORDED;
     if ('title' in item) return <SectionTitle>{item.title}</SectionTitle>;
-    const date = 'entry' in item ? item.entry.item.date : item.day.date;
-    const { measureUnit } = measureOf(records.goal, weekFor(records, date));
-    return <EntryListRow line={item} areas={records.areas} unit={measureUnit} today={today} />;
+    return <EntryListRow line={item} areas={areas} unit={item.unit} today={today} />;
   }
 
   return (
     <ListScreen
       isUnderTabBar
-      data={isPainted ? rowsOf(records, today) : []}
+      data={rowsOf(records, today)}
       keyExtractor={(row) => row.key}
       renderItem={renderRow}
+      initialNumToRender={1}
       // Rows further down would still be drawing when the first tap lands.
       windowSize={2}
     >
