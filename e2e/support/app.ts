@@ -75,7 +75,6 @@ export class App {
   }
 
   async visit(path) {
-    if (this.page.url().startsWith(this.url)) await this.rawStorage();
     await (this.pausing ??= this.pauseBetweenTaps());
     await this.page.goto(this.url + path);
     await expect(this.page.getByRole('heading', { level: 1 }).first()).toBeVisible();
@@ -112,9 +111,7 @@ export class App {
       }
     });
 
-  /** A save starts on the timer after its tap. */
-  rawStorage = () =>
-    this.page.evaluate(() => new Promise((resolve) => setTimeout(() => resolve({ ...localStorage }))));
+  rawStorage = () => this.page.evaluate(() => ({ ...localStorage }));
 
   /** What the next launch would load. */
   async loaded() {
@@ -166,7 +163,10 @@ export class App {
   /** Picks one option for each area on a review step. */
   async choose(...options) {
     for (const [place, option] of options.entries()) {
-      await this.radio(new RegExp(`^${option}`), this.page.getByRole('radiogroup').nth(place)).click();
+      await this.radio(
+        new RegExp(`^${option}`),
+        this.page.getByRole('radiogroup', { name: /^(Impact|Guess|Decision)/ }).nth(place),
+      ).click();
     }
   }
 

@@ -16,8 +16,6 @@ export function saveSoon(): void {
   if (isSaveWaiting) return;
   isSaveWaiting = true;
   void enqueue(async () => {
-    // Lets the tap be painted first.
-    await new Promise((resume) => setTimeout(resume));
     isSaveWaiting = false;
     const { records, settings } = useApp.getState();
     const saved = await phoneStore.save({ records, settings });

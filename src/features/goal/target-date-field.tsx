@@ -7,8 +7,8 @@ import { DayPicker } from '@/components/fields/day-picker';
 import { FieldLabel, FieldNote } from '@/components/fields/text-field';
 import { fullDayText } from '@/domain/format/days';
 import { countText } from '@/domain/format/numbers';
-import { isDay, type GoalInput, type TypedGoal } from '@/domain/input/forms';
-import { daysBetween, earlierDay, shiftDay } from '@/domain/model/calendar';
+import type { GoalInput, TypedGoal } from '@/domain/input/forms';
+import { daysBetween, earlierDay, isDay, shiftDay } from '@/domain/model/calendar';
 import { useToday } from '@/state/store';
 
 const QUARTER_DAYS = 91;
