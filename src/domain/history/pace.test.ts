@@ -40,3 +40,12 @@ test('a date that has passed needs nothing a week', () => {
   const { records, today } = lived([10], { target: 50, targetDate: '2027-01-09' });
   expect(paceOf(records, today)).toMatchObject({ passedDate: '2027-01-09', neededPerWeek: undefined });
 });
+
+test.each([
+  ['after weeks away', '2027-01-04', '2027-02-28', 26],
+  ['after a setup on the week’s last day', '2027-01-10', '2027-01-17', 12],
+])('the change from the baseline is spread over the weeks since it was set, %s', (_, setUpOn, day, value) => {
+  const story = Story.setUp(setUpOn, { baseline: 10, target: 50 }).on(day).outcome(value);
+  expect(line(story)).toMatch('Lately 2 a week.');
+  expect(line(story.review())).toMatch('Lately 2 a week.');
+});

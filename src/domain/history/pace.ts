@@ -1,5 +1,13 @@
 import { exactChange } from '../model/arithmetic';
-import { DAYS_IN_WEEK, daysBetween, shiftDay, weeksBetween, type Day } from '../model/calendar';
+import {
+  dayOfInstant,
+  DAYS_IN_WEEK,
+  daysBetween,
+  earlierDay,
+  shiftDay,
+  weeksBetween,
+  type Day,
+} from '../model/calendar';
 import type { Records } from '../model/records';
 import { measuredWeeks, newestOutcome, outcomeOf, reachesTarget, type OutcomeReading } from '../week/outcome';
 import { isDue } from '../week/review-day';
@@ -34,12 +42,17 @@ const weekValues = (records: Records, today: Day) =>
 
 const isRecent = (endDate: Day, today: Day) => daysBetween(endDate, today) <= RECENT_WEEKS * DAYS_IN_WEEK;
 
+/** The baseline dates from when it was set, and at the latest from the eve of the first week with a value. */
+function baselineValue(records: Records) {
+  const { baseline, measureSince, createdAt } = records.goal;
+  const first = measuredWeeks(records).find((week) => outcomeOf(week));
+  if (!first || baseline === undefined) return [];
+  const endDate = earlierDay(measureSince ?? dayOfInstant(createdAt), shiftDay(first.startDate, -1));
+  return [{ endDate, value: baseline }];
+}
+
 function meanWeeklyChange(records: Records, today: Day): number | undefined {
-  const { baseline } = records.goal;
-  const [first] = measuredWeeks(records);
-  const start =
-    first && baseline !== undefined ? [{ endDate: shiftDay(first.startDate, -1), value: baseline }] : [];
-  const values = [...start, ...weekValues(records, today)].slice(-RECENT_WEEKS - 1);
+  const values = [...baselineValue(records), ...weekValues(records, today)].slice(-RECENT_WEEKS - 1);
   const to = values.pop();
   if (!to || !isRecent(to.endDate, today)) return undefined;
   const from = values.find(({ endDate }) => isRecent(endDate, to.endDate)) ?? values.at(-1);
