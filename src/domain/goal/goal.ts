@@ -2,6 +2,8 @@ import type { GoalInput } from '../input/forms';
 import type { Goal } from '../model/entities';
 import { openWeeks, type Command, type Records, type WeekRecord } from '../model/records';
 import { accept } from '../model/result';
+import { savedProgress } from '../review/answers';
+import { changeProgress } from '../review/progress';
 import { goalSnapshot } from '../week/new-week';
 import { currentWeek, withWeeks, withWeeksAheadRedone } from '../week/open-weeks';
 import { measureOf } from '../week/outcome';
@@ -48,8 +50,12 @@ export const editGoal: Command<{ goal: GoalInput; isNewMeasure: boolean }> = (re
     { ...records, goal, closed: records.closed.map((week) => withGoalSnapshot(records, week)) },
     weeks,
   );
+  const redone = withWeeksAheadRedone(edited, current);
 
-  return accept(withWeeksAheadRedone(edited, current));
+  // A budget taken from an offer would otherwise replace this one at confirm.
+  return goal.weeklyBudgetMin !== records.goal.weeklyBudgetMin && savedProgress(records).newBudgetMin
+    ? changeProgress(redone, { newBudgetMin: undefined }, now)
+    : accept(redone);
 };
 
 export const setReviewDay: Command<Goal['reviewDayOffset']> = (records, reviewDayOffset) =>

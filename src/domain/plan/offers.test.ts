@@ -6,6 +6,7 @@ import { sum } from '../model/arithmetic';
 import { rowFor } from '../model/records';
 import { weekToPlan } from '../week/review-day';
 import { offerText } from '../wording/plan';
+import { choosePlan, editComparedPlan } from './comparison';
 import { resetNextPlan } from './edits';
 import { nextBudget, nextPlan } from './next-plan';
 import { budgetOffer, offerFor, takeBudgetOffer, takeOffer } from './offers';
@@ -122,4 +123,18 @@ test('a short week keeps the edits made before it, and gives them back', () => {
     [30, 60],
   ]);
   expect(plan(story.do(setNextBudget, 600))).toEqual([240, 300, 60]);
+});
+
+test('a compared plan that was chosen comes back after a short week', () => {
+  const story = Story.setUp('2027-01-10').decide();
+  story.do(editComparedPlan, { name: 'B', areaId: story.areaId(2), plannedMin: 360 }).do(choosePlan, 'B');
+  expect(plan(story.do(setNextBudget, 300))).toEqual([60, 60, 180]);
+  expect(plan(story.confirm().atWeekEnd().decide())).toEqual([120, 120, 360]);
+});
+
+test('a budget set in the goal replaces one taken from the offer, and other edits leave it', () => {
+  const story = secondWeek([120, 120, 60]).decide().do(takeBudgetOffer);
+  expect(nextBudget(story.changeGoal({ title: 'Book more' }).records)).toBe(300);
+  const { goal, open } = story.changeGoal({ weeklyBudgetMin: 420 }).confirm().records;
+  expect([goal.weeklyBudgetMin, open.budgetMin]).toEqual([420, 420]);
 });

@@ -13,14 +13,14 @@ export const asBudget = (minutes: number): number =>
 
 /** Gives next week a budget of its own, and fits the plan to it. The usual budget brings the plan back as it was. */
 export const setNextBudget: Command<number> = (records, budgetMin, now) => {
-  const { shortWeek, planEdits } = progressOf(records);
-  const usualEdits = shortWeek?.usualEdits ?? planEdits;
+  const { shortWeek, planEdits, comparison } = progressOf(records);
+  const onScreen = overlaid(nextPlan(records), []);
+  const usualEdits = shortWeek?.usualEdits ?? (comparison?.chosen ? onScreen : planEdits);
   if (budgetMin === usualBudget(records))
     return changeProgress(records, { shortWeek: undefined, planEdits: usualEdits }, now);
   if (budgetMin !== asBudget(budgetMin)) return refuse('Choose from 1 to 100 hours, in quarter hours.');
   // Edits made within a short week keep their proportions when its budget changes.
-  const edits =
-    shortWeek && planEdits.length > 0 ? fitToBudget(overlaid(nextPlan(records), []), budgetMin) : [];
+  const edits = shortWeek && planEdits.length > 0 ? fitToBudget(onScreen, budgetMin) : [];
   return changeProgress(records, { shortWeek: { budgetMin, usualEdits }, planEdits: edits }, now);
 };
 
