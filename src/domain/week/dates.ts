@@ -7,8 +7,7 @@ export type DayRange = { min: Day; max: Day };
 
 const FAR_AHEAD_DAYS = 10;
 
-export const openedOn = (week: Week): Day =>
-  week.confirmedAt ? dayOfInstant(week.confirmedAt) : week.startDate;
+const openedOn = (week: Week): Day => (week.confirmedAt ? dayOfInstant(week.confirmedAt) : week.startDate);
 
 export const hasBegun = (week: Span, today: Day): boolean => today >= week.startDate;
 
