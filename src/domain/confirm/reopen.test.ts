@@ -4,18 +4,20 @@ import released from '@dev/released/v1/backup.json';
 import { Story } from '@dev/story';
 
 import { readBackup } from '../backup/backup';
-import { addArea } from '../goal/areas';
+import { addArea, reactivateArea } from '../goal/areas';
 import { tickAction } from '../history/actions';
 import { activeAreas, allWeeks, openWeeks } from '../model/records';
 import { nextPlan } from '../plan/next-plan';
 import { planArea } from '../plan/open-plan';
-import { answersOf } from '../review/answers';
+import { answersOf, continuingCount } from '../review/answers';
 import { receiveDraft } from '../review/draft';
+import { otherWeeksToReview, weekToReview } from '../review/start';
 import { hasBegun } from '../week/dates';
+import { measureOf, newestOutcome } from '../week/outcome';
 import { totalLogged } from '../week/totals';
 import { confirmNextWeek } from './close-week';
 import { reopenReview } from './reopen';
-import { returnToToday } from './return-to-today';
+import { discardedReviewCount, returnToToday } from './return-to-today';
 
 const planOf = (rows) => rows.map((row) => row.plannedMin);
 const statuses = ({ records }) => records.areas.map(({ name, status }) => `${name} ${status}`);
@@ -70,6 +72,25 @@ test('an area added since keeps its logs, even where the stopped one takes its p
   expect(activeAreas(story.records)).toHaveLength(5);
   expect(statuses(story.confirm())).toEqual(['A stopped', ...[...'BCDEF'].map((name) => `${name} active`)]);
   expect(story.records.open.timeLogs).toMatchObject([{ areaId: story.areaId(5), minutes: 30 }]);
+});
+
+test.each(['2027-01-10', '2027-01-12'])('an area brought back on %s, after its Stop, stays back', (day) => {
+  const story = Story.setUp('2027-01-10').review('stop', 'grow').on(day);
+  const areaId = story.areaId(0);
+  story.do(reactivateArea, { areaId, starting: 'now' }).do(planArea, { areaId, plannedMin: 90 });
+  const summary = ({ records: { areas, closed, open } }) =>
+    withoutIdsAndTimes([areas, closed, planOf(open.allocations)]);
+  const before = summary(story);
+  expect(planOf(nextPlan(story.reopen().records))).toEqual([90, 480, 120]);
+  expect(continuingCount(story.records)).toBe(3);
+  expect(summary(story.confirm())).toEqual(before);
+});
+
+test('a later week, whose review would close over the reopened one, waits until that is confirmed', () => {
+  const story = Story.setUp('2027-01-04').log(0, 30).on('2027-01-17').log(0, 60).review('stop');
+  story.on('2027-01-24').log(1, 60).reopen();
+  expect(otherWeeksToReview(story.records, story.today)).toMatchObject([{ startDate: '2027-01-04' }]);
+  expect(weekToReview(story.confirm().records, story.today).startDate).toBe('2027-01-18');
 });
 
 test('reopened at the end of the next week, an unchanged plan stays where it was', () => {
@@ -135,6 +156,31 @@ describe('back to today', () => {
       ['2027-01-04', 45],
       ['2028-01-03', 45],
     ]);
+  });
+
+  test('brings along a measure that was changed while the calendar was ahead', () => {
+    const story = Story.setUp('2027-01-04').outcome(5).review().review();
+    story.changeGoal({ measureName: 'Revenue', measureUnit: '$' }, true).outcome(900).do(returnToToday);
+    const { goal, open } = story.records;
+    expect(measureOf(goal, open).measureName).toBe('Revenue');
+    expect(newestOutcome(story.records, story.today).value).toBe(900);
+    expect(open.outcomeEntries.map((entry) => entry.formerMeasure?.measureUnit)).toEqual([
+      'meetings',
+      undefined,
+    ]);
+  });
+
+  test('counts the real reviews that it would discard, as when the clock has fallen behind', () => {
+    function discarded(story) {
+      const before = story.records;
+      return discardedReviewCount(before, story.do(returnToToday).records);
+    }
+    const lived = Story.setUp('2027-01-10').review().on('2027-01-17').review().on('2027-01-24').review();
+    expect(discarded(lived.on('2026-01-24'))).toBe(3);
+    expect(discarded(Story.setUp('2027-01-04').review().review().review())).toBe(0);
+    expect(discarded(Story.setUp('2027-01-04').log(0, 30).on('2028-01-05').review().on('2027-01-06'))).toBe(
+      0,
+    );
   });
 
   test('works after a setup with the wrong date, which no Reopen could undo', () => {

@@ -127,6 +127,7 @@ export const reopenReview: Command = (records, _, now) => {
     planEdits: [],
     newBudgetMin: formerBudgetMin && goal.weeklyBudgetMin,
   };
+  const broughtBack = activeAreas(records).filter(({ id }) => rowFor(perAreaJson, id)?.decision === 'stop');
   const reopened = withEarlierAreas(
     refiled(
       {
@@ -136,7 +137,13 @@ export const reopenReview: Command = (records, _, now) => {
         open: {
           ...week,
           state: 'in_review',
-          review: { ...review, perAreaJson: [], reopenedAt: now.instant, progress },
+          review: {
+            ...review,
+            perAreaJson: [],
+            reopenedAt: now.instant,
+            joinedAreaIds: broughtBack.map(({ id }) => id),
+            progress,
+          },
         },
         otherOpen: [
           ...opened.filter((other) => other !== week),

@@ -178,6 +178,7 @@ export const reviewSchema = z.object({
   // Set from Reopen until it is confirmed again.
   reopenedAt: z.optional(instant),
   // What confirming changed besides the decisions, so that Reopen can undo it.
+  // While it is reopened, the ids are of the areas that it stopped and that were brought back since.
   joinedAreaIds: z.optional(z.array(id)),
   formerBudgetMin: z.optional(minutes(BUDGET_MINUTES)),
   progress: z.optional(progressSchema),

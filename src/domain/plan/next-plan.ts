@@ -5,7 +5,7 @@ import { PLANNED_MINUTES } from '../model/limits';
 import { memoize } from '../model/memoize';
 import { rowFor, type Records } from '../model/records';
 import { refuse } from '../model/result';
-import { answersOf, savedProgress } from '../review/answers';
+import { answersOf, isBroughtBack, savedProgress, type Answer } from '../review/answers';
 import { progressOf } from '../review/progress';
 import type { SourcedLine } from '../week/new-week';
 import { satOutAreas } from '../week/reviewed-areas';
@@ -44,14 +44,17 @@ function decidedAreas(records: Records) {
     previousMin: 0,
     decision: 'test' as const,
   });
+  const reviewed = ({ area, decision = 'keep' }: Answer) => ({
+    role: 'reviewed' as const,
+    area,
+    areaId: area.id,
+    previousMin: usualPlanned(rowFor(records.open.allocations, area.id)),
+    decision,
+  });
   return [
-    ...answersOf(records).map(({ area, decision = 'keep' }) => ({
-      role: 'reviewed' as const,
-      area,
-      areaId: area.id,
-      previousMin: usualPlanned(rowFor(records.open.allocations, area.id)),
-      decision,
-    })),
+    ...answersOf(records).map((answer) =>
+      isBroughtBack(records, answer) ? starting('satOut')(answer.area) : reviewed(answer),
+    ),
     ...satOutAreas(records).map(starting('satOut')),
     ...savedProgress(records).joining.map(starting('joining')),
   ].sort((a, b) => a.area.order - b.area.order);

@@ -58,9 +58,13 @@ export const answersOf = memoize((records: Records): Answer[] => {
   });
 });
 
+/** In a reopened review: the area was stopped and has been brought back since, so it goes on despite its Stop. */
+export const isBroughtBack = ({ open }: Records, { area, decision }: Answer): boolean =>
+  decision === 'stop' && !!open.review?.joinedAreaIds?.includes(area.id);
+
 /** How many areas next week would have. A pending Stop frees its slot. */
 export const continuingCount = (records: Records): number =>
-  answersOf(records).filter((answer) => answer.decision !== 'stop').length +
+  answersOf(records).filter((answer) => answer.decision !== 'stop' || isBroughtBack(records, answer)).length +
   satOutAreas(records).length +
   savedProgress(records).joining.length;
 

@@ -1,4 +1,4 @@
-import type { Day } from '../model/calendar';
+import { earlierDay, type Day } from '../model/calendar';
 import { hasEntries, openWeeks, type Command, type Records, type WeekRecord } from '../model/records';
 import { refuse } from '../model/result';
 import { currentWeek, weekFor } from '../week/open-weeks';
@@ -26,11 +26,16 @@ export function weekToReview(records: Records, today: Day): WeekRecord {
   );
 }
 
-/** The unreviewed weeks with records that could be reviewed in place of the one in review, newest first. */
-export const otherWeeksToReview = (records: Records, today: Day): WeekRecord[] =>
-  weeksSoFar(records, today)
-    .filter((week) => week !== records.open && hasEntries(week))
+/**
+ * The unreviewed weeks with records that could be reviewed in place of the one in review, newest first.
+ * A reopened review comes before later weeks, since confirming one of those would erase it.
+ */
+export function otherWeeksToReview(records: Records, today: Day): WeekRecord[] {
+  const { open } = records;
+  return weeksSoFar(records, open.review?.reopenedAt ? earlierDay(open.endDate, today) : today)
+    .filter((week) => week !== open && hasEntries(week))
     .reverse();
+}
 
 /** A week that gives up being the open one. It keeps its answers, but its plan would rest on an outdated one. */
 export function setAside(week: WeekRecord): WeekRecord {
