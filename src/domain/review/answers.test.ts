@@ -135,3 +135,11 @@ describe('a draft', () => {
     expect(hasFreeDraft(story.records, { freeAiDraftUsed: true })).toBe(false);
   });
 });
+
+test('a week whose areas have all been replaced since still has something to rate', () => {
+  const story = Story.setUp('2027-01-10').decide('stop', 'stop', 'stop').on('2027-01-17').log(0, 30);
+  for (const name of ['Events', 'Partners'])
+    story.do(addArea, { name, hypothesis: '', starting: 'nextWeek' });
+  const { records } = story.confirm().answer(3, { impact: 3 });
+  expect(answersOf(records).map(({ area }) => area.name)).toEqual(['Events', 'Partners']);
+});
