@@ -38,7 +38,10 @@ export class App {
   constructor(
     readonly page: Page,
     public url: string,
-  ) {}
+  ) {
+    // Interception starts a moment after the first listener, which a tap could otherwise beat.
+    page.on('filechooser', () => undefined);
+  }
 
   /**
    * A person pauses between taps, and the app ignores a tap that comes too soon to have been meant. So every action on a

@@ -1,8 +1,6 @@
 import { seededRandom } from '@dev/seeded-random';
 
-import { doubtAbout, isClear, pearson } from './correlation';
-
-const isSteady = (xs, ys) => doubtAbout(xs, ys) === undefined;
+import { doubtAbout, isClear, isSteady, pearson } from './correlation';
 
 test.each([
   [[60, 180, 90, 240, 120, 210, 75, 150], [0, 3, 1, 5, 2, 4, 1, 3], 0.99, undefined],

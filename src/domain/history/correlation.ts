@@ -75,3 +75,5 @@ export function doubtAbout(xs: number[], ys: number[]): Doubt | undefined {
   if (Math.abs(r) - weakest >= CLEAR_R) return { reason: 'odd_week', index: strengths.indexOf(weakest) };
   return { reason: drift >= CLEAR_DRIFT ? 'drift' : 'few_weeks' };
 }
+
+export const isSteady = (xs: number[], ys: number[]): boolean => doubtAbout(xs, ys) === undefined;
