@@ -1,3 +1,6 @@
+import { PALETTES } from '@/components/theme/palettes';
+import { FONTS } from '@/components/theme/shape';
+
 import { SCENES } from './support/scenes';
 import { test } from './support/test';
 
@@ -7,6 +10,9 @@ const STORES = {
   'google-play': { viewport: { width: 432, height: 768 }, deviceScaleFactor: 2.5 },
 };
 
+// Both stores show the same phone, so that Google Play's shorter picture cuts nothing off.
+const PHONE = { width: 390, height: 844 };
+
 const CAPTIONS = {
   'week-12': 'Log your time in a tap',
   'decide-12': 'Decide with the history in view',
@@ -15,24 +21,30 @@ const CAPTIONS = {
   'fill-in': 'Catch up on a missed day',
 };
 
-/** Runs in the page: shrinks the app into a frame under a caption. */
-function frame({ caption, font, background, colour }) {
-  document.body.style.background = background;
+/** Runs in the page, which has the app's fonts: covers it with a picture under a caption. */
+async function frame({ picture, caption, font, background, colour }) {
   const heading = Object.assign(document.createElement('div'), { textContent: caption });
-  heading.style.cssText = `position: fixed; inset: 0 0 85%; display: grid; place-items: center; color: ${colour}; font: 26px ${font}; letter-spacing: -1px`;
-  document.body.append(heading);
-  document.getElementById('root').style.cssText =
-    'transform: translateY(6%) scale(0.82); border-radius: 32px; overflow: hidden';
+  heading.style.cssText = `max-width: 280px; text-align: center; text-wrap: balance; color: ${colour}; font: 32px/36px ${font}; letter-spacing: -1px`;
+  const image = Object.assign(new Image(), { src: `data:image/png;base64,${picture}` });
+  image.style.cssText = 'height: 80vh; border-radius: 3vh';
+  const cover = document.createElement('div');
+  cover.style.cssText = `position: fixed; inset: 0; display: grid; grid-template-rows: 16vh 80vh; place-items: center; background: ${background}`;
+  cover.append(heading, image);
+  document.body.append(cover);
+  await image.decode();
 }
 
-for (const [store, screen] of Object.entries(STORES)) {
+for (const [store, { viewport, deviceScaleFactor }] of Object.entries(STORES)) {
   test.describe(`for ${store}:`, () => {
-    test.use(screen);
+    test.use({ viewport: PHONE, deviceScaleFactor });
     for (const [place, [scene, caption]] of Object.entries(CAPTIONS).entries()) {
       test(scene, async ({ page, release }) => {
         await SCENES[scene](release);
         await release.settle();
+        const picture = (await page.screenshot()).toString('base64');
+        await page.setViewportSize(viewport);
         await page.evaluate(frame, {
+          picture,
           caption,
           font: FONTS.display,
           background: PALETTES.light.clay,
