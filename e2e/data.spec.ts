@@ -67,7 +67,7 @@ test('an unreadable save falls back to the one before, and saves again once that
   await expect(app.card('Cold outreach')).toContainText('15m of 4h');
 
   await app.tap('Options', /^Carry on/, CHIP);
-  await expect(app.alert('Nothing is saved')).toBeHidden();
+  await expect(app.alert('Saving is paused')).toBeHidden();
   expect((await app.saved()).records.open.timeLogs).toHaveLength(2);
 });
 
@@ -149,7 +149,7 @@ base('a screen that crashes offers an export and a way back', async ({ page }) =
   // This guess cannot be drawn, and This Week does not show it.
   const areas = [{ ...area, hypothesis: { toString: null } }, ...others];
   await app.launch({ records: { ...records, areas }, path: `/playbook/area/${area.id}` });
-  await expect(app.heading('That screen stopped')).toBeVisible();
+  await expect(app.heading('That screen stopped working')).toBeVisible();
   expect((await app.exportBackup()).suggestedFilename()).toMatch('backup');
   await app.tap(/^Back to This Week/);
   await expect(app.heading('This Week')).toBeVisible();

@@ -46,7 +46,7 @@ export function TimeRing({ shares, plannedMin }: { shares: Share[]; plannedMin: 
           ))}
         </Svg>
       </View>
-      <Text variant={logged.length > 4 ? 'amount' : 'heading'}>{logged}</Text>
+      <Text variant={logged.length > 6 ? 'caption' : logged.length > 4 ? 'amount' : 'heading'}>{logged}</Text>
       <Text variant="small" tone="quiet">{`of ${timeText(plannedMin)}`}</Text>
     </View>
   );

@@ -69,7 +69,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} size={size === 'large' ? 19 : 16} />
       )}
-      <Text variant={size === 'large' ? 'heading' : 'control'} tone={tone} className="shrink text-center">
+      <Text
+        variant={size === 'large' ? 'heading' : 'control'}
+        tone={tone}
+        className={icon ? 'shrink text-left' : 'shrink text-center'}
+      >
         {label}
       </Text>
       {iconAfter && <Icon name={iconAfter} tone={tone} />}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Icon } from '../display/icon';
@@ -17,7 +18,7 @@ export const Checkbox = ({ label, detail, isChecked, numberOfLines, onChange }: 
     role="checkbox"
     aria-checked={isChecked}
     onPress={() => onChange(!isChecked)}
-    className="flex-row items-center gap-2"
+    className={clsx('flex-row items-center gap-2', !detail && 'py-2.5')}
   >
     <Icon name={isChecked ? 'check-circle' : 'circle'} tone={isChecked ? 'success' : 'quiet'} />
     <View className="flex-1">

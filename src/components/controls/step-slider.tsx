@@ -18,7 +18,7 @@ export function StepSlider<Value>({
   colour,
   onChange,
 }: RadioGroupProps<Value> & { colour: string }) {
-  const { line, quiet, card } = usePalette();
+  const { quiet, card } = usePalette();
   const { key, wrapperProps } = useGuardedTouch();
   const place = options.findIndex((option) => option.value === value);
   function slideTo(position: number) {
@@ -30,6 +30,16 @@ export function StepSlider<Value>({
     <View className="-my-2">
       {/* Keyboards and screen readers use the stops, which say the same. */}
       <View aria-hidden {...wrapperProps} style={{ paddingHorizontal: `${50 / options.length}%` }}>
+        {/* The slider's own track would stick out past the first and last stops. */}
+        <View className="-mb-6 mt-5 h-1 bg-line">
+          <View
+            className="h-1"
+            style={{
+              width: `${(100 * Math.max(0, place)) / (options.length - 1)}%`,
+              backgroundColor: colour,
+            }}
+          />
+        </View>
         <Slider
           key={key}
           style={{ height: 44, marginHorizontal: -THUMB_INSET }}
@@ -38,8 +48,8 @@ export function StepSlider<Value>({
           step={1}
           value={Math.max(0, place)}
           tapToSeek
-          minimumTrackTintColor={colour}
-          maximumTrackTintColor={line}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
           thumbTintColor={place < 0 ? 'transparent' : colour}
           onValueChange={slideTo}
           onSlidingComplete={slideTo}

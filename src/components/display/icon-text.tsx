@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '../theme/text-scale';
 import { Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
+
+const DETAIL_LINE_HEIGHT = 19;
 
 /** A line of secondary text after an icon. */
 export const IconText = ({
@@ -15,7 +18,7 @@ export const IconText = ({
   children: ReactNode;
 }) => (
   <View className="shrink flex-row gap-2">
-    <View className="pt-0.5">
+    <View className="justify-center" style={{ height: DETAIL_LINE_HEIGHT * useTextScale() }}>
       <Icon name={icon} tone={tone} size={15} />
     </View>
     <Text variant="detail" tone={tone} className="shrink">

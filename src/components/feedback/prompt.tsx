@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../controls/button';
 import type { IconName } from '../display/icon';
 import { Text } from '../display/text';
+import { useIsCompact } from '../theme/widths';
 
 type Props = {
   message?: string;
@@ -23,7 +24,11 @@ export const Prompt = ({ message, isQuiet, ...action }: Props) => (
     )}
   >
     {!!message && (
-      <Text variant="detail" tone={isQuiet ? 'quiet' : 'ink'} className="shrink grow basis-[130px] py-2 pl-3">
+      <Text
+        variant="detail"
+        tone={isQuiet ? 'quiet' : 'ink'}
+        className={clsx('shrink grow basis-[130px] py-2', useIsCompact() ? 'px-3' : 'pl-3')}
+      >
         {message}
       </Text>
     )}

@@ -10,7 +10,7 @@ const Eyebrow = ({ children, isHeading }: { children: string; isHeading?: boolea
   <View className="shrink flex-row items-center gap-2 px-1">
     <View className="h-0.5 w-[18px] rounded-full bg-ember" />
     <Text variant="eyebrow" className="shrink" {...(isHeading && { role: 'heading', 'aria-level': 2 })}>
-      {children}
+      {useIsCompact() ? children.replace(' · ', '\n') : children}
     </Text>
   </View>
 );

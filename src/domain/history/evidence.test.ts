@@ -69,7 +69,7 @@ test('the label needs four closed weeks, and the week in review is not one', () 
 
 test('only a steady pattern gets a sentence, and the summary says which it is', () => {
   const [brief, long] = [lived(RISING), lived(runningTotals(STEADY), { baseline: 0 })];
-  expect(evidenceText(brief.records)).toContain('Moved together, could be chance over 3 weeks.\n');
+  expect(evidenceText(brief.records)).toContain('Moved together over 3 weeks, which could be chance.\n');
   expect(evidenceText(long.records)).toContain(
     'Moved together, steady over 8 weeks. Meetings booked so far rose more in weeks with more time here.\n',
   );
@@ -278,7 +278,7 @@ test('a stored summary is sorted by area whatever the names, and other text is k
       {
         areaId: story.areaId(0),
         time: '5h of 5h planned (100%), 100% of your time.',
-        pattern: 'Moved together, could be chance over 3 weeks.',
+        pattern: 'Moved together over 3 weeks, which could be chance.',
       },
       {
         areaId: story.areaId(1),

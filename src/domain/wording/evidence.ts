@@ -70,7 +70,7 @@ export function patternSentence(goal: Goal, pattern: Pattern): string | undefine
 /** Why a pattern is steady, could be chance, or is not clear. */
 export function steadinessReason({ label, pairs, doubt }: Pattern, today: Day): string {
   if (label === 'unclear') return 'Time here and the outcome did not line up.';
-  if (!doubt) return 'It holds with any one week left out, and chance seldom does that.';
+  if (!doubt) return 'Leave out any one week and the pattern still holds. That seldom happens by chance.';
   if (doubt.reason === 'drift')
     return 'Time here and the outcome both drifted over these weeks. Things that drift often line up by chance.';
   const odd = doubt.reason === 'odd_week' && pairs[doubt.index];
@@ -78,7 +78,7 @@ export function steadinessReason({ label, pairs, doubt }: Pattern, today: Day): 
     return `It leans on one odd week, ${spanText(odd.week, today)}. Without that week it is much weaker.`;
   return pairs.length < MIN_STEADY_PAIRS
     ? `Too few weeks. It takes at least ${MIN_STEADY_PAIRS} to tell a pattern from chance.`
-    : 'Too few weeks to tell a pattern of this strength from chance.';
+    : 'It would take more weeks to tell this pattern from chance.';
 }
 
 /** r to two decimals, or as many more as keep it from reading as the threshold or as a perfect 1. */
@@ -118,9 +118,10 @@ export function outcomeSentence(records: Records): string {
 
 /** ", steady over 8 weeks". */
 function weightText(pattern: Pattern): string {
-  const steadiness = steadinessText(pattern);
-  if (steadiness) return `, ${steadiness.toLowerCase()} ${weekCountText(pattern)}`;
-  return pattern.r === null ? '' : ` ${weekCountText(pattern)}`;
+  if (pattern.r === null) return '';
+  const weeks = weekCountText(pattern);
+  if (!steadinessText(pattern)) return ` ${weeks}`;
+  return pattern.doubt ? ` ${weeks}, which could be chance` : `, steady ${weeks}`;
 }
 
 export function evidenceSentence(goal: Goal, evidence: AreaEvidence): string {

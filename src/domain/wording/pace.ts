@@ -21,6 +21,7 @@ export function paceText(goal: Goal, pace: Pace, isTargetShown = false): string 
   if (pace.kind === 'weekly') {
     const { metCount, weekCount } = pace;
     if (weekCount === 1) return `Target ${metCount ? 'met' : 'not met'} in your latest week.`;
+    if (metCount === 0) return `Target not met in your last ${weekCount} weeks.`;
     return `Target met in ${metCount} of your last ${weekCount} weeks.`;
   }
   const { left, neededPerWeek, latelyPerWeek } = pace;

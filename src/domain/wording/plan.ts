@@ -61,7 +61,9 @@ export function explainRow(records: Records, row: PlanRow): string {
   if (row.preview.decision === 'stop')
     return `Was ${timeText(row.preview.previousMin)}. Stays in your Playbook.`;
   const usualMin = usualTime(records, row.area);
-  const usual = usualMin === undefined ? '' : ` You usually log ${usualText(usualMin)}.`;
+  // It often ends a full line, where "2h 30m" would break in two.
+  const usual =
+    usualMin === undefined ? '' : ` You usually log ${usualText(usualMin).replace(' ', '\u00a0')}.`;
   return reasonFor(records, row) + usual;
 }
 

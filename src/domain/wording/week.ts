@@ -31,7 +31,7 @@ export const bridgeNote = (week: Span): string | undefined =>
 export function partWeekNote(records: Records, week: WeekRecord): string | undefined {
   const startDate = lateStart(records, week);
   if (!startDate) return bridgeNote(week);
-  return `You started on ${WEEKDAY_NAMES[weekdayOf(startDate)]}: ${lengthInDays({ ...week, startDate })} of ${lengthInDays(week)} days.`;
+  return `You started on ${WEEKDAY_NAMES[weekdayOf(startDate)]}, with ${lengthInDays({ ...week, startDate })} of ${lengthInDays(week)} days left.`;
 }
 
 /** The words beside Start review: the review that waits, or else what is unusual about this week. */

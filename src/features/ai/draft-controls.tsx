@@ -51,9 +51,7 @@ export function DraftNotice({ review, access, onStart }: Props) {
   if (isWaiting || hasFailed) return null;
   if (!draft) {
     const isOffered = access === 'free' && review?.progress?.step === 'outcome';
-    return (
-      isOffered && <Notice tone="clay" icon="zap" message="You have one free AI draft, for this review." />
-    );
+    return isOffered && <Notice tone="clay" icon="zap" message="This review comes with a free AI draft." />;
   }
 
   const toggle = {

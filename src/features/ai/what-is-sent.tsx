@@ -31,7 +31,7 @@ function rowsOf({ weeks, areas, changeNotes }: DraftRecords): Row[] {
 function SentRow({ icon, title, detail, amount }: Row) {
   const isCompact = useIsCompact();
   return (
-    <View accessible className="flex-row items-center gap-3 py-2">
+    <View accessible className="flex-row items-center gap-3 py-2.5">
       {!isCompact && <Icon name={icon} tone="quiet" />}
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -65,7 +65,7 @@ export function PlanCompare() {
     return (
       <EmptyState
         icon="columns"
-        message="Comparing takes two areas to move time between."
+        message="To compare plans, you need at least two areas."
         action="Add or bring back an area"
         onPress={addForNextWeek}
       />
@@ -101,12 +101,12 @@ export function PlanCompare() {
             wholeMin={budgetMin}
           />
         ))}
-        <IconText icon="lock">{`Both stay at ${timeText(budgetMin)}. More for one area comes from those you have not set.`}</IconText>
+        <IconText icon="lock">{`Both stay at ${timeText(budgetMin)}. Time you add comes from the areas you have not set.`}</IconText>
         {plans.chosen && (
           <IconText
             icon="check-circle"
             tone="clay"
-          >{`Plan ${plans.chosen} is in use, so changing it changes your plan.`}</IconText>
+          >{`Plan ${plans.chosen} is in use. Edits to it change your plan.`}</IconText>
         )}
         <StartOfB records={records} />
       </Card>

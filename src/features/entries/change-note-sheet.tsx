@@ -23,7 +23,7 @@ export function ChangeNoteSheet() {
   return (
     <EntrySheet
       title={entry ? 'Edit change note' : 'Note a change'}
-      lead="Something you did differently, or that happened around you. It comes up in your review."
+      lead="Something new you tried or noticed. It comes up in your review."
       params={params}
       form={form}
       command={saveChangeNote}

@@ -14,7 +14,7 @@ import { undoableDeletions } from '../common/undo-deletions';
 import { DelayField } from './delay-field';
 
 export const AREA_PLACEHOLDERS = {
-  name: 'A kind of work you do',
+  name: 'A kind of work',
   hypothesis: 'Why this should move your number',
 };
 

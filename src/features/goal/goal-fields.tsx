@@ -53,7 +53,7 @@ function MeasureCard({ form: { control, setValue }, onFigureTyped }: MeasureProp
         control={control}
         name="measureName"
         label="The number you want to move"
-        placeholder="Such as customers so far"
+        placeholder="Such as total customers"
       />
       <Grid cellWidth={100}>
         <FormField

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { confirm } from '@/components/overlays/questions';
 import { useHardwareBack } from '@/components/screens/hardware-back';
 import { goBack, StepButtons } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
+import { useIsCompact } from '@/components/theme/widths';
 import { confirmNextWeek } from '@/domain/confirm/close-week';
 import { spanText } from '@/domain/format/days';
 import { timeText } from '@/domain/format/durations';
@@ -87,7 +89,7 @@ function Title({ isComparing }: { isComparing: boolean }) {
   const week = weekToPlan(useRecords(), today);
   const name = hasBegun(week, today) ? 'This week' : 'Next week';
   return (
-    <View className="flex-row items-end gap-2">
+    <View className={clsx('flex-row gap-2', useIsCompact() ? 'items-start' : 'items-end')}>
       <View className="flex-1">
         <PageTitle
           eyebrow={`${name} · ${spanText(week, today)}`}

@@ -38,7 +38,7 @@ const AreaChange = ({ area, verdict, beforeMin, afterMin }: RecapRow) => (
     <AreaName area={area}>
       {verdict ? <DecisionBadge decision={verdict.decision} /> : <Badge label="New" />}
       <Text variant="detail">
-        {`${timeText(beforeMin)} → `}
+        {beforeMin !== afterMin && `${timeText(beforeMin)} → `}
         <Text variant="amount">{timeText(afterMin)}</Text>
       </Text>
     </AreaName>

@@ -127,7 +127,7 @@ export function PaywallScreen() {
       {whyLocked && whyLocked !== message && (
         <Notice isAlert tone="warning" icon="lock" message={whyLocked} />
       )}
-      <PlusPicture />
+      {!whyLocked && <PlusPicture />}
       <Benefits records={records} wanted={benefit} />
       <View className="gap-2 px-1">
         <IconText icon="check">

@@ -123,7 +123,6 @@ export function NextPlanEditor() {
   return (
     <>
       <BeforeAndAfter records={settled} />
-      <BudgetOffer records={settled} />
       <RowCard>
         {nextPlan(records).map((row) => {
           const offer = offerFor(records, row);
@@ -144,6 +143,7 @@ export function NextPlanEditor() {
         })}
       </RowCard>
       <AfterPaint>
+        <BudgetOffer records={settled} />
         <PlanActions records={settled} />
         <View className="-mt-3 px-1">
           <Disclosure summary={<Text variant="detail">How the preview was worked out</Text>}>

@@ -85,7 +85,7 @@ export function NextPlanRow({
 
   if (decision === 'stop') {
     return (
-      <View role="group" aria-label={area.name} className="pb-3 pt-2">
+      <View role="group" aria-label={area.name} className="py-3">
         <AreaName area={area}>
           {badge}
           <Text variant="heading" tone="quiet" className="w-[82px] text-center">

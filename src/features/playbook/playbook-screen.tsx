@@ -30,7 +30,7 @@ const VIEWS = [
 
 const EMPTY_MESSAGES = {
   areas: 'Each review adds a decision to every area, until you can see what works.',
-  weeks: 'Each week you review is kept here, whole.',
+  weeks: 'Each week you review is kept here in full.',
 };
 
 function TrendsLink() {

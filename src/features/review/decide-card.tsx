@@ -74,7 +74,7 @@ function ActionField({
         onChangeText={write}
       />
       {action.length === MAX_LENGTH.action && (
-        <FieldNote error={`An action holds ${MAX_LENGTH.action} characters, and this one is full.`} />
+        <FieldNote error={`This action has reached its limit of ${MAX_LENGTH.action} characters.`} />
       )}
       {!!undone && !action && (decision === 'keep' || decision === 'grow') && (
         <View className="-my-2 items-start">

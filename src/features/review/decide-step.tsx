@@ -25,7 +25,7 @@ export function DecideStep({ records }: { records: Records }) {
         <Text
           variant="detail"
           className="-mt-2 px-1"
-        >{`Stop frees all its time. Test caps it at ${timeText(TEST_CAP_MINUTES)}. Grow takes what is freed.`}</Text>
+        >{`Stop frees an area’s time. Test caps it at ${timeText(TEST_CAP_MINUTES)}. Grow takes what is freed.`}</Text>
       )}
       {/* It stays once used, so that the cards do not jump under the finger. */}
       {answers.some((answer) => hintFor(records, answer)) && (

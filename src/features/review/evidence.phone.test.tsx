@@ -8,6 +8,6 @@ test('the evidence step draws each area’s weeks, and opens the figures behind 
   await launch({ records: patternWeeks().decide().do(goToStep, 'evidence').records, path: '/review' });
   expect(await screen.findAllByLabelText(/^8 weeks as dots/)).toHaveLength(3);
   await tap(/Steady/);
-  expect(screen.getByText(/^It holds with any one week left out/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Leave out any one week and the pattern still holds/)).toBeOnTheScreen();
   expect(screen.getByText('Pearson r is +0.99.')).toBeOnTheScreen();
 });

@@ -36,7 +36,7 @@ export function HistoryStrip({ area, columns }: { area: FocusArea; columns: Stri
       accessible
       role="img"
       aria-label={`History of ${area.name}. ${stripText(columns)}`}
-      className="gap-0.5"
+      className={isCompact ? 'gap-2' : 'gap-0.5'}
     >
       <Row label="Time">
         {columns.map(({ week, loggedMin }) => (

@@ -22,6 +22,7 @@ import {
   earlierWithSameMeasure,
   hasCurrentMeasure,
   measureOf,
+  newestOutcome,
   outcomeOf,
   reachesTarget,
   readOutcome,
@@ -59,6 +60,12 @@ export function OutcomeCard({ records }: { records: Records }) {
   );
   const entry = outcomeOf(open, today);
   const pace = isCurrent ? paceOf(records, today) : undefined;
+  // The pace counts from the newest value, which in a late review is not the one shown.
+  const newest = newestOutcome(records, today);
+  const now =
+    newest && newest.date > open.endDate && pace?.kind === 'running'
+      ? `It is ${figureText(newest.value, unit)} now. `
+      : '';
   const needsValue = !entry || entry.date < open.startDate;
 
   return (
@@ -102,7 +109,7 @@ export function OutcomeCard({ records }: { records: Records }) {
       </View>
       {pace && pace.kind !== 'reached' && (
         <IconText icon="flag" tone="ink">
-          {paceText(goal, pace)}
+          {now + paceText(goal, pace)}
         </IconText>
       )}
       <TargetNotice goal={goal} pace={pace} />

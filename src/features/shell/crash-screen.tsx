@@ -16,7 +16,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
     <Screen>
       <PageTitle
         eyebrow="Something went wrong"
-        title="That screen stopped"
+        title="That screen stopped working"
         lead="Your records are still on this phone."
       />
       <RowCard>

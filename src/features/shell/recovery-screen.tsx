@@ -61,7 +61,7 @@ export const RecoveryScreen = ({ reason }: { reason: string }) => (
         <LinkRow
           icon="refresh-cw"
           label="Try again"
-          detail="Storage sometimes fails only once"
+          detail="A second try sometimes works"
           onPress={tryAgain}
         />
       }
@@ -88,13 +88,13 @@ export function DamageScreen() {
             <LinkRow
               icon="check"
               label="Carry on from here"
-              detail="Saves again, with what opened"
+              detail="Keeps what opened and resumes saving"
               onPress={acceptDamage}
             />
           }
         />
         <Text variant="detail" className="px-1">
-          Storage sometimes fails only once. Before you choose, try closing Weekvane and opening it again.
+          Before you choose, close Weekvane and open it again. A second try sometimes works.
         </Text>
       </Screen>
     </BannerContext>

@@ -23,7 +23,7 @@ export function StorageNotice() {
         isAlert
         tone="danger"
         icon="alert-triangle"
-        message={`${lossText(damage, today)} Nothing is saved for now.`}
+        message={`${lossText(damage, today)} Saving is paused.`}
         actions={[{ label: 'Options', onPress: () => router.navigate('/recovery') }]}
       />
     );

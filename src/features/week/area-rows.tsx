@@ -5,6 +5,7 @@ import { PlanProgress } from '@/components/charts/bars';
 import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { RowCard } from '@/components/layout/card';
+import { useIsCompact } from '@/components/theme/widths';
 import { lastAction } from '@/domain/history/actions';
 import { testIn } from '@/domain/history/tests';
 import { collapseSpaces } from '@/domain/input/plain-text';
@@ -25,6 +26,7 @@ const AreaRow = memo(function AreaRow({ action, testCount, criterion, ...time }:
     <Badge label={isStopped && loggedMin === 0 ? 'Stopped' : 'Unplanned'} />
   );
   const hasTime = plannedMin + loggedMin > 0 || !isStopped;
+  const mostLines = useIsCompact() ? 4 : 2;
   return (
     <QuickLogRow {...time} badge={status}>
       {hasTime && (
@@ -33,11 +35,11 @@ const AreaRow = memo(function AreaRow({ action, testCount, criterion, ...time }:
       {action && (
         // Its target reaches over the bar, which takes no taps, so that the row stays short.
         <View className="-mb-1.5 -mt-2.5">
-          <ActionCheckbox verdict={action} numberOfLines={2} />
+          <ActionCheckbox verdict={action} numberOfLines={mostLines} />
         </View>
       )}
       {!!testCount && (
-        <Text variant="detail" numberOfLines={2}>
+        <Text variant="detail" numberOfLines={mostLines}>
           <Text variant="caption" tone="test">
             {testCount}
           </Text>
