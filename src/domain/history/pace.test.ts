@@ -25,6 +25,7 @@ test.each([
     [1140, 1270],
     { measureUnit: '$', target: 10_000, targetDate: '2027-05-23' },
   ],
+  ['Target not met in your last 4 weeks.', [9, 3, 4, 1, 2], { target: 5, resetsWeekly: true }],
   ['Target met in 2 of your last 4 weeks.', [9, 5, 4, 6, 2], { target: 5, resetsWeekly: true }],
   ['You reached your target of 50 meetings.', [50], { target: 50 }],
 ])('%s', (expected, values, goal) => {

@@ -1,6 +1,6 @@
 import { impactAsync } from 'expo-haptics';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, TurboModuleRegistry } from 'react-native';
+import { AccessibilityInfo, ScrollView, TurboModuleRegistry } from 'react-native';
 import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Snackbar } from 'react-native-snackbar';
 
@@ -17,7 +17,14 @@ async function swipe(direction) {
   await settle();
 }
 
-beforeEach(() => launch(Story.setUp('2027-01-07').log(0, 45)));
+beforeEach(async () => {
+  await launch(Story.setUp('2027-01-07').log(0, 45));
+  // The log draws its rows once it has been measured, and Jest measures nothing.
+  const list = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  fireEvent(list, 'contentSizeChange', 390, 844);
+  await settle();
+});
 
 test('a quick log is felt and announced', async () => {
   impactAsync.mockClear();
