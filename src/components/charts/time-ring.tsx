@@ -18,6 +18,11 @@ const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 const totalOf = (shares: Share[]) => sumOf(shares, (share) => share.minutes);
 
+function variantThatFits({ length }: string) {
+  if (length > 6) return 'caption';
+  return length > 4 ? 'amount' : 'heading';
+}
+
 export function TimeRing({ shares, plannedMin }: { shares: Share[]; plannedMin: number }) {
   const size = SIZE * useTextScale();
   const loggedMin = totalOf(shares);
@@ -46,7 +51,7 @@ export function TimeRing({ shares, plannedMin }: { shares: Share[]; plannedMin: 
           ))}
         </Svg>
       </View>
-      <Text variant={logged.length > 6 ? 'caption' : logged.length > 4 ? 'amount' : 'heading'}>{logged}</Text>
+      <Text variant={variantThatFits(logged)}>{logged}</Text>
       <Text variant="small" tone="quiet">{`of ${timeText(plannedMin)}`}</Text>
     </View>
   );

@@ -15,23 +15,26 @@ type Props = {
 };
 
 /** One line that offers one thing to do. */
-export const Prompt = ({ message, isQuiet, ...action }: Props) => (
-  <View
-    className={clsx(
-      'flex-row flex-wrap items-center rounded-button px-1',
-      message ? 'justify-end' : 'justify-center',
-      isQuiet ? 'bg-card' : 'bg-clay-wash',
-    )}
-  >
-    {!!message && (
-      <Text
-        variant="detail"
-        tone={isQuiet ? 'quiet' : 'ink'}
-        className={clsx('shrink grow basis-[130px] py-2', useIsCompact() ? 'px-3' : 'pl-3')}
-      >
-        {message}
-      </Text>
-    )}
-    <Button variant="link" size="small" {...action} />
-  </View>
-);
+export function Prompt({ message, isQuiet, ...action }: Props) {
+  const isCompact = useIsCompact();
+  return (
+    <View
+      className={clsx(
+        'flex-row flex-wrap items-center rounded-button px-1',
+        message ? 'justify-end' : 'justify-center',
+        isQuiet ? 'bg-card' : 'bg-clay-wash',
+      )}
+    >
+      {!!message && (
+        <Text
+          variant="detail"
+          tone={isQuiet ? 'quiet' : 'ink'}
+          className={clsx('shrink grow basis-[130px] py-2', isCompact ? 'px-3' : 'pl-3')}
+        >
+          {message}
+        </Text>
+      )}
+      <Button variant="link" size="small" {...action} />
+    </View>
+  );
+}
