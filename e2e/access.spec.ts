@@ -94,7 +94,7 @@ test.describe('on a small phone', () => {
     page,
   }) => {
     await app.launch({ records: atStep('decide', crowdedWeeks().decide()).records, path: '/review' });
-    const action = app.field(/^Action for/).last();
+    const action = app.field(/^Action for/).nth(4);
     await action.click();
     // A keyboard takes the lower part of the screen.
     await page.setViewportSize({ width: 320, height: 568 - 253 });
