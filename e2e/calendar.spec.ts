@@ -1,11 +1,12 @@
 import { dayText } from '@/domain/format/days';
 import { reactivateArea } from '@/domain/goal/areas';
 import { allWeeks } from '@/domain/model/records';
+import { editNextPlan } from '@/domain/plan/edits';
 import { totalLogged } from '@/domain/week/totals';
 import { Story } from '@dev/story';
 
 import { TODAY } from './support/app';
-import { asOf, firstWeek } from './support/samples';
+import { asOf, firstWeek, salesWeeks } from './support/samples';
 import { countInput } from './support/taps';
 import { expect, test } from './support/test';
 
@@ -206,4 +207,22 @@ test('a sheet left open overnight can be set to the new day, in a new week', asy
   await app.tap('Save');
   await expect(app.card('Cold outreach')).toContainText('45m of 4h');
   expect(await weeksOf(app)).toEqual(['4 Jan active 0', '11 Jan planning 45']);
+});
+
+test('with the clock set back, the way to today asks before it undoes real reviews', async ({
+  release: app,
+}) => {
+  await app.launch(asOf(salesWeeks().on('2026-12-01')));
+  await app.tap('Back to today');
+  await expect(app.heading(/^Is today/)).toBeVisible();
+  expect((await app.saved()).records.closed).toHaveLength(5);
+});
+
+test('turning to another week asks before it clears edits to the plan', async ({ release: app }) => {
+  const story = twoWeeks().on('2027-01-17').decide();
+  await app.launch(asOf(story.do(editNextPlan, { areaId: story.areaId(2), plannedMin: 60 }), '/review'));
+  await app.tap(/^Review another week/, '4–10 Jan');
+  await app.reply('Keep my edits');
+  await app.tap('Skip to the plan');
+  await expect(app.field('Time for Social posts')).toHaveValue('1h');
 });

@@ -1,6 +1,6 @@
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
-import { AfterPaint } from '@/components/layout/after-paint';
+import { TallCards } from '@/components/layout/after-paint';
 import { timeText } from '@/domain/format/durations';
 import { pastReviews } from '@/domain/history/past-reviews';
 import type { Records } from '@/domain/model/records';
@@ -10,8 +10,6 @@ import { hintFor, takeHints, untakenHints } from '@/domain/review/hints';
 
 import { dispatchDecision } from '../common/dispatch';
 import { DecideCard } from './decide-card';
-
-const CARDS_IN_VIEW = 2;
 
 export function DecideStep({ records }: { records: Records }) {
   const answers = answersOf(records);
@@ -38,8 +36,7 @@ export function DecideStep({ records }: { records: Records }) {
           onPress={() => dispatchDecision(takeHints, undefined)}
         />
       )}
-      {cards.slice(0, CARDS_IN_VIEW)}
-      <AfterPaint>{cards.slice(CARDS_IN_VIEW)}</AfterPaint>
+      <TallCards>{cards}</TallCards>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { AreaName } from '@/components/display/area-name';
 import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
+import { TallCards } from '@/components/layout/after-paint';
 import { Card, Divider } from '@/components/layout/card';
 import { timeText } from '@/domain/format/durations';
 import { percentText } from '@/domain/format/numbers';
@@ -91,9 +92,11 @@ export function EvidenceStep({ records }: { records: Records }) {
         <Text variant="detail">{DISCLAIMER}</Text>
       </Text>
       {!!draftSummary && <AiSummary text={draftSummary} />}
-      {evidenceFor(records).map((evidence) => (
-        <EvidenceCard key={evidence.area.id} goal={goal} evidence={evidence} />
-      ))}
+      <TallCards>
+        {evidenceFor(records).map((evidence) => (
+          <EvidenceCard key={evidence.area.id} goal={goal} evidence={evidence} />
+        ))}
+      </TallCards>
       {closedCount < MIN_CLOSED_WEEKS && hasCurrentMeasure(goal, open) && (
         <Notice
           icon="clock"

@@ -9,11 +9,13 @@ import { Prompt } from '@/components/feedback/prompt';
 import { AfterPaint } from '@/components/layout/after-paint';
 import { Card, Divider } from '@/components/layout/card';
 import { showMessage } from '@/components/overlays/messages';
+import { confirm } from '@/components/overlays/questions';
 import { dayText, spanText, weekdayText } from '@/domain/format/days';
 import { amountText } from '@/domain/format/numbers';
 import { lastAction } from '@/domain/history/actions';
-import type { Day } from '@/domain/model/calendar';
+import type { Day, Span } from '@/domain/model/calendar';
 import { findArea, type Records } from '@/domain/model/records';
+import { hasPlanWork, progressOf } from '@/domain/review/progress';
 import { otherWeeksToReview, startReview } from '@/domain/review/start';
 import { saveOutcome } from '@/domain/week/entries';
 import { measureOf, outcomeJustAfter } from '@/domain/week/outcome';
@@ -42,6 +44,17 @@ function LateOutcome({ records }: { records: Records }) {
   );
 }
 
+async function reviewInstead(records: Records, week: Span) {
+  const question = {
+    title: 'Leave this plan?',
+    message: 'Your answers are kept, but your changes to its plan are not.',
+    dismiss: 'Keep my edits',
+  };
+  const hasEdits = hasPlanWork(records) || progressOf(records).joining.length > 0;
+  if (!hasEdits || (await confirm(question, { label: `Review ${spanText(week)}` })))
+    dispatch(startReview, week.startDate);
+}
+
 function OtherWeeks({ records }: { records: Records }) {
   const today = useToday();
   const weeks = otherWeeksToReview(records, today);
@@ -56,7 +69,7 @@ function OtherWeeks({ records }: { records: Records }) {
               variant="chip"
               size="small"
               label={spanText(week, today)}
-              onPress={() => dispatch(startReview, week.startDate)}
+              onPress={() => reviewInstead(records, week)}
             />
           ))}
         </View>

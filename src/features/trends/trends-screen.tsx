@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconText } from '@/components/display/icon-text';
 import { EmptyState } from '@/components/feedback/empty-state';
+import { AfterPaint } from '@/components/layout/after-paint';
 import { PageTitle } from '@/components/layout/page-title';
 import { BackButton } from '@/components/screens/leaving';
 import { Screen } from '@/components/screens/screen';
@@ -43,11 +44,13 @@ function Trends({ records }: { records: Records }) {
       <RangeStats records={records} slots={slots} />
       <OutcomeCard records={records} slots={slots} />
       <TimeCard records={records} slots={slots} />
-      <RangeAreas records={records} slots={slots} />
-      <RangeSummary records={records} weeks={weeksIn(slots)} />
-      <View className="px-1">
-        <IconText icon="info">{DISCLAIMER}</IconText>
-      </View>
+      <AfterPaint>
+        <RangeAreas records={records} slots={slots} />
+        <RangeSummary records={records} weeks={weeksIn(slots)} />
+        <View className="px-1">
+          <IconText icon="info">{DISCLAIMER}</IconText>
+        </View>
+      </AfterPaint>
     </>
   );
 }

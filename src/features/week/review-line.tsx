@@ -1,7 +1,5 @@
 import { Notice } from '@/components/feedback/notice';
 import { Prompt } from '@/components/feedback/prompt';
-import { showMessage } from '@/components/overlays/messages';
-import { returnToToday } from '@/domain/confirm/return-to-today';
 import { fullDayText } from '@/domain/format/days';
 import type { Day } from '@/domain/model/calendar';
 import type { Records } from '@/domain/model/records';
@@ -10,13 +8,8 @@ import { isFarAhead } from '@/domain/week/dates';
 import { isDue } from '@/domain/week/review-day';
 import { reviewLineText } from '@/domain/wording/week';
 
-import { dispatch } from '../common/dispatch';
 import { openReview } from '../common/open-review';
-
-function goBackToToday() {
-  if (dispatch(returnToToday, undefined, 'reopen_review'))
-    showMessage('You are back in this week, with all your records.');
-}
+import { goBackToToday } from '../common/reopen';
 
 /** Always offers the review, and stands out once one is waiting. A calendar that has run ahead offers the way back. */
 export function ReviewLine({ records, today }: { records: Records; today: Day }) {

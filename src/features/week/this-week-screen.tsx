@@ -53,9 +53,6 @@ function Overview() {
 
 type Row = (EntryListItem & { unit: string }) | { key: string; title: string } | typeof EMPTY_ROW;
 
-// Older ones can still be reached through Fill in and the review.
-const OTHER_WEEKS_LISTED = 12;
-
 const EMPTY_ROW = { key: 'empty', isEmpty: true };
 
 /** This week's entries, and then those of any other open week, which can still be edited. */
@@ -63,7 +60,7 @@ function rowsOf(records: Records, today: Day): Row[] {
   const current = currentWeek(records, today);
   const others = openWeeks(records)
     .filter((week) => week !== current && hasEntries(week))
-    .slice(-OTHER_WEEKS_LISTED)
+
     .reverse();
   const linesOf = (week: WeekRecord) => {
     const unit = measureOf(records.goal, week).measureUnit;
