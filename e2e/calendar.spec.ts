@@ -1,7 +1,6 @@
 import { dayText } from '@/domain/format/days';
-import { reactivateArea } from '@/domain/goal/areas';
+import { addArea, reactivateArea } from '@/domain/goal/areas';
 import { allWeeks } from '@/domain/model/records';
-import { editNextPlan } from '@/domain/plan/edits';
 import { totalLogged } from '@/domain/week/totals';
 import { Story } from '@dev/story';
 
@@ -218,11 +217,13 @@ test('with the clock set back, the way to today asks before it undoes real revie
   expect((await app.saved()).records.closed).toHaveLength(5);
 });
 
-test('turning to another week asks before it clears edits to the plan', async ({ release: app }) => {
+test('turning to another week asks before it takes a new area off the plan', async ({ release: app }) => {
   const story = twoWeeks().on('2027-01-17').decide();
-  await app.launch(asOf(story.do(editNextPlan, { areaId: story.areaId(2), plannedMin: 60 }), '/review'));
+  await app.launch(
+    asOf(story.do(addArea, { name: 'Events', hypothesis: '', starting: 'nextWeek' }), '/review'),
+  );
   await app.tap(/^Review another week/, '4–10 Jan');
-  await app.reply('Keep my edits');
+  await app.reply('Stay here');
   await app.tap('Skip to the plan');
-  await expect(app.field('Time for Social posts')).toHaveValue('1h');
+  await expect(app.field('Time for Events')).toHaveValue('1h');
 });

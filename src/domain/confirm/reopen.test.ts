@@ -7,11 +7,12 @@ import { readBackup } from '../backup/backup';
 import { addArea, reactivateArea } from '../goal/areas';
 import { tickAction } from '../history/actions';
 import { activeAreas, allWeeks, openWeeks } from '../model/records';
+import { editNextPlan } from '../plan/edits';
 import { nextPlan } from '../plan/next-plan';
 import { planArea } from '../plan/open-plan';
 import { answersOf, continuingCount } from '../review/answers';
 import { receiveDraft } from '../review/draft';
-import { otherWeeksToReview, weekToReview } from '../review/start';
+import { otherWeeksToReview, startReview, weekToReview } from '../review/start';
 import { hasBegun } from '../week/dates';
 import { measureOf, newestOutcome } from '../week/outcome';
 import { totalLogged } from '../week/totals';
@@ -190,4 +191,14 @@ describe('back to today', () => {
       [240, 240, 120],
     ]);
   });
+});
+
+test('a later review under way keeps its answers and plan edits', () => {
+  const story = Story.setUp('2027-01-10').review().on('2027-01-17').log(0, 30).decide('stop', 'grow');
+  story
+    .do(editNextPlan, { areaId: story.areaId(2), plannedMin: 45 })
+    .reopen()
+    .confirm()
+    .do(startReview);
+  expect(planOf(nextPlan(story.records))).toEqual([0, 480, 45]);
 });

@@ -74,7 +74,7 @@ export const goToStep: Command<ReviewStep> = (records, step, now) => {
   return unanswered ? refuse(unanswered.reason) : changeProgress(records, { step }, now);
 };
 
-export function hasPlanWork(records: Records): boolean {
+function hasPlanWork(records: Records): boolean {
   const { planEdits, comparison, shortWeek } = progressOf(records);
   return planEdits.length > 0 || !!shortWeek?.usualEdits.length || comparison !== undefined;
 }

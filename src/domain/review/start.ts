@@ -37,17 +37,11 @@ export function otherWeeksToReview(records: Records, today: Day): WeekRecord[] {
     .reverse();
 }
 
-/** A week that gives up being the open one. It keeps its answers, but its plan would rest on an outdated one. */
+/** A week that gives up being the open one. It keeps its answers and plan edits, but gives up the slots of areas yet to join. */
 export function setAside(week: WeekRecord): WeekRecord {
   const { review } = week;
   if (!review || !hasAnswers(week)) return { ...week, state: 'planning', review: undefined };
-  const progress = review.progress && {
-    step: review.progress.step,
-    answers: review.progress.answers,
-    draft: review.progress.draft,
-    joining: [],
-    planEdits: [],
-  };
+  const progress = review.progress && { ...review.progress, joining: [] };
   const aiDraftStatus = review.aiDraftStatus === 'pending' ? 'none' : review.aiDraftStatus;
   return { ...week, state: 'planning', review: { ...review, aiDraftStatus, progress } };
 }

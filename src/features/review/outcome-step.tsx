@@ -12,10 +12,11 @@ import { showMessage } from '@/components/overlays/messages';
 import { confirm } from '@/components/overlays/questions';
 import { dayText, spanText, weekdayText } from '@/domain/format/days';
 import { amountText } from '@/domain/format/numbers';
+import { isolateRtl, listText } from '@/domain/format/text';
 import { lastAction } from '@/domain/history/actions';
 import type { Day, Span } from '@/domain/model/calendar';
 import { findArea, type Records } from '@/domain/model/records';
-import { hasPlanWork, progressOf } from '@/domain/review/progress';
+import { progressOf } from '@/domain/review/progress';
 import { otherWeeksToReview, startReview } from '@/domain/review/start';
 import { saveOutcome } from '@/domain/week/entries';
 import { measureOf, outcomeJustAfter } from '@/domain/week/outcome';
@@ -45,13 +46,13 @@ function LateOutcome({ records }: { records: Records }) {
 }
 
 async function reviewInstead(records: Records, week: Span) {
+  const names = progressOf(records).joining.map(({ name }) => isolateRtl(name));
   const question = {
     title: 'Leave this plan?',
-    message: 'Your answers are kept, but your changes to its plan are not.',
-    dismiss: 'Keep my edits',
+    message: `Your answers and hours are kept, but ${listText(names)} will come off it.`,
+    dismiss: 'Stay here',
   };
-  const hasEdits = hasPlanWork(records) || progressOf(records).joining.length > 0;
-  if (!hasEdits || (await confirm(question, { label: `Review ${spanText(week)}` })))
+  if (names.length === 0 || (await confirm(question, { label: `Review ${spanText(week)}` })))
     dispatch(startReview, week.startDate);
 }
 
