@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName } from '../display/icon';
 import { Text, type Tone } from '../display/text';
@@ -111,3 +111,10 @@ export function IconButton({
 export function Spinner({ tone }: { tone: Tone }) {
   return <ActivityIndicator aria-hidden color={usePalette()[tone]} />;
 }
+
+/** A link between a card's rows. Its target reaches into the gaps, so it takes little more room than its text. */
+export const InlineLink = (link: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) => (
+  <View className="-my-2 items-start">
+    <Button variant="link" size="compact" {...link} />
+  </View>
+);

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/controls/button';
+import { InlineLink } from '@/components/controls/button';
 import { RadioGroup } from '@/components/controls/radio-group';
 import { FieldLabel } from '@/components/fields/text-field';
 import type { FocusArea } from '@/domain/model/entities';
@@ -20,17 +19,7 @@ type Props = { value: FocusArea['delayWeeks']; onChange: (weeks: FocusArea['dela
 export function DelayField({ value = 0, onChange }: Props) {
   const [isOpen, setOpen] = useState(value > 0);
   if (!isOpen) {
-    return (
-      <View className="-my-2 items-start">
-        <Button
-          variant="link"
-          size="compact"
-          icon="clock"
-          label="Results take a while?"
-          onPress={() => setOpen(true)}
-        />
-      </View>
-    );
+    return <InlineLink icon="clock" label="Results take a while?" onPress={() => setOpen(true)} />;
   }
   return (
     <FieldLabel label="Weeks before results should show">

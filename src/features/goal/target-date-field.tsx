@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button, IconButton } from '@/components/controls/button';
+import { IconButton, InlineLink } from '@/components/controls/button';
 import { DayPicker } from '@/components/fields/day-picker';
 import { FieldLabel, FieldNote } from '@/components/fields/text-field';
 import { fullDayText } from '@/domain/format/days';
@@ -30,11 +30,7 @@ export function TargetDateField({ control }: { control: Control<TypedGoal, unkno
 
   if (!hasTarget) return null;
   if (!isOpen) {
-    return (
-      <View className="-my-2 items-start">
-        <Button variant="link" size="compact" icon="calendar" label="Add a target date" onPress={toggle} />
-      </View>
-    );
+    return <InlineLink icon="calendar" label="Add a target date" onPress={toggle} />;
   }
   const shown = isDay(value) ? value : today;
   return (

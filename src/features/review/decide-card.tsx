@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/button';
+import { InlineLink } from '@/components/controls/button';
 import { DecisionPicker } from '@/components/controls/decision';
 import { SegmentedControl } from '@/components/controls/segmented-control';
 import { LoggedOfPlanned } from '@/components/display/area-name';
@@ -77,15 +77,7 @@ function ActionField({
         <FieldNote error={`This action has reached its limit of ${MAX_LENGTH.action} characters.`} />
       )}
       {!!undone && !action && (decision === 'keep' || decision === 'grow') && (
-        <View className="-my-2 items-start">
-          <Button
-            variant="link"
-            size="compact"
-            icon="rotate-ccw"
-            label="Use the last action again"
-            onPress={() => write(undone)}
-          />
-        </View>
+        <InlineLink icon="rotate-ccw" label="Use the last action again" onPress={() => write(undone)} />
       )}
     </>
   );
