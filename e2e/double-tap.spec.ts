@@ -57,8 +57,6 @@ async function expectOneTap(app, show, find) {
 
 // Next is meant to be tapped twice. The others stand in many scenes, and are tried once, among the traps below.
 const LEFT_OUT = /^(Next$|Log time$|Delete (log|outcome|change note),)/;
-// These show another scene's buttons over other records.
-const VARIANT = /crowded|empty|world|-\d|^(chart|trends|review-evidence)-/;
 
 /** The filled buttons in front, and the first that takes something away. */
 async function mainButtonNames({ page }) {
@@ -71,7 +69,7 @@ async function mainButtonNames({ page }) {
   return names.filter((name) => !LEFT_OUT.test(name));
 }
 
-for (const [scene, show] of Object.entries(SCENES).filter(([name]) => !VARIANT.test(name))) {
+for (const [scene, show] of Object.entries(SCENES)) {
   test(`${scene}: a double tap on a main or destructive button does what one tap does`, async ({
     release: app,
   }) => {
