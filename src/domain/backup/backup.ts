@@ -4,7 +4,7 @@ import { compareText, type Records } from '../model/records';
 import { accept, refuse, type Result } from '../model/result';
 import { FROM_NEWER_APP, type Damage } from './damage';
 import { fieldError, parseFile } from './fields';
-import { backupFileSchema, type BackupFile } from './format';
+import type { BackupFile } from './format';
 import { hasTooManyValues, isObject, parseJson } from './json';
 import { limitFault } from './limits';
 import { toRecords, toRows } from './rows';
@@ -32,12 +32,13 @@ const NEWER_BACKUP = refuse('This backup is from a newer Weekvane. Please update
 const damaged = (fault: string) => refuse(`This backup is damaged: ${fault}.`);
 
 export function writeBackup(records: Records, settings: Settings, exportedAt: string): string {
+  // The subscription stays with the store.
+  const { entitlementActive, entitlementCheckedAt, purchasePendingAt, ...portable } = settings;
   const file: BackupFile = {
     schemaVersion: FORMAT_VERSION,
     exportedAt,
     ...toRows(records),
-    // Parsing keeps only the format's fields, which leaves the entitlement behind.
-    settings: backupFileSchema.shape.settings.parse(settings),
+    settings: portable,
   };
   return JSON.stringify(file);
 }

@@ -5,7 +5,7 @@ import { memoize } from '../model/memoize';
 import type { Records, WeekRecord } from '../model/records';
 import { hasCurrentMeasure, outcomeOf } from '../week/outcome';
 import { reviewedAreas } from '../week/reviewed-areas';
-import { areaTime, tookPart, totalLogged, type AreaTime } from '../week/totals';
+import { areaTime, loggedIn, tookPart, totalLogged, type AreaTime } from '../week/totals';
 import { doubtAbout, isClear, pearson, type Doubt } from './correlation';
 
 export const MIN_CLOSED_WEEKS = 4;
@@ -62,7 +62,7 @@ function firstWeekOf(area: FocusArea, closed: WeekRecord[]): WeekRecord | undefi
   // An area added during a late review takes part in a week that was already over.
   const createdOn = dayOfInstant(area.createdAt);
   return closed.find(
-    (week) => tookPart(week, area) && (createdOn <= week.endDate || areaTime(week, area).loggedMin > 0),
+    (week) => tookPart(week, area) && (createdOn <= week.endDate || loggedIn(week, area) > 0),
   );
 }
 
@@ -90,7 +90,7 @@ const patternsIn = memoize((closed: WeekRecord[]) =>
           const week = weeks
             .slice(Math.max(0, index - delay), index + 1)
             .find((earlier) => weeksApart(earlier, later) === delay);
-          return week && counts(week) ? { week, change, minutes: areaTime(week, area).loggedMin } : [];
+          return week && counts(week) ? { week, change, minutes: loggedIn(week, area) } : [];
         });
         return patternOf(pairs, delay);
       }

@@ -4,7 +4,7 @@ import type { ChangeNote, Check, FocusArea, Goal, ReviewArea } from '../model/en
 import { allWeeks, rowFor, type Records, type WeekRecord } from '../model/records';
 import { hasBegun } from '../week/dates';
 import { isDue } from '../week/review-day';
-import { areaTime, timeAcross, tookPart, usualPlanned, type AreaTime } from '../week/totals';
+import { areaTime, loggedIn, timeAcross, tookPart, usualPlanned, type AreaTime } from '../week/totals';
 import { hasAction } from './actions';
 import { testsOf } from './tests';
 
@@ -40,7 +40,7 @@ export type VerdictTally = ReturnType<typeof tallyVerdicts>;
 
 /** What the reviews of these weeks said of an area. Mean impact is to one decimal. */
 export function tallyVerdicts(weeks: WeekRecord[], area: FocusArea) {
-  const verdicts = weeks.flatMap((week) => verdictIn(week, area) ?? []);
+  const verdicts = weeks.map((week) => verdictIn(week, area)).filter((verdict) => verdict !== undefined);
   const checked = (check: Check) => verdicts.filter((verdict) => verdict.hypothesisCheck === check).length;
   // An action that was carried over to the next review is still one action.
   const actions = verdicts.filter(
@@ -87,7 +87,7 @@ export function areaSummary(records: Records, area: FocusArea, today: Day) {
     ...tallyVerdicts(weeks, area),
     totalMin: timeAcross(weeks, area),
     // Time logged after an early review counts toward the coming week, which is then under way.
-    weekCount: weeks.filter((week) => hasBegun(week, today) || areaTime(week, area).loggedMin > 0).length,
+    weekCount: weeks.filter((week) => hasBegun(week, today) || loggedIn(week, area) > 0).length,
     tests: testsOf(records, area.id),
     stop: area.status === 'stopped' ? stopEffect(records, area) : undefined,
   };

@@ -2,7 +2,7 @@ import { median } from '../model/arithmetic';
 import type { FocusArea } from '../model/entities';
 import { memoize } from '../model/memoize';
 import { allWeeks, type Records } from '../model/records';
-import { areaTime, tookPart, totalLogged } from '../week/totals';
+import { loggedIn, tookPart, totalLogged } from '../week/totals';
 
 const USUAL_WEEKS = { min: 2, max: 4 };
 
@@ -24,7 +24,7 @@ export const usualTime = (records: Records, area: FocusArea): number | undefined
   usualOf(
     recentLoggedWeeks(records)
       .filter((week) => tookPart(week, area))
-      .map((week) => areaTime(week, area).loggedMin),
+      .map((week) => loggedIn(week, area)),
   );
 
 const COMMON_LENGTHS = [30, 45, 90, 120];

@@ -2,7 +2,7 @@ import { reviewsOfArea } from '../history/past-reviews';
 import type { Span } from '../model/calendar';
 import type { Decision, Impact, Verdict } from '../model/entities';
 import type { Records, WeekRecord } from '../model/records';
-import { areaTime } from '../week/totals';
+import { loggedIn } from '../week/totals';
 import type { Answer } from './answers';
 
 export const STRIP_REVIEWS = 6;
@@ -13,7 +13,7 @@ export type StripColumn = { week: Span; loggedMin: number; impact?: Impact; deci
 export function historyStrip(records: Records, { area, impact }: Answer): StripColumn[] {
   const column = (week: WeekRecord, verdict: Partial<Verdict>) => ({
     week,
-    loggedMin: areaTime(week, area).loggedMin,
+    loggedMin: loggedIn(week, area),
     impact: verdict.impact,
     decision: verdict.decision,
   });

@@ -10,12 +10,15 @@ const minutesByArea = memoize((logs: TimeLog[]) => {
   return totals;
 });
 
+export const loggedIn = (week: WeekRecord, area: FocusArea): number =>
+  minutesByArea(week.timeLogs).get(area.id) ?? 0;
+
 export type AreaTime = { area: FocusArea; plannedMin: number; loggedMin: number };
 
 export const areaTime = (week: WeekRecord, area: FocusArea): AreaTime => ({
   area,
   plannedMin: rowFor(week.allocations, area.id)?.plannedMin ?? 0,
-  loggedMin: minutesByArea(week.timeLogs).get(area.id) ?? 0,
+  loggedMin: loggedIn(week, area),
 });
 
 /** An allocation's minutes before any fit to a short week. */
@@ -23,8 +26,7 @@ export const usualPlanned = (row: Allocation | undefined): number => row?.usualM
 
 /** Whether the area was planned, worked on or reviewed in that week. */
 export function tookPart(week: WeekRecord, area: FocusArea): boolean {
-  const { plannedMin, loggedMin } = areaTime(week, area);
-  if (plannedMin + loggedMin > 0) return true;
+  if (loggedIn(week, area) > 0 || areaTime(week, area).plannedMin > 0) return true;
   return week.state === 'closed'
     ? rowFor(week.review?.perAreaJson, area.id) !== undefined
     : area.status === 'active' && rowFor(week.allocations, area.id) !== undefined;
@@ -36,7 +38,7 @@ export const weekTime = ({ areas }: Pick<Records, 'areas'>, week: WeekRecord): A
 export const totalLogged = (week: WeekRecord): number => sum([...minutesByArea(week.timeLogs).values()]);
 
 export const timeAcross = (weeks: WeekRecord[], area: FocusArea): number =>
-  sumOf(weeks, (week) => areaTime(week, area).loggedMin);
+  sumOf(weeks, (week) => loggedIn(week, area));
 
 /** One day's minutes in a week, on one area or on all. */
 export const loggedOn = (week: WeekRecord, day: Day, areaId?: string): number =>

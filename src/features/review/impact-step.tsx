@@ -8,7 +8,7 @@ import { IMPACTS } from '@/domain/model/options';
 import type { Records } from '@/domain/model/records';
 import { answerArea } from '@/domain/review/answering';
 import { answersOf } from '@/domain/review/answers';
-import { areaTime } from '@/domain/week/totals';
+import { loggedIn } from '@/domain/week/totals';
 
 import { dispatch } from '../common/dispatch';
 import { AnswerCard } from './answer-card';
@@ -40,7 +40,7 @@ export const ImpactStep = ({ records }: { records: Records }) =>
       fields={['impact']}
       beside={
         <>
-          <Text variant="detail">{timeText(areaTime(records.open, answer.area).loggedMin)}</Text>
+          <Text variant="detail">{timeText(loggedIn(records.open, answer.area))}</Text>
           <Badge label={ratingText(answer.impact)} />
         </>
       }

@@ -11,7 +11,7 @@ import { testIn } from '@/domain/history/tests';
 import { collapseSpaces } from '@/domain/input/plain-text';
 import type { ReviewArea } from '@/domain/model/entities';
 import { activeAreas, type Records, type WeekRecord } from '@/domain/model/records';
-import { areaTime, type AreaTime } from '@/domain/week/totals';
+import { areaTime, loggedIn, type AreaTime } from '@/domain/week/totals';
 import { testCountText } from '@/domain/wording/review';
 
 import { ActionCheckbox } from '../common/action-checkbox';
@@ -53,7 +53,7 @@ const AreaRow = memo(function AreaRow({ action, testCount, criterion, ...time }:
 /** The active areas, and after them any stopped one that has time this week or something to wind up. */
 export function AreaRows({ records, week }: { records: Records; week: WeekRecord }) {
   const stopped = records.areas.filter(
-    (area) => area.status === 'stopped' && (areaTime(week, area).loggedMin > 0 || lastAction(records, area)),
+    (area) => area.status === 'stopped' && (loggedIn(week, area) > 0 || lastAction(records, area)),
   );
   return (
     <RowCard>
