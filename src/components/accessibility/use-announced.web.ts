@@ -1,3 +1,2 @@
-import type { TextProps } from 'react-native';
-
-export const useAnnounced = (message: string | undefined): TextProps => (message ? { role: 'alert' } : {});
+export const useAnnounced = (message: string | undefined): 'alert' | undefined =>
+  message ? 'alert' : undefined;

@@ -15,8 +15,8 @@ type NoticeProps = {
   isAlert?: boolean;
 };
 
-export function Notice({ message, icon, tone = 'quiet', actions = [], isAlert }: NoticeProps) {
-  const alert = useAnnounced(isAlert ? message : undefined);
+export function Notice({ message, icon, tone = 'quiet', actions, isAlert }: NoticeProps) {
+  const role = useAnnounced(isAlert ? message : undefined);
   return (
     <View
       className={clsx(
@@ -26,15 +26,17 @@ export function Notice({ message, icon, tone = 'quiet', actions = [], isAlert }:
     >
       <View className="grow basis-[190px] flex-row items-center gap-2.5 p-3">
         {icon === 'spinner' ? <Spinner tone={tone} /> : <Icon name={icon} tone={tone} />}
-        <Text variant="detail" tone="ink" className="flex-1" {...alert}>
+        <Text variant="detail" tone="ink" className="flex-1" role={role}>
           {message}
         </Text>
       </View>
-      <View className="max-w-full flex-row flex-wrap justify-end">
-        {actions.map((action) => (
-          <Button key={action.label} variant="link" size="small" {...action} />
-        ))}
-      </View>
+      {actions && (
+        <View className="max-w-full flex-row flex-wrap justify-end">
+          {actions.map((action) => (
+            <Button key={action.label} variant="link" size="small" {...action} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

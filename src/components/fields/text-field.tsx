@@ -24,11 +24,11 @@ export const KEYPADS = {
 
 /** Under a field: its error, or else its hint. */
 export function FieldNote({ error, hint }: { error?: string; hint?: string }) {
-  const alert = useAnnounced(error);
+  const role = useAnnounced(error);
   const note = error ?? hint;
   if (!note) return null;
   return (
-    <Text key={error ? 'error' : 'hint'} variant="detail" tone={error ? 'danger' : 'quiet'} {...alert}>
+    <Text key={error ? 'error' : 'hint'} variant="detail" tone={error ? 'danger' : 'quiet'} role={role}>
       {note}
     </Text>
   );

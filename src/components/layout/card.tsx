@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { SHADOWS } from '../theme/shape';
@@ -20,9 +20,10 @@ export const RowCard = ({ children }: { children: ReactNode }) => (
     {Children.toArray(children)
       .filter(isValidElement)
       .map((row, index) => (
-        <View key={row.key} className={clsx('border-line', index > 0 && 'border-t')}>
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
           {row}
-        </View>
+        </Fragment>
       ))}
   </View>
 );

@@ -10,7 +10,7 @@ import { clearMessage, useMessage } from './messages';
 /** Floats `above` points over wherever it is placed, and takes no room. */
 export function MessageBar({ above }: { above: number }) {
   const { message } = useMessage();
-  const alert = useAnnounced(message?.text);
+  const role = useAnnounced(message?.text);
   if (!message) return null;
 
   const act = () => {
@@ -21,7 +21,7 @@ export function MessageBar({ above }: { above: number }) {
     <View className="absolute w-full max-w-column self-center px-4" style={{ bottom: above + 8 }}>
       <FadeIn>
         <View className="flex-row items-center rounded-button bg-ink pl-4" style={SHADOWS.floating}>
-          <Text variant="control" tone="page" className="flex-1 py-3" {...alert}>
+          <Text variant="control" tone="page" className="flex-1 py-3" role={role}>
             {message.text}
           </Text>
           <Pressable onPress={act} className="items-center justify-center px-4">

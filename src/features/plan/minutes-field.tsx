@@ -40,11 +40,12 @@ export function useMinutesField({
   const typing = lastTyping?.gaveMin === minutes ? lastTyping : undefined;
   if (lastTyping && !typing) setTyping(undefined);
 
-  const { read, choices = [] } = typing ? readPlanTime(typing.text, budgetMin, maxMin) : {};
+  const { read, choices } = typing ? readPlanTime(typing.text, budgetMin, maxMin) : {};
   const reason = read?.ok === false ? read.reason : undefined;
+  const isUnsettled = !!reason || !!choices?.length;
 
   function finish() {
-    setTyping(typing && (reason || choices.length > 0) ? { ...typing, isDone: true } : undefined);
+    setTyping(typing && isUnsettled ? { ...typing, isDone: true } : undefined);
   }
 
   useRefusedTyping(!!reason, () => {
@@ -99,7 +100,7 @@ export const MinutesInput = ({ field }: Props) => (
 
 /** How the text was read or why it was refused, with a tap for each way to settle it. Otherwise `hint`. */
 export function MinutesNote({ field, hint }: Props & { hint?: string }) {
-  const offers = field.choices.map((minutes) => ({ minutes, label: spokenTime(minutes) }));
+  const offers = field.choices?.map((minutes) => ({ minutes, label: spokenTime(minutes) })) ?? [];
   if (field.error && offers.length === 0) {
     offers.push({ minutes: field.minutes, label: `Keep ${timeText(field.minutes)}` });
   }

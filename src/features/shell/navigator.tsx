@@ -16,10 +16,9 @@ const AS_SHEET = {
 /** A route that is closed in the present state leads to the first one that is open. */
 export function Navigator() {
   useAppLifecycle();
-  const weekState = useApp((state) => state.records?.open.state);
-  const hasSetupDraft = useApp((state) => state.setupDraft !== undefined);
+  const isSetUp = useApp(({ records }) => !!records && records.open.state !== 'planning');
+  const isCleanInstall = useApp(({ records, setupDraft }) => !records && setupDraft === undefined);
   const isDamaged = useApp((state) => !!state.damage);
-  const isSetUp = weekState !== undefined && weekState !== 'planning';
   const { page, ink, clay, line } = usePalette();
   const colors = {
     ...DefaultTheme.colors,
@@ -50,7 +49,7 @@ export function Navigator() {
           {/* A swipe from the edge would fight the sliders. */}
           <Stack.Screen name="review" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
         </Stack.Protected>
-        <Stack.Protected guard={weekState === undefined && !hasSetupDraft}>
+        <Stack.Protected guard={isCleanInstall}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>

@@ -16,19 +16,39 @@ const TABS = [
   { name: 'settings', label: 'Settings', icon: 'sliders' },
 ] as const;
 
-function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
-  const isCompact = useIsCompact();
+type TabProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, 'navigation'> & { routeKey?: string; isOpen: boolean };
 
-  function open(name: string) {
+function Tab({ name, label, icon, routeKey, isOpen, navigation }: TabProps) {
+  const isCompact = useIsCompact();
+  const tone = isOpen ? 'clay' : 'quiet';
+
+  function open() {
     // The event lets a tab that is already open return to its first screen.
-    navigation.emit({
-      type: 'tabPress',
-      target: state.routes.find((route) => route.name === name)?.key,
-      canPreventDefault: true,
-    });
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);
   }
 
+  return (
+    <Pressable
+      grow
+      role="tab"
+      aria-label={label}
+      aria-selected={isOpen}
+      onPress={open}
+      className="items-center justify-center gap-0.5"
+    >
+      <Icon name={icon} tone={tone} size={isCompact ? 28 : 21} />
+      {!isCompact && (
+        <Text variant="caption" tone={tone}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="navigation"
@@ -41,28 +61,15 @@ function FloatingBar({ state, navigation, insets }: BottomTabBarProps) {
         className="flex-1 flex-row rounded-card border border-line bg-card px-1"
         style={SHADOWS.floating}
       >
-        {TABS.map(({ name, label, icon }) => {
-          const isOpen = state.routes[state.index]?.name === name;
-          const tone = isOpen ? 'clay' : 'quiet';
-          return (
-            <Pressable
-              key={name}
-              grow
-              role="tab"
-              aria-label={label}
-              aria-selected={isOpen}
-              onPress={() => open(name)}
-              className="items-center justify-center gap-0.5"
-            >
-              <Icon name={icon} tone={tone} size={isCompact ? 28 : 21} />
-              {!isCompact && (
-                <Text variant="caption" tone={tone}>
-                  {label}
-                </Text>
-              )}
-            </Pressable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            navigation={navigation}
+            routeKey={state.routes.find((route) => route.name === tab.name)?.key}
+            isOpen={state.routes[state.index]?.name === tab.name}
+          />
+        ))}
       </View>
       <Pressable
         aria-label="Log time"
