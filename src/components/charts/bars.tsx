@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { spokenTime } from '@/domain/format/durations';
@@ -55,9 +56,11 @@ const Segment = ({ colour, minutes, wholeMin }: Share & { wholeMin: number }) =>
   />
 );
 
+type SplitProps = { shares: Share[]; wholeMin: number; className?: string };
+
 /** How a whole is split between areas. */
-export const SplitBar = ({ shares, wholeMin }: { shares: Share[]; wholeMin: number }) => (
-  <View aria-hidden className="h-4 flex-row overflow-hidden rounded-mark bg-sunken">
+export const SplitBar = ({ shares, wholeMin, className }: SplitProps) => (
+  <View aria-hidden className={clsx('h-4 flex-row overflow-hidden rounded-mark bg-sunken', className)}>
     {shares.map((share) => (
       <Segment key={share.id} {...share} wholeMin={wholeMin} />
     ))}

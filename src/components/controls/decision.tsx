@@ -31,19 +31,28 @@ export const DecisionPicker = (props: Pick<RadioGroupProps<Decision>, 'label' | 
   <RadioGroup options={OPTIONS} cellWidth={72} {...props} />
 );
 
+const CELL = 'h-7 flex-1 rounded-tile';
+
 /** A decision's icon in an equal share of its row. With no decision it is an outline around `children`. */
-export const DecisionCell = ({ decision, children }: { decision?: Decision; children?: ReactNode }) => (
-  <View
-    className={clsx(
-      'h-7 flex-1 items-center justify-center rounded-tile',
-      decision
-        ? TONE_BACKGROUNDS[decision]
-        : ['border border-dashed', children ? 'border-quiet' : 'border-line'],
-    )}
-  >
-    {decision ? <Icon name={ICONS[decision]} tone={decision} size={14} /> : children}
-  </View>
-);
+export const DecisionCell = ({ decision, children }: { decision?: Decision; children?: ReactNode }) =>
+  decision ? (
+    <Icon
+      name={ICONS[decision]}
+      tone={decision}
+      size={14}
+      className={clsx(CELL, 'overflow-hidden text-center leading-[28px]', TONE_BACKGROUNDS[decision])}
+    />
+  ) : (
+    <View
+      className={clsx(
+        CELL,
+        'items-center justify-center border border-dashed',
+        children ? 'border-quiet' : 'border-line',
+      )}
+    >
+      {children}
+    </View>
+  );
 
 /** A run of decisions as icons. `label` says the same in words. */
 export const DecisionStrip = ({

@@ -25,24 +25,24 @@ export function SegmentedControl<Value>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <View key={option.label} className={isStacked ? undefined : 'flex-1'}>
-            <Pressable
-              {...(as === 'tabs'
-                ? { role: 'tab', 'aria-selected': isSelected }
-                : { role: 'radio', 'aria-checked': isSelected })}
-              aria-label={option.spoken ?? option.label}
-              onPress={() => onChange(option.value)}
-              className={clsx(
-                'flex-row items-center justify-center gap-1.5 rounded-control border px-1 py-1.5',
-                isSelected ? 'border-line bg-raised' : 'border-transparent bg-sunken',
-              )}
-            >
-              {option.icon && <Icon name={option.icon} tone="quiet" size={14} />}
-              <Text variant="control" tone={isSelected ? 'ink' : 'quiet'} className="shrink text-center">
-                {option.label}
-              </Text>
-            </Pressable>
-          </View>
+          <Pressable
+            key={option.label}
+            grow={!isStacked}
+            {...(as === 'tabs'
+              ? { role: 'tab', 'aria-selected': isSelected }
+              : { role: 'radio', 'aria-checked': isSelected })}
+            aria-label={option.spoken ?? option.label}
+            onPress={() => onChange(option.value)}
+            className={clsx(
+              'flex-row items-center justify-center gap-1.5 rounded-control border px-1 py-1.5',
+              isSelected ? 'border-line bg-raised' : 'border-transparent bg-sunken',
+            )}
+          >
+            {option.icon && <Icon name={option.icon} tone="quiet" size={14} />}
+            <Text variant="control" tone={isSelected ? 'ink' : 'quiet'} className="shrink text-center">
+              {option.label}
+            </Text>
+          </Pressable>
         );
       })}
     </View>

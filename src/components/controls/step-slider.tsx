@@ -31,14 +31,25 @@ export function StepSlider<Value>({
       {/* Keyboards and screen readers use the stops, which say the same. */}
       <View aria-hidden {...wrapperProps} style={{ paddingHorizontal: `${50 / options.length}%` }}>
         {/* The slider's own track would stick out past the first and last stops. */}
-        <View className="-mb-6 mt-5 h-1 bg-line">
+        <View className="-mb-6 mt-5 h-1 flex-row items-center justify-between bg-line">
           <View
-            className="h-1"
+            className="absolute left-0 h-1"
             style={{
               width: `${(100 * Math.max(0, place)) / (options.length - 1)}%`,
               backgroundColor: colour,
             }}
           />
+          {options.map((option, index) => (
+            <View
+              key={option.label}
+              className="-mx-1.5 h-3 w-3 rounded-full border-2"
+              style={
+                index <= place
+                  ? { borderColor: colour, backgroundColor: colour }
+                  : { borderColor: quiet, backgroundColor: card }
+              }
+            />
+          ))}
         </View>
         <Slider
           key={key}
@@ -54,22 +65,6 @@ export function StepSlider<Value>({
           onValueChange={slideTo}
           onSlidingComplete={slideTo}
         />
-        <View
-          className="absolute inset-0 flex-row items-center justify-around"
-          style={{ pointerEvents: 'none' }}
-        >
-          {options.map((option, index) => (
-            <View
-              key={option.label}
-              className="h-3 w-3 rounded-full border-2"
-              style={
-                index <= place
-                  ? { borderColor: colour, backgroundColor: colour }
-                  : { borderColor: quiet, backgroundColor: card }
-              }
-            />
-          ))}
-        </View>
       </View>
       <View role="radiogroup" aria-label={label} className="-mt-3 flex-row">
         {options.map((option, index) => (

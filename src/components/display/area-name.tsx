@@ -27,7 +27,9 @@ export const AreaName = ({ area, children }: { area: FocusArea; children?: React
         {area.name}
       </Text>
     </View>
-    <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-2">{children}</View>
+    {!!children && (
+      <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-2">{children}</View>
+    )}
   </View>
 );
 
@@ -44,9 +46,11 @@ export const Legend = ({ areas }: { areas: FocusArea[] }) => (
   </View>
 );
 
+type TimeProps = Pick<AreaTime, 'loggedMin' | 'plannedMin'> & { minWidth?: number };
+
 /** "2h of 4h". */
-export const LoggedOfPlanned = ({ loggedMin, plannedMin }: Pick<AreaTime, 'loggedMin' | 'plannedMin'>) => (
-  <Text variant="detail" className="text-right">
+export const LoggedOfPlanned = ({ loggedMin, plannedMin, minWidth }: TimeProps) => (
+  <Text variant="detail" className="text-right" style={{ minWidth }}>
     <Text variant="amount">{timeText(loggedMin)}</Text>
     {plannedMin > 0 && ` of ${timeText(plannedMin)}`}
   </Text>

@@ -18,9 +18,7 @@ export const IconText = ({
   children: ReactNode;
 }) => (
   <View className="shrink flex-row gap-2">
-    <View className="justify-center" style={{ height: DETAIL_LINE_HEIGHT * useTextScale() }}>
-      <Icon name={icon} tone={tone} size={15} />
-    </View>
+    <Icon name={icon} tone={tone} size={15} style={{ lineHeight: DETAIL_LINE_HEIGHT * useTextScale() }} />
     <Text variant="detail" tone={tone} className="shrink">
       {children}
     </Text>

@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import { clsx } from 'clsx';
-import { Text as NativeText, View } from 'react-native';
+import { Text as NativeText, View, type TextStyle } from 'react-native';
 
 import { TONE_COLOURS, type Tone } from './text';
 
@@ -22,13 +22,15 @@ export const TONE_BACKGROUNDS = {
 
 export type BackgroundTone = keyof typeof TONE_BACKGROUNDS;
 
+type Props = { name: IconName; size?: number; tone?: Tone; className?: string; style?: TextStyle };
+
 /** One glyph of the icon font. The library's component would check for the font at every icon. */
-export const Icon = ({ name, size = 18, tone = 'ink' }: { name: IconName; size?: number; tone?: Tone }) => (
+export const Icon = ({ name, size = 18, tone = 'ink', className, style }: Props) => (
   <NativeText
     aria-hidden
     allowFontScaling={false}
-    className={clsx('web:select-none', TONE_COLOURS[tone])}
-    style={{ fontFamily: Feather.getFontFamily(), fontSize: size }}
+    className={clsx('web:select-none', TONE_COLOURS[tone], className)}
+    style={{ fontFamily: Feather.getFontFamily(), fontSize: size, ...style }}
   >
     {String.fromCodePoint(Number(Feather.glyphMap[name]))}
   </NativeText>

@@ -17,22 +17,21 @@ export const AreaField = ({ areas, value, error, onChange }: Props) => (
   <FieldLabel label="Focus area">
     <View role="radiogroup" aria-label="Focus area" className="flex-row flex-wrap gap-2">
       {areas.map(({ id, name, colour }) => (
-        <View key={id} className="max-w-full">
-          <Pressable
-            role="radio"
-            aria-checked={id === value}
-            onPress={() => onChange(id)}
-            className={clsx(
-              'flex-row items-center gap-2 rounded-control px-3 py-2',
-              id === value ? 'bg-ink' : 'bg-sunken',
-            )}
-          >
-            {!!colour && <Dot colour={colour} />}
-            <Text variant="control" tone={id === value ? 'page' : 'ink'} className="shrink">
-              {name}
-            </Text>
-          </Pressable>
-        </View>
+        <Pressable
+          key={id}
+          role="radio"
+          aria-checked={id === value}
+          onPress={() => onChange(id)}
+          className={clsx(
+            'flex-row items-center gap-2 rounded-control px-3 py-2',
+            id === value ? 'bg-ink' : 'bg-sunken',
+          )}
+        >
+          {!!colour && <Dot colour={colour} />}
+          <Text variant="control" tone={id === value ? 'page' : 'ink'} className="shrink">
+            {name}
+          </Text>
+        </Pressable>
       ))}
     </View>
     <FieldNote error={error} />

@@ -35,7 +35,7 @@ export function FieldNote({ error, hint }: { error?: string; hint?: string }) {
 }
 
 export const FieldLabel = ({ label, children }: { label: string; children: ReactNode }) => (
-  <View className="gap-1.5">
+  <View className="w-full gap-1.5">
     <Text variant="detail">{label}</Text>
     {children}
   </View>
@@ -101,10 +101,8 @@ export function Input({ label, isInvalid, isNumeric, onFocus, onBlur, ...input }
 export type TextFieldProps = InputProps & { error?: string; hint?: string };
 
 export const TextField = ({ error, hint, ...input }: TextFieldProps) => (
-  <View className="w-full">
-    <FieldLabel label={input.label}>
-      <Input isInvalid={error !== undefined} {...input} />
-      <FieldNote error={error} hint={hint} />
-    </FieldLabel>
-  </View>
+  <FieldLabel label={input.label}>
+    <Input isInvalid={error !== undefined} {...input} />
+    <FieldNote error={error} hint={hint} />
+  </FieldLabel>
 );

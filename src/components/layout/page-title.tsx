@@ -37,21 +37,28 @@ export function PageTitle({
     if (takesFocus && heading.current) moveFocusTo(heading.current);
   }, [takesFocus]);
 
+  const titleText = (
+    <Text
+      ref={heading}
+      role="heading"
+      aria-level={1}
+      variant={useIsCompact() ? 'figure' : 'title'}
+      className={clsx('max-w-full px-1', isCentred && 'text-center')}
+    >
+      {title}
+    </Text>
+  );
   return (
     <View className={clsx('gap-1', isCentred && 'max-w-full items-center')}>
       {!!eyebrow && <Eyebrow>{eyebrow}</Eyebrow>}
-      <View className="max-w-full flex-row flex-wrap items-center justify-between gap-2">
-        <Text
-          ref={heading}
-          role="heading"
-          aria-level={1}
-          variant={useIsCompact() ? 'figure' : 'title'}
-          className={clsx('shrink px-1', isCentred && 'text-center')}
-        >
-          {title}
-        </Text>
-        {children}
-      </View>
+      {children ? (
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          {titleText}
+          {children}
+        </View>
+      ) : (
+        titleText
+      )}
       {!!lead && (
         <Text variant="detail" className={clsx('px-1', isCentred && 'text-center')}>
           {lead}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { View } from 'react-native';
 
@@ -20,11 +21,13 @@ import {
   type MinutesField,
 } from '../plan/minutes-field';
 
-const Side = ({ name, field, isHeld }: { name: PlanName; field: MinutesField; isHeld: boolean }) => (
+type SideProps = { name: PlanName; field: MinutesField; isHeld: boolean; grow?: boolean };
+
+const Side = ({ name, field, isHeld, grow }: SideProps) => (
   <View
     role="group"
     aria-label={`Plan ${name}`}
-    className="flex-1 gap-2 rounded-button border border-line bg-page p-2"
+    className={clsx('gap-2 rounded-button border border-line bg-page p-2', grow && 'flex-1')}
   >
     <View className="flex-row items-center justify-between px-1">
       <Text variant="eyebrow">{name}</Text>
@@ -86,8 +89,8 @@ export function ComparedArea({
       </View>
       <View ref={container} collapsable={false} className="gap-2">
         <Grid cellWidth={110}>
-          <Side name="A" field={fieldA} isHeld={isHeldInA} />
-          <Side name="B" field={fieldB} isHeld={isHeldInB} />
+          <Side grow name="A" field={fieldA} isHeld={isHeldInA} />
+          <Side grow name="B" field={fieldB} isHeld={isHeldInB} />
         </Grid>
         <MinutesNote field={fieldA} />
         <MinutesNote field={fieldB} />

@@ -19,19 +19,18 @@ export function PlanBar({ label, rows, wholeMin }: Props) {
       aria-label={`${label}: ${spoken}`}
       className="flex-row flex-wrap items-center"
     >
-      <View style={{ width: LABEL_WIDTH * useTextScale() }}>
-        <Text variant="detail">{label}</Text>
-      </View>
-      <View className="grow basis-[160px]">
-        <SplitBar
-          shares={rows.map(({ area, plannedMin }) => ({
-            id: area.id,
-            colour: area.colour,
-            minutes: plannedMin,
-          }))}
-          wholeMin={wholeMin}
-        />
-      </View>
+      <Text variant="detail" style={{ width: LABEL_WIDTH * useTextScale() }}>
+        {label}
+      </Text>
+      <SplitBar
+        className="grow basis-[160px]"
+        shares={rows.map(({ area, plannedMin }) => ({
+          id: area.id,
+          colour: area.colour,
+          minutes: plannedMin,
+        }))}
+        wholeMin={wholeMin}
+      />
     </View>
   );
 }

@@ -16,11 +16,9 @@ const LABEL_WIDTH = 54;
 
 const Row = ({ label, children }: { label: string; children: ReactNode }) => (
   <View className="flex-row flex-wrap items-center">
-    <View style={{ width: LABEL_WIDTH * useTextScale() }}>
-      <Text variant="small" tone="quiet">
-        {label}
-      </Text>
-    </View>
+    <Text variant="small" tone="quiet" style={{ width: LABEL_WIDTH * useTextScale() }}>
+      {label}
+    </Text>
     <View className="grow basis-[190px] flex-row items-end gap-0.5">{children}</View>
   </View>
 );

@@ -82,13 +82,11 @@ export function QuickLogRow({ area, day, badge, children, ...time }: Props) {
     <View role="group" aria-label={area.name} className="gap-1.5 pb-3 pt-2.5">
       <AreaName area={area}>
         {badge && <View className="-my-1">{badge}</View>}
-        <View style={{ minWidth: totalWidth }}>
-          <LoggedOfPlanned {...time} />
-        </View>
+        <LoggedOfPlanned {...time} minWidth={totalWidth} />
       </AreaName>
       {children}
       {area.status === 'active' && <QuickChips area={area} day={day} />}
-      <Undo areaId={area.id} day={day} right={useIsCompact() ? 0 : totalWidth + 4} />
+      <Undo areaId={area.id} day={day} right={totalWidth + 4} />
     </View>
   );
 }
