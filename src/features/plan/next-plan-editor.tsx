@@ -6,7 +6,7 @@ import { Button } from '@/components/controls/button';
 import { Disclosure } from '@/components/controls/disclosure';
 import { Text } from '@/components/display/text';
 import { Prompt } from '@/components/feedback/prompt';
-import { AfterPaint } from '@/components/layout/after-paint';
+import { AfterPaint, CARDS_IN_VIEW } from '@/components/layout/after-paint';
 import { Card, RowCard } from '@/components/layout/card';
 import { Grid } from '@/components/layout/grid';
 import { showMessage } from '@/components/overlays/messages';
@@ -124,21 +124,22 @@ export function NextPlanEditor() {
     <>
       <BeforeAndAfter records={settled} />
       <RowCard>
-        {nextPlan(records).map((row) => {
+        {nextPlan(records).map((row, place) => {
           const offer = offerFor(records, row);
           const words = offer && offerText(offer);
           return (
-            <NextPlanRow
-              key={row.areaId}
-              area={row.area}
-              role={row.role}
-              decision={row.preview.decision}
-              plannedMin={row.plannedMin}
-              budgetMin={nextBudget(records)}
-              explanation={explainRow(records, row)}
-              offerMessage={words?.message}
-              offerLabel={words?.label}
-            />
+            <AfterPaint key={row.areaId} when={place >= CARDS_IN_VIEW}>
+              <NextPlanRow
+                area={row.area}
+                role={row.role}
+                decision={row.preview.decision}
+                plannedMin={row.plannedMin}
+                budgetMin={nextBudget(records)}
+                explanation={explainRow(records, row)}
+                offerMessage={words?.message}
+                offerLabel={words?.label}
+              />
+            </AfterPaint>
           );
         })}
       </RowCard>

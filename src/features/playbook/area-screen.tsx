@@ -104,7 +104,7 @@ export function AreaScreen() {
       }
       data={weeksOfArea(records, area)}
       keyExtractor={(week) => week.id}
-      initialNumToRender={4}
+      initialNumToRender={3}
       renderItem={({ item }) => <WeekItem goal={records.goal} week={item} area={area} />}
     >
       <PageTitle

@@ -131,7 +131,7 @@ export function PastWeekScreen() {
       header={<BackButton />}
       data={entryList}
       keyExtractor={(line) => line.key}
-      initialNumToRender={4}
+      initialNumToRender={2}
       renderItem={({ item }) => (
         <EntryListRow isClosed line={item} areas={records.areas} unit={unit} today={today} />
       )}

@@ -28,6 +28,8 @@ const VIEWS = [
   { value: 'weeks', label: 'By week' },
 ] as const;
 
+const ROWS_IN_VIEW = { areas: 3, weeks: 4 };
+
 const EMPTY_MESSAGES = {
   areas: 'Each review adds a decision to every area, until you can see what works.',
   weeks: 'Each week you review is kept here in full.',
@@ -77,7 +79,9 @@ export function PlaybookScreen() {
       isUnderTabBar
       data={rows}
       keyExtractor={(row) => row.id}
-      initialNumToRender={view === 'areas' ? 1 : 5}
+      initialNumToRender={
+        view === 'areas' ? Math.max(0, ROWS_IN_VIEW.areas - activeAreas(records).length) : ROWS_IN_VIEW.weeks
+      }
       renderItem={({ item }) => (
         <View className="py-1.5">
           {'name' in item ? (

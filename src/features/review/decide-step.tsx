@@ -1,6 +1,6 @@
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
-import { TallCards } from '@/components/layout/after-paint';
+import { AfterPaint, CARDS_IN_VIEW } from '@/components/layout/after-paint';
 import { timeText } from '@/domain/format/durations';
 import { pastReviews } from '@/domain/history/past-reviews';
 import type { Records } from '@/domain/model/records';
@@ -14,9 +14,6 @@ import { DecideCard } from './decide-card';
 export function DecideStep({ records }: { records: Records }) {
   const answers = answersOf(records);
   const isAllDecided = untakenHints(records).length === 0;
-  const cards = answers.map((answer) => (
-    <DecideCard key={answer.area.id} records={records} answer={answer} />
-  ));
   return (
     <>
       {pastReviews(records.closed).length === 0 && (
@@ -36,7 +33,11 @@ export function DecideStep({ records }: { records: Records }) {
           onPress={() => dispatchDecision(takeHints, undefined)}
         />
       )}
-      <TallCards>{cards}</TallCards>
+      {answers.map((answer, place) => (
+        <AfterPaint key={answer.area.id} when={place >= CARDS_IN_VIEW}>
+          <DecideCard records={records} answer={answer} />
+        </AfterPaint>
+      ))}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { AreaName } from '@/components/display/area-name';
 import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
-import { TallCards } from '@/components/layout/after-paint';
+import { AfterPaint, CARDS_IN_VIEW } from '@/components/layout/after-paint';
 import { Card, Divider } from '@/components/layout/card';
 import { timeText } from '@/domain/format/durations';
 import { percentText } from '@/domain/format/numbers';
@@ -92,11 +92,11 @@ export function EvidenceStep({ records }: { records: Records }) {
         <Text variant="detail">{DISCLAIMER}</Text>
       </Text>
       {!!draftSummary && <AiSummary text={draftSummary} />}
-      <TallCards>
-        {evidenceFor(records).map((evidence) => (
-          <EvidenceCard key={evidence.area.id} goal={goal} evidence={evidence} />
-        ))}
-      </TallCards>
+      {evidenceFor(records).map((evidence, place) => (
+        <AfterPaint key={evidence.area.id} when={place >= CARDS_IN_VIEW}>
+          <EvidenceCard goal={goal} evidence={evidence} />
+        </AfterPaint>
+      ))}
       {closedCount < MIN_CLOSED_WEEKS && hasCurrentMeasure(goal, open) && (
         <Notice
           icon="clock"
