@@ -21,19 +21,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 // A module runs when it is first used, not at launch.
 config.transformer.getTransformOptions = async () => ({
-  transform: {
-    experimentalImportSupport: true,
-    inlineRequires: true,
-    // These are used by every render, where a look-up at each use adds up.
-    nonInlinedRequires: [
-      'react',
-      'react/jsx-runtime',
-      'react/compiler-runtime',
-      'react-native',
-      'nativewind/jsx-runtime',
-      'react-native-css-interop/jsx-runtime',
-    ],
-  },
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
 // Settings are written into the code as it is compiled, so builds with other settings must not share a cache.

@@ -1,4 +1,5 @@
-import type { KeyboardEvent } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, type KeyboardEvent } from 'react';
 
 const liveRegion = Object.assign(document.createElement('div'), { className: 'sr-only', ariaLive: 'polite' });
 document.body.append(liveRegion);
@@ -11,7 +12,11 @@ export function moveFocusTo(title: HTMLElement): void {
   title.focus({ preventScroll: true });
 }
 
-export const inertProps = (isCovered: boolean) => ({ inert: isCovered });
+// Becoming inert restyles the whole view, so it waits a frame.
+export function useInertWhenCovered() {
+  const isCovered = !useIsFocused();
+  return { inert: useDeferredValue(isCovered) && isCovered };
+}
 
 export const onSpaceBar = (press: () => void) => ({
   onKeyDown(event: KeyboardEvent) {

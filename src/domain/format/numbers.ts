@@ -15,14 +15,9 @@ export const editableNumber = (value: number | undefined): string =>
     ? ''
     : (value + 0).toLocaleString(undefined, { maximumSignificantDigits: 15, useGrouping: false });
 
-// Each look-up runs dozens of patterns, and the app has few nouns.
-const plurals = new Map<string, string>();
-
 /** "1 week", "3 weeks". */
-export function countText(count: number, noun: string): string {
-  if (!plurals.has(noun)) plurals.set(noun, pluralize.plural(noun));
-  return `${numberText(count)} ${count === 1 ? noun : plurals.get(noun)}`;
-}
+export const countText = (count: number, noun: string): string =>
+  `${numberText(count)} ${count === 1 ? noun : pluralize.plural(noun)}`;
 
 export function signedText(value: number, write: (size: number) => string = numberText): string {
   if (value === 0) return write(0);

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import { View } from 'react-native';
 
 import { announce } from '@/components/accessibility/assistive';
@@ -124,16 +124,10 @@ export function MinutesNote({ field, hint }: Props & { hint?: string }) {
   );
 }
 
-/** Its props stay the same from one step to the next, so a step does not redraw it. */
 export function MinutesStepper({ field, direction, grow }: Props & { direction: 1 | -1; grow?: boolean }) {
-  const latest = useRef(field);
-  useLayoutEffect(() => {
-    latest.current = field;
-  });
-  const stepped = ({ minutes, maxMin }: MinutesField) => Math.min(stepOnGrid(minutes, direction), maxMin);
+  const steppedMin = Math.min(stepOnGrid(field.minutes, direction), field.maxMin);
   function step() {
-    const steppedMin = stepped(latest.current);
-    latest.current.set(steppedMin);
+    field.set(steppedMin);
     announce(spokenTime(steppedMin));
   }
   return (
@@ -141,7 +135,7 @@ export function MinutesStepper({ field, direction, grow }: Props & { direction: 
       grow={grow}
       icon={direction > 0 ? 'plus' : 'minus'}
       label={`${direction > 0 ? 'More' : 'Less'} time for ${field.subject}`}
-      disabled={stepped(field) === field.minutes}
+      disabled={steppedMin === field.minutes}
       onPress={step}
     />
   );

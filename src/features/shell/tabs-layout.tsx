@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
+import { useInertWhenCovered } from '@/components/accessibility/assistive';
 import { Pressable } from '@/components/controls/pressable';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { PageFade } from '@/components/layout/page-fade';
-import { useInertWhenCovered } from '@/components/screens/frame';
 import { GUTTER, SHADOWS, TAB_BAR_HEIGHT } from '@/components/theme/shape';
 import { useIsCompact } from '@/components/theme/widths';
 
