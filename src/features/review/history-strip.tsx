@@ -37,17 +37,18 @@ export function HistoryStrip({ area, columns }: { area: FocusArea; columns: Stri
       className={isCompact ? 'gap-2' : 'gap-0.5'}
     >
       <Row label="Time">
-        {columns.map(({ week, loggedMin }) => (
-          <View key={week.startDate} className="flex-1 items-center">
+        <View className="flex-row items-end justify-around gap-0.5" style={{ flex: columns.length }}>
+          {columns.map(({ week, loggedMin }) => (
             <View
+              key={week.startDate}
               className={clsx('w-6 rounded-mark', loggedMin === 0 && 'opacity-25')}
               style={{
                 backgroundColor: area.colour,
                 height: clamp((BAR_HEIGHT.max * loggedMin) / mostMin, BAR_HEIGHT),
               }}
             />
-          </View>
-        ))}
+          ))}
+        </View>
         {spare}
       </Row>
       <Row label="Impact">
