@@ -5,7 +5,6 @@ import { AreaName } from '@/components/display/area-name';
 import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
-import { AfterPaint, CARDS_IN_VIEW } from '@/components/layout/after-paint';
 import { Card, Divider } from '@/components/layout/card';
 import { timeText } from '@/domain/format/durations';
 import { percentText } from '@/domain/format/numbers';
@@ -92,10 +91,8 @@ export function EvidenceStep({ records }: { records: Records }) {
         <Text variant="detail">{DISCLAIMER}</Text>
       </Text>
       {!!draftSummary && <AiSummary text={draftSummary} />}
-      {evidenceFor(records).map((evidence, place) => (
-        <AfterPaint key={evidence.area.id} when={place >= CARDS_IN_VIEW}>
-          <EvidenceCard goal={goal} evidence={evidence} />
-        </AfterPaint>
+      {evidenceFor(records).map((evidence) => (
+        <EvidenceCard key={evidence.area.id} goal={goal} evidence={evidence} />
       ))}
       {closedCount < MIN_CLOSED_WEEKS && hasCurrentMeasure(goal, open) && (
         <Notice
