@@ -224,7 +224,9 @@ test('a file neither carries nor grants an entitlement, an id or a consent', () 
     analyticsEnabled: false,
     lastExportedAt: AT,
   });
-  expect(writeBackup(backup.records, granting, AT)).not.toMatch('entitlement');
+  const written = writeBackup(backup.records, { ...granting, purchasePendingAt: AT }, AT);
+  expect(written).not.toMatch('entitlement');
+  expect(JSON.parse(written).settings).toEqual(backup.settings);
 });
 
 test('the reminder’s time comes with the file', () => {
