@@ -18,24 +18,15 @@ export const pastReviews = memoize((closed: Records['closed']): Review[] =>
 export const lastVerdict = ({ closed }: Pick<Records, 'closed'>, areaId: string): ReviewArea | undefined =>
   rowFor(pastReviews(closed)[0]?.perAreaJson, areaId);
 
-const reviewsByArea = memoize((closed: Records['closed']) => {
-  const byArea = new Map<string, AreaReview[]>();
-  for (const week of reviewedWeeks(closed)) {
-    for (const verdict of week.review.perAreaJson) {
-      const reviews = byArea.get(verdict.areaId) ?? [];
-      reviews.push({ week, verdict });
-      byArea.set(verdict.areaId, reviews);
-    }
-  }
-  return byArea;
-});
-
 /** The reviews that rated an area, newest first. */
-export const reviewsOfArea = ({ closed }: Pick<Records, 'closed'>, areaId: string): readonly AreaReview[] =>
-  reviewsByArea(closed).get(areaId) ?? [];
+export const reviewsOfArea = ({ closed }: Pick<Records, 'closed'>, areaId: string): AreaReview[] =>
+  reviewedWeeks(closed).flatMap((week) => {
+    const verdict = rowFor(week.review.perAreaJson, areaId);
+    return verdict ? { week, verdict } : [];
+  });
 
 /** The items up to the first that does not fit. */
-export function leadingRun<Item>(items: readonly Item[], fits: (item: Item) => boolean): readonly Item[] {
+export function leadingRun<Item>(items: Item[], fits: (item: Item) => boolean): Item[] {
   const end = items.findIndex((item) => !fits(item));
   return end < 0 ? items : items.slice(0, end);
 }
