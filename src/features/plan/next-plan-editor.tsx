@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
@@ -118,9 +118,11 @@ const Sums = ({ records }: { records: Records }) =>
 
 export function NextPlanEditor() {
   const records = useRecords();
+  // The row under the finger is painted first. The bars and buttons around it follow.
+  const settled = useDeferredValue(records);
   return (
     <>
-      <BeforeAndAfter records={records} />
+      <BeforeAndAfter records={settled} />
       <RowCard>
         {nextPlan(records).map((row, place) => {
           const offer = offerFor(records, row);
@@ -142,11 +144,11 @@ export function NextPlanEditor() {
         })}
       </RowCard>
       <AfterPaint>
-        <BudgetOffer records={records} />
-        <PlanActions records={records} />
+        <BudgetOffer records={settled} />
+        <PlanActions records={settled} />
         <View className="-mt-3 px-1">
           <Disclosure summary={<Text variant="detail">How the preview was worked out</Text>}>
-            <Sums records={records} />
+            <Sums records={settled} />
           </Disclosure>
         </View>
       </AfterPaint>
