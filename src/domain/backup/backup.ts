@@ -38,7 +38,8 @@ export function writeBackup(records: Records, settings: Settings, exportedAt: st
     schemaVersion: FORMAT_VERSION,
     exportedAt,
     ...toRows(records),
-    settings: portable,
+    // A setting that the format leaves out fails the type check until it is left out here.
+    settings: portable satisfies Pick<BackupFile['settings'], keyof typeof portable>,
   };
   return JSON.stringify(file);
 }

@@ -28,8 +28,9 @@ async function startFrom(kind: Alternative['kind']) {
 
 /** The choice of what plan B starts from. It stays as B is edited, so that no stepper moves from under the finger. */
 export function StartOfB({ records }: { records: Records }) {
+  const { startOfB } = comparedPlans(records);
   const alternatives = startsForB(records);
-  const selected = alternatives.find(({ kind }) => kind === comparedPlans(records).startOfB);
+  const selected = alternatives.find(({ kind }) => kind === startOfB);
   if (alternatives.length < 2) return null;
   return (
     <View className="gap-2">
